@@ -1,0 +1,3 @@
+import { defineRoutes } from '../../routeDefinition';
+
+export const groupsRoutes = defineRoutes({});
