@@ -1,0 +1,9 @@
+import type { AppLocale } from '@homefolk/contract/rules/locales';
+import type { ResourceLanguage } from 'i18next';
+
+type CatalogLoader = () => Promise<{ catalog: ResourceLanguage }>;
+
+/** A catalog is evaluated only when its language is chosen. English is the fallback and is always loaded. */
+export const catalogLoaders: Partial<Record<AppLocale, CatalogLoader>> = {
+  ar: () => import('./locales/ar'),
+};

@@ -1,0 +1,46 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import {
+  DEFAULT_LOCALE,
+  type AppLocale,
+} from '@homefolk/contract/rules/locales';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { catalogLoaders } from './catalogLoaders';
+import { interpolationFormatter } from './interpolationFormatter';
+import { catalog as englishCatalog } from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof englishCatalog;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n
+  .use(initReactI18next)
+  .use(interpolationFormatter)
+  .init({
+    lng: DEFAULT_LOCALE,
+    fallbackLng: DEFAULT_LOCALE,
+    defaultNS: 'common',
+    ns: Object.keys(englishCatalog),
+    resources: { [DEFAULT_LOCALE]: englishCatalog },
+    initAsync: false,
+    interpolation: { alwaysFormat: true, escapeValue: false },
+    react: { useSuspense: false },
+  });
+
+/** Loads the catalog of `locale`, then re-renders every component that translates. */
+export async function changeLocale(locale: AppLocale): Promise<void> {
+  const loadCatalog = catalogLoaders[locale];
+  if (loadCatalog) {
+    const { catalog } = await loadCatalog();
+    for (const [namespace, messages] of Object.entries(catalog)) {
+      i18n.addResourceBundle(locale, namespace, messages);
+    }
+  }
+  await i18n.changeLanguage(locale);
+}

@@ -1,0 +1,5 @@
+export * from './formatters';
+export * from './i18n';
+export * from './localeDetails';
+export * from './useErrorMessage';
+export * from './useLocale';

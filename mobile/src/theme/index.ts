@@ -1,0 +1,6 @@
+export * from './colors';
+export * from './fonts';
+export * from './memberColors';
+export * from './metrics';
+export * from './ThemeProvider';
+export * from './typography';
