@@ -1,0 +1,3 @@
+import type { OutboxSender } from '../outboxSender';
+
+export const chatOutboxSenders: OutboxSender[] = [];

@@ -1,0 +1,13 @@
+export { useApi, useSocket } from '../runtime/RuntimeContext';
+export { createPersistenceOptions, fitsOfflineCache } from './offlineCache';
+export type { OutboxSender, SendContext } from './outboxSender';
+export { invalidateResources } from './queryClient';
+export { getRouteQueryKey } from './routeQuery';
+export { useIsOnline } from './useIsOnline';
+export { cacheMe, useMe, useMeQuery } from './useMe';
+export { useOutbox, useOutboxEntries } from './useOutbox';
+export { usePagedRouteQuery, type PagedData } from './usePagedRouteQuery';
+export { useRouteMutation } from './useRouteMutation';
+export { useRouteQuery } from './useRouteQuery';
+export { useSession } from './useSession';
+export { useIsSocketConnected, useSocketEvent } from './useSocketEvent';

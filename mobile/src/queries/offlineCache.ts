@@ -1,0 +1,136 @@
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import { isApiError } from '../services/apiError';
+import { MEMBER_KEY_PREFIX, type JsonStorage } from '../services/jsonStorage';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { selectPersistedData?(data: unknown): unknown };
+  }
+}
+
+const QUERY_KEY_PREFIX = `${MEMBER_KEY_PREFIX}query:`;
+const MAX_QUERIES_PER_RESOURCE = 30;
+const WRITE_INTERVAL_MS = 1000;
+
+/** At most 1.2 MB in UTF-8. Android cannot read a stored value over 2 MB. */
+const MAX_JSON_LENGTH = 400_000;
+
+interface PersistedQuery {
+  appVersion: string;
+  queryKey: QueryKey;
+  queryHash: string;
+  updatedAt: number;
+  data: unknown;
+}
+
+interface OfflineCacheOptions {
+  queryClient: QueryClient;
+  storage: JsonStorage;
+  /** Data that another version stored may have another shape, so it is discarded. */
+  appVersion: string;
+  isSignedIn(): boolean;
+  onError(error: unknown): void;
+}
+
+export function fitsOfflineCache(data: unknown): boolean {
+  return JSON.stringify(data).length <= MAX_JSON_LENGTH;
+}
+
+/**
+ * Returns the options that keep a query readable after a cold start without a network.
+ * `selectPersistedData` trims the stored copy. Data that fails `fitsOfflineCache` is not stored.
+ */
+export function createPersistenceOptions<Data>(
+  selectPersistedData: (data: Data) => Data = data => data,
+) {
+  return { gcTime: Infinity, meta: { selectPersistedData } };
+}
+
+/** Stores each persisted query as a value of its own. */
+export function createOfflineCache(options: OfflineCacheOptions) {
+  const { queryClient, storage, appVersion, isSignedIn, onError } = options;
+  const queryCache = queryClient.getQueryCache();
+
+  function restoreQuery({ queryKey, data, updatedAt }: PersistedQuery) {
+    queryCache
+      .build(queryClient, {
+        queryKey,
+        initialData: data,
+        initialDataUpdatedAt: updatedAt,
+        ...createPersistenceOptions(),
+      })
+      .invalidate();
+  }
+
+  async function writeQuery(query: Query) {
+    const { queryKey, queryHash, state, meta } = query;
+    const storageKey = QUERY_KEY_PREFIX + queryHash;
+    const isAvailable =
+      isSignedIn() &&
+      state.data !== undefined &&
+      queryCache.get(queryHash) === query &&
+      !isApiError(state.error, 'not_found', 'forbidden');
+    const data = isAvailable ? meta?.selectPersistedData?.(state.data) : undefined;
+    if (data === undefined || !fitsOfflineCache(data)) {
+      return storage.removeValue(storageKey);
+    }
+    const updatedAt = state.dataUpdatedAt;
+    const value = { appVersion, queryKey, queryHash, updatedAt, data };
+    return storage.writeValue(storageKey, value satisfies PersistedQuery);
+  }
+
+  return {
+    /** Loads the most recent queries of each resource, and deletes the others. */
+    async restoreQueries() {
+      const queries =
+        await storage.readByPrefix<PersistedQuery>(QUERY_KEY_PREFIX);
+      queries.sort((first, second) => second.updatedAt - first.updatedAt);
+      const countByResource = new Map<unknown, number>();
+      for (const query of queries) {
+        const [resource] = query.queryKey;
+        const count = (countByResource.get(resource) ?? 0) + 1;
+        countByResource.set(resource, count);
+        if (query.appVersion === appVersion && count <= MAX_QUERIES_PER_RESOURCE) {
+          restoreQuery(query);
+        } else {
+          storage.removeValue(QUERY_KEY_PREFIX + query.queryHash).catch(onError);
+        }
+      }
+    },
+
+    /** Writes each changed query, throttled to one write per interval. Returns the stop function. */
+    persistQueries() {
+      const throttleTimers = new Map<Query, ReturnType<typeof setTimeout>>();
+      const changedQueries = new Set<Query>();
+
+      function writeThrottled(query: Query) {
+        if (throttleTimers.has(query)) {
+          changedQueries.add(query);
+          return;
+        }
+        writeQuery(query).catch(onError);
+        const timer = setTimeout(() => {
+          throttleTimers.delete(query);
+          if (changedQueries.delete(query)) {
+            writeThrottled(queryCache.get(query.queryHash) ?? query);
+          }
+        }, WRITE_INTERVAL_MS);
+        throttleTimers.set(query, timer);
+      }
+
+      const unsubscribe = queryCache.subscribe(event => {
+        const hasChanged =
+          event.type === 'removed' ||
+          (event.type === 'updated' &&
+            ['success', 'error'].includes(event.action.type));
+        if (hasChanged && event.query.meta?.selectPersistedData) {
+          writeThrottled(event.query);
+        }
+      });
+      return () => {
+        unsubscribe();
+        throttleTimers.forEach(timer => clearTimeout(timer));
+      };
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react';
+import type { Runtime } from './createRuntime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime must be called inside a RuntimeContext');
+  }
+  return runtime;
+}
+
+export const useApi = () => useRuntime().api;
+export const useSocket = () => useRuntime().socket;
