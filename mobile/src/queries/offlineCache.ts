@@ -70,7 +70,9 @@ export function createOfflineCache(options: OfflineCacheOptions) {
       state.data !== undefined &&
       queryCache.get(queryHash) === query &&
       !isApiError(state.error, 'not_found', 'forbidden');
-    const data = isAvailable ? meta?.selectPersistedData?.(state.data) : undefined;
+    const data = isAvailable
+      ? meta?.selectPersistedData?.(state.data)
+      : undefined;
     if (data === undefined || !fitsOfflineCache(data)) {
       return storage.removeValue(storageKey);
     }
@@ -90,10 +92,15 @@ export function createOfflineCache(options: OfflineCacheOptions) {
         const [resource] = query.queryKey;
         const count = (countByResource.get(resource) ?? 0) + 1;
         countByResource.set(resource, count);
-        if (query.appVersion === appVersion && count <= MAX_QUERIES_PER_RESOURCE) {
+        if (
+          query.appVersion === appVersion &&
+          count <= MAX_QUERIES_PER_RESOURCE
+        ) {
           restoreQuery(query);
         } else {
-          storage.removeValue(QUERY_KEY_PREFIX + query.queryHash).catch(onError);
+          storage
+            .removeValue(QUERY_KEY_PREFIX + query.queryHash)
+            .catch(onError);
         }
       }
     },

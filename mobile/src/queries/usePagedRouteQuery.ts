@@ -19,15 +19,26 @@ type PagedRouteKey = {
 }[RouteKey];
 
 /** The cached pages, and the items of all of them in order. */
-export interface PagedData<PageType extends Page<unknown>>
-  extends InfiniteData<PageType, Cursor> {
+export interface PagedData<PageType extends Page<unknown>> extends InfiniteData<
+  PageType,
+  Cursor
+> {
   items: PageType['items'][number][];
 }
 
 type PagedQueryOptions<PageType extends Page<unknown>> =
-  UseInfiniteQueryOptions<PageType, Error, PagedData<PageType>, QueryKey, Cursor>;
+  UseInfiniteQueryOptions<
+    PageType,
+    Error,
+    PagedData<PageType>,
+    QueryKey,
+    Cursor
+  >;
 
-type RoutePage<Key extends RouteKey> = Extract<RouteResponse<Key>, Page<unknown>>;
+type RoutePage<Key extends RouteKey> = Extract<
+  RouteResponse<Key>,
+  Page<unknown>
+>;
 
 function selectPagedData<PageType extends Page<unknown>>(
   data: InfiniteData<PageType, Cursor>,

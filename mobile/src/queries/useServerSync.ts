@@ -8,7 +8,11 @@ import { ME_QUERY_KEY } from './useMe';
 import { useSocketEvent } from './useSocketEvent';
 
 /** A change to these between their first fetch and the first handshake would leave a badge wrong. */
-const LIVE_RESOURCES: ResourceName[] = ['requests', 'channels', 'notifications'];
+const LIVE_RESOURCES: ResourceName[] = [
+  'requests',
+  'channels',
+  'notifications',
+];
 
 /** Keeps the socket open, the outbox sending and the cache current while a member is online. */
 export function useServerSync(): void {

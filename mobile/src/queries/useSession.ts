@@ -6,7 +6,9 @@ import { cacheMe } from './useMe';
 
 export function useSession() {
   const { sessionManager, queryClient } = useRuntime();
-  const { token, memberId, restriction } = useAppSelector(state => state.session);
+  const { token, memberId, restriction } = useAppSelector(
+    state => state.session,
+  );
   return useMemo(
     () => ({
       isSignedIn: token !== null,

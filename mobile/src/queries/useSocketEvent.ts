@@ -1,6 +1,14 @@
-import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useSyncExternalStore,
+} from 'react';
 import { useSocket } from '../runtime/RuntimeContext';
-import type { SocketEventName, SocketListener } from '../services/socketConnection';
+import type {
+  SocketEventName,
+  SocketListener,
+} from '../services/socketConnection';
 
 /** Calls the latest `listener` for each `name` event while the component is mounted. */
 export function useSocketEvent<Name extends SocketEventName>(

@@ -1,6 +1,9 @@
 import { chatOutboxSenders } from '../queries/chat/outboxSenders';
 import { feedOutboxSenders } from '../queries/feed/outboxSenders';
-import { createOfflineCache, createPersistenceOptions } from '../queries/offlineCache';
+import {
+  createOfflineCache,
+  createPersistenceOptions,
+} from '../queries/offlineCache';
 import { createQueryClient } from '../queries/queryClient';
 import { ME_QUERY_KEY } from '../queries/useMe';
 import { createApiClient, type ApiClient } from '../services/apiClient';
@@ -26,7 +29,8 @@ function findOutboxSender(kind: string) {
 /** Constructs the app's long-lived objects, without side effects. */
 export function createRuntime(dependencies: AppDependencies) {
   const { device, serverUrl, transport, createSocket } = dependencies;
-  const reportError = (error: unknown) => device.crashReporter.recordError(error);
+  const reportError = (error: unknown) =>
+    device.crashReporter.recordError(error);
   const store = createAppStore();
   const getToken = () => store.getState().session.token;
   const storage = createJsonStorage(device.storage);
@@ -56,7 +60,12 @@ export function createRuntime(dependencies: AppDependencies) {
     repository: outboxRepository,
     uploadMedia: api.uploadMedia,
     sendEntry: (entry, signal) =>
-      findOutboxSender(entry.kind).send(entry, { api, socket, queryClient, signal }),
+      findOutboxSender(entry.kind).send(entry, {
+        api,
+        socket,
+        queryClient,
+        signal,
+      }),
     onError: reportError,
   });
 

@@ -21,8 +21,7 @@ type RequestOptions<Key extends RouteKey> = ApiInput<Key> & {
 };
 
 type RequestArguments<Key extends RouteKey> =
-  | [options: RequestOptions<Key>]
-  | (object extends ApiInput<Key> ? [] : never);
+  [options: RequestOptions<Key>] | (object extends ApiInput<Key> ? [] : never);
 
 /** Both methods reject with an ApiError when the server refuses or cannot be reached. */
 export interface ApiClient {

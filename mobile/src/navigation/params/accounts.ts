@@ -1,0 +1,6 @@
+export type AccountsParams = {
+  Welcome: undefined;
+  Onboarding: undefined;
+  EditProfile: undefined;
+  Settings: undefined;
+};

@@ -1,0 +1,4 @@
+export type ChatParams = {
+  Conversation: { channelId: string; messageId?: string };
+  SharedMedia: { channelId: string };
+};

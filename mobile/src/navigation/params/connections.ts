@@ -1,0 +1,4 @@
+export type ConnectionsParams = {
+  Profile: { memberId: string };
+  Connections: undefined;
+};

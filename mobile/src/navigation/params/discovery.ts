@@ -1,0 +1,1 @@
+export type DiscoveryParams = Record<never, never>;

@@ -1,0 +1,6 @@
+export type FeedParams = {
+  Post: { postId: string; commentId?: string };
+  PostComposer: { kind?: 'post' | 'question' | 'meetup' } | undefined;
+  Meetups: undefined;
+  SavedPosts: undefined;
+};

@@ -1,0 +1,5 @@
+export type GroupsParams = {
+  NewGroup: undefined;
+  GroupInfo: { groupId: string };
+  OpenGroups: undefined;
+};

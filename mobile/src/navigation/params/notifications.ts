@@ -1,0 +1,4 @@
+export type NotificationsParams = {
+  Notifications: undefined;
+  NotificationSettings: undefined;
+};

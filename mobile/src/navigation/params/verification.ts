@@ -1,0 +1,4 @@
+export type VerificationParams = {
+  Verification: undefined;
+  VerificationQueue: undefined;
+};

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { TabHeader } from '../../components/app/TabHeader';
+
+export function ChatsScreen() {
+  const { t } = useTranslation('shell');
+  return <TabHeader title={t('tabs.chats')} />;
+}
