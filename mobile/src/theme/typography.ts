@@ -31,6 +31,13 @@ const definitions = {
     capitalSpacing: -0.5,
     maxScale: 1,
   },
+  mediumTitle: {
+    ...title,
+    fontSize: 32,
+    lineHeight: 38,
+    capitalSpacing: -0.4,
+    maxScale: 1.2,
+  },
   title: {
     ...title,
     fontSize: 24,

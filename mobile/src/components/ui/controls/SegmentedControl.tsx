@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing, useTheme } from '../../../theme';
+import { CountBadge } from '../display/CountBadge';
+import { Text } from '../text/Text';
+import { SelectionTouchable } from './SelectionTouchable';
+
+interface SegmentedControlProps<Value> {
+  options: readonly { value: Value; label: string; badgeCount?: number }[];
+  value: Value;
+  onChange: (value: NoInfer<Value>) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.track, { backgroundColor: colors.line }]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <SelectionTouchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View
+              style={[
+                styles.segment,
+                isSelected && { backgroundColor: colors.card },
+              ]}
+            >
+              <Text
+                variant="bodyStrong"
+                color={isSelected ? 'ink' : 'inkSoft'}
+                align="center"
+                maxFontSizeMultiplier={1.4}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+              <CountBadge count={option.badgeCount ?? 0} />
+            </View>
+          </SelectionTouchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radii.field },
+  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.field - spacing.xs,
+  },
+  label: { flexShrink: 1 },
+});
