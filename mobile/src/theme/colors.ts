@@ -18,6 +18,7 @@ export const lightColors = {
   goldWash: '#FEF3C7',
   scrim: 'rgba(0, 0, 0, 0.4)',
   mediaCanvas: '#000000',
+  videoPoster: '#14372A',
   mediaScrim: 'rgba(0, 0, 0, 0.6)',
   /** Text and icons over a photo, a video or an avatar colour. */
   onMedia: '#FFFFFF',
