@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ScreenParams } from './params';
 
@@ -7,10 +6,7 @@ export type TabName = 'Discover' | 'Feed' | 'Requests' | 'Chats' | 'Me';
 
 /** `TabRoot` is the first screen of each tab's stack. */
 export type StackParams = ScreenParams & { TabRoot: undefined };
-export type TabParams = Record<
-  TabName,
-  NavigatorScreenParams<StackParams> | undefined
->;
+export type TabParams = Record<TabName, undefined>;
 export type AppParams = StackParams & TabParams;
 
 export const Stack = createNativeStackNavigator<AppParams>();

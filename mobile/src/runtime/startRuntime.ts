@@ -5,17 +5,32 @@ import { changeLocale } from '../i18n';
 import { persistStore, restoreStore } from '../state/storePersistence';
 import type { Runtime } from './createRuntime';
 
-/** Loads what the phone has stored. It never waits for the network. */
-export async function restoreRuntime(runtime: Runtime): Promise<void> {
-  const { device, store, storage, reportError } = runtime;
-  await runtime.sessionManager.restoreSession();
-  await Promise.all([
-    restoreStore(store, storage),
-    runtime.outboxRepository.restoreEntries(),
-    runtime.offlineCache.restoreQueries().catch(reportError),
-  ]);
+function getPreferredLocale({ store, device }: Runtime) {
   const { locale } = store.getState().preferences;
-  await changeLocale(locale ?? resolveAppLocale(device.info.getLocale()));
+  return locale ?? resolveAppLocale(device.info.getLocale());
+}
+
+function followLocalePreference(runtime: Runtime) {
+  const { store, reportError } = runtime;
+  let { locale } = store.getState().preferences;
+  return store.subscribe(() => {
+    if (locale !== store.getState().preferences.locale) {
+      locale = store.getState().preferences.locale;
+      changeLocale(getPreferredLocale(runtime)).catch(reportError);
+    }
+  });
+}
+
+/** Loads what the phone has stored, without the network. A part that cannot be read is skipped. */
+export async function restoreRuntime(runtime: Runtime): Promise<void> {
+  const { store, storage, reportError } = runtime;
+  await runtime.sessionManager.restoreSession().catch(reportError);
+  await restoreStore(store, storage).catch(reportError);
+  if (store.getState().session.token !== null) {
+    await runtime.outboxRepository.restoreEntries().catch(reportError);
+    await runtime.offlineCache.restoreQueries().catch(reportError);
+  }
+  await changeLocale(getPreferredLocale(runtime)).catch(reportError);
 }
 
 /** Connects a restored runtime to the device's events and storage. Returns the stop function. */
@@ -26,6 +41,7 @@ export function startRuntime(runtime: Runtime): () => void {
   );
   const unsubscribes = [
     () => appStateSubscription.remove(),
+    followLocalePreference(runtime),
     persistStore(store, storage, reportError),
     runtime.offlineCache.persistQueries(),
     device.network.subscribe(isOnline => {

@@ -42,7 +42,6 @@ function throwApiError(error: unknown): never {
 export function createHttpTransport(serverUrl: string): ApiTransport {
   const http = axios.create({
     baseURL: serverUrl + API_PREFIX,
-    paramsSerializer: { indexes: null },
     transitional: { clarifyTimeoutError: true },
   });
   http.interceptors.response.use(undefined, throwApiError);

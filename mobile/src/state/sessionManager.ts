@@ -42,11 +42,12 @@ export function createSessionManager(options: SessionManagerOptions) {
   }
 
   async function startSession(token: string, details: SessionDetails) {
-    await sessionStorage.writeSession(token, details);
     if (store.getState().session.token === null) {
-      // A response for the previous member can arrive after their sign-out.
+      // A late response or an interrupted sign-out can leave data of the previous member.
       options.resetMemberState();
+      await storage.removeByPrefix(MEMBER_KEY_PREFIX);
     }
+    await sessionStorage.writeSession(token, details);
     activateSession(token, details);
   }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { LargeHeader } from '../ui';
 
 interface TabHeaderProps {
   title: string;
@@ -10,10 +11,15 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
   return (
-    <View>
-      <Text role="heading">{title}</Text>
-      <Text>{subtitle}</Text>
-      {actions}
-    </View>
+    <LargeHeader
+      title={title}
+      subtitle={subtitle}
+      actions={
+        <>
+          {actions}
+          <NotificationBell />
+        </>
+      }
+    />
   );
 }

@@ -72,9 +72,6 @@ export function createOutboxRepository(
 
     async restoreEntries() {
       const entries = await storage.readByPrefix<OutboxEntry>(ENTRY_KEY_PREFIX);
-      for (const item of entries.flatMap(entry => entry.media)) {
-        item.uri = device.files.resolveUri(item.uri);
-      }
       store.dispatch(entriesRestored(entries));
     },
 

@@ -1,0 +1,3 @@
+export function Workbench() {
+  return <iframe title="Homefolk" src="/" width={390} height={844} />;
+}

@@ -1,0 +1,54 @@
+const path = require('node:path');
+
+const rootDir = path.resolve(__dirname, '../..');
+
+/** These packages publish ES modules, JSX or Flow, so Babel must transform them. */
+const untranspiledPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  '@tanstack',
+  'immer',
+  'lucide-react-native',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+  'unicode-segmenter',
+  'uuid',
+];
+
+const sharedConfig = {
+  rootDir,
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test/mobile'],
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  transform: {
+    '^.+\\.(js|mjs|ts|tsx)$': [
+      'babel-jest',
+      { configFile: path.join(__dirname, 'babel.config.cjs') },
+    ],
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/mobile/support/setup.ts'],
+};
+
+module.exports = {
+  rootDir,
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      testMatch: ['<rootDir>/test/mobile/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/test/mobile/native/'],
+    },
+  ],
+};
