@@ -1,0 +1,3 @@
+import type { Job } from '../db/jobQueue';
+
+export const accountsJobs: Job<unknown>[] = [];

@@ -1,0 +1,3 @@
+import type { Job } from '../db/jobQueue';
+
+export const feedJobs: Job<unknown>[] = [];

@@ -1,0 +1,3 @@
+import type { RouterFactory } from '../resourceRouter';
+
+export const discoveryRouters: RouterFactory[] = [];
