@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Me, MediaRef } from '@homefolk/contract';
+import type { MediaKind } from '@homefolk/contract/rules/media';
+import type { Context } from '../../server/src/context';
+import { sql } from '../../server/src/db/sql';
+import { attachMedia } from '../../server/src/services/media/attachments';
+import { storeUpload } from '../../server/src/services/media/uploads';
+
+type ProfileField =
+  | 'firstName'
+  | 'birthDate'
+  | 'bio'
+  | 'homeCountry'
+  | 'cultureTags'
+  | 'languages'
+  | 'lookingFor'
+  | 'profession'
+  | 'arrivalYear'
+  | 'appLocale'
+  | 'timeZone'
+  | 'verification'
+  | 'role'
+  | 'paused'
+  | 'privateBrowsing'
+  | 'requestPolicy';
+
+export interface MemberFields extends Pick<Me, ProfileField> {
+  location: { lat: number; lng: number };
+  premiumUntil: Date | null;
+  /** Encoded images. */
+  photos: Buffer[];
+}
+
+const DEFAULT_FIELDS: MemberFields = {
+  firstName: 'Amara',
+  birthDate: '1995-03-14',
+  bio: '',
+  homeCountry: 'NG',
+  cultureTags: [],
+  languages: ['en'],
+  lookingFor: ['friends'],
+  profession: null,
+  arrivalYear: null,
+  appLocale: 'en',
+  timeZone: 'Europe/London',
+  verification: 'none',
+  role: 'member',
+  paused: false,
+  privateBrowsing: false,
+  requestPolicy: 'everyone',
+  location: { lat: 53.4808, lng: -2.2426 },
+  premiumUntil: null,
+  photos: [],
+};
+
+/** Stores `content` as an unattached upload of `ownerId`. */
+export function storeMedia(
+  context: Context,
+  ownerId: string,
+  content: Buffer,
+  kind: MediaKind = 'image',
+): Promise<MediaRef> {
+  return storeUpload(context, {
+    ownerId,
+    kind,
+    key: randomUUID(),
+    async receiveFile(directory) {
+      const path = join(directory, 'upload');
+      await writeFile(path, content);
+      return path;
+    },
+  });
+}
+
+/** Inserts an onboarded member, by default a Nigerian in Manchester, and returns the id. */
+export async function insertMember(
+  context: Context,
+  overrides: Partial<MemberFields> = {},
+): Promise<string> {
+  const member = { ...DEFAULT_FIELDS, ...overrides };
+  const now = context.clock.now();
+  const { id } = await context.db.queryOne<{ id: string }>(sql`
+    INSERT INTO users (
+      first_name, birth_date, bio, home_country, culture_tags, languages, looking_for, profession,
+      arrival_year, app_locale, time_zone, verification, role, paused, private_browsing,
+      request_policy, premium_until, current_country, created_at, onboarded_at, last_active_at
+    ) VALUES (
+      ${member.firstName}, ${member.birthDate}, ${member.bio}, ${member.homeCountry},
+      ${member.cultureTags}, ${member.languages}, ${member.lookingFor}, ${member.profession},
+      ${member.arrivalYear}, ${member.appLocale}, ${member.timeZone}, ${member.verification},
+      ${member.role}, ${member.paused}, ${member.privateBrowsing}, ${member.requestPolicy},
+      ${member.premiumUntil}, 'GB', ${now}, ${now}, ${now}
+    )
+    RETURNING id`);
+  if (member.photos.length > 0) {
+    const photos = await Promise.all(
+      member.photos.map(photo => storeMedia(context, id, photo)),
+    );
+    const photoKeys = photos.map(photo => photo.key);
+    await attachMedia(context, id, photoKeys);
+    await context.db.execute(
+      sql`UPDATE users SET photo_keys = ${photoKeys} WHERE id = ${id}`,
+    );
+  }
+  return id;
+}

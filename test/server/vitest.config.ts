@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  cacheDir: '.cache/vitest',
+  test: {
+    include: ['test/server/**/*.test.ts', 'test/contract/**/*.test.ts'],
+    setupFiles: ['test/server/seedPropertyTests.ts'],
+    // The video worker inherits these arguments, and runs from TypeScript source.
+    execArgv: ['--import', 'tsx'],
+    // Each worker's server opens up to 15 of PostgreSQL's default 100 connections.
+    maxWorkers: 3,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
