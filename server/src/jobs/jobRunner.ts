@@ -12,7 +12,7 @@ import { allJobs } from '.';
 
 const JOB_CONCURRENCY = 4;
 
-function createTask(context: Context, job: Job<unknown>): Task {
+function toWorkerTask(context: Context, job: Job<unknown>): Task {
   return async payload => {
     try {
       await job.run(context, payload);
@@ -44,7 +44,7 @@ export async function startJobRunner(
         logger[level === 'error' ? 'warn' : 'debug'](message),
     ),
     taskList: Object.fromEntries(
-      allJobs.map(job => [job.name, createTask(context, job)]),
+      allJobs.map(job => [job.name, toWorkerTask(context, job)]),
     ),
     parsedCronItems: parseCronItems(
       // The next occurrence replaces a retry.
