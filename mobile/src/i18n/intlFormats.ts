@@ -12,7 +12,12 @@ function memoizeFormat<Options, Format>(
 ) {
   const formats = new Map<string, Format>();
   return (locale: AppLocale, options?: Options): Format => {
-    const cacheKey = JSON.stringify([locale, options]);
+    // A format keeps the time zone in which it was made, and the phone can move to another.
+    const cacheKey = JSON.stringify([
+      locale,
+      options,
+      new Date().getTimezoneOffset(),
+    ]);
     const format =
       formats.get(cacheKey) ?? createFormat(getRegionalTag(locale), options);
     formats.set(cacheKey, format);

@@ -24,6 +24,7 @@ export const sizes = {
   touchTarget: 44,
   search: 48,
   button: 52,
+  header: 56,
   floatingButton: 56,
 } as const;
 

@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDirection } from '../../i18n';
-import { MOTION_DURATION_MS, spacing, useTheme } from '../../theme';
+import { MOTION_DURATION_MS, sizes, spacing, useTheme } from '../../theme';
 import { IconButton, Overlay, Row, Text } from '../ui';
 import type { MediaSource } from './mediaSource';
 import { useViewerGestures } from './useViewerGestures';
@@ -148,7 +148,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   bar: {
     justifyContent: 'space-between',
-    minHeight: 56,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.sm,
   },
 });

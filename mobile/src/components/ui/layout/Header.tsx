@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: sizes.header,
     paddingHorizontal: 6,
     paddingVertical: spacing.xs,
   },

@@ -26,7 +26,7 @@ export function LargeHeader({ title, subtitle, actions }: LargeHeaderProps) {
         >
           {title}
         </Text>
-        <Row gap={isNarrow ? 'xxs' : 'sm'}>{actions}</Row>
+        <Row gap={isNarrow ? 'xs' : 'sm'}>{actions}</Row>
       </Row>
       {subtitle ? <Text color="inkSoft">{subtitle}</Text> : null}
     </View>

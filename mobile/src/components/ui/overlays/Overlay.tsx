@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -44,14 +44,20 @@ export function Overlay({
       coverScreen={false}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
-      backdropColor={colors.scrim}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onRequestClose()}
+          style={[styles.scrim, { backgroundColor: colors.scrim }]}
+        />
+      }
       backdropOpacity={1}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       useNativeDriver
-      onBackdropPress={onRequestClose}
       onBackButtonPress={onRequestClose}
       onModalHide={unmount}
       style={styles.modal}
@@ -71,6 +77,7 @@ export function Overlay({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  scrim: { flex: 1 },
   open: { flex: 1, pointerEvents: 'box-none' },
   // A second tap must not repeat the action that closed the layer.
   closing: { flex: 1, pointerEvents: 'box-only' },

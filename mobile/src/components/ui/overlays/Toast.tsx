@@ -29,7 +29,7 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-/** Sits at the top, clear of the keyboard and of sheets. Without an action, touches pass through it. */
+/** Sits under the header, clear of the keyboard and the main button. Only its action takes touches. */
 export function Toast({
   message,
   kind,
@@ -42,11 +42,14 @@ export function Toast({
 
   return (
     <Animated.View
+      pointerEvents="box-none"
       entering={FadeIn.duration(MOTION_DURATION_MS)}
       style={[
         styles.toast,
-        !action && styles.untouchable,
-        { top: insets.top + spacing.sm, backgroundColor: colors[background] },
+        {
+          top: insets.top + sizes.header + spacing.md,
+          backgroundColor: colors[background],
+        },
       ]}
     >
       <Row
@@ -91,8 +94,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     boxShadow: shadows.floating,
   },
-  untouchable: { pointerEvents: 'none' },
   content: {
+    pointerEvents: 'none',
     flex: 1,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
