@@ -1,3 +1,13 @@
-import { defineRoutes } from '../../routeDefinition';
+import { connectionRoutes } from './connections';
+import { memberProfileRoutes } from './profiles';
+import { requestRoutes } from './requests';
 
-export const connectionsRoutes = defineRoutes({});
+export * from './connections';
+export * from './profiles';
+export * from './requests';
+
+export const connectionsRoutes = {
+  ...memberProfileRoutes,
+  ...requestRoutes,
+  ...connectionRoutes,
+};
