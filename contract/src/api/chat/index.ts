@@ -1,11 +1,15 @@
-import { defineRoutes } from '../../routeDefinition';
+import { channelRoutes } from './channels';
+import { messageHistoryRoutes } from './history';
+import { messageRoutes } from './messages';
 
-export const chatRoutes = defineRoutes({});
+export * from './channels';
+export * from './events';
+export * from './history';
+export * from './message';
+export * from './messages';
 
-export interface ChatServerEvents {
-  'message:deleted': (event: { channelId: string; id: string }) => void;
-}
-
-export interface ChatClientEvents {
-  'channel:join': (event: { channelId: string }) => void;
-}
+export const chatRoutes = {
+  ...channelRoutes,
+  ...messageHistoryRoutes,
+  ...messageRoutes,
+};
