@@ -1,3 +1,12 @@
 import type { Job } from '../db/jobQueue';
+import { revokeAppleGrantsJob } from '../services/accounts/appleGrants';
+import {
+  deleteExpiredSignInDataJob,
+  deleteIdleSessionsJob,
+} from '../services/accounts/expiry';
 
-export const accountsJobs: Job<unknown>[] = [];
+export const accountsJobs: Job<unknown>[] = [
+  deleteExpiredSignInDataJob,
+  deleteIdleSessionsJob,
+  revokeAppleGrantsJob,
+];

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@homefolk/contract/rules/time';
 import { createTransport } from 'nodemailer';
 
-const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
+const SMTP_TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface MailGateway {
   sendMail(mail: { to: string; subject: string; text: string }): Promise<void>;
