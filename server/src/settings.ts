@@ -8,7 +8,7 @@ const commaSeparatedList = z
   .string()
   .transform(value => value.split(',').map(item => item.trim()));
 
-/** Every setting is documented in docs/operations.md. */
+/** Every setting is documented in docs/settings.md. */
 export const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   APP_SECRET: z.string().min(32),

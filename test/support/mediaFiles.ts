@@ -27,9 +27,19 @@ export function createJpeg({
     .toBuffer();
 }
 
+/** An H.264 filler unit (type 12), which decoders skip. */
+function createFillerUnit(byteCount: number): Buffer {
+  const unit = Buffer.alloc(byteCount, 0xff);
+  unit.writeUInt32BE(byteCount - 4);
+  unit.writeUInt8(12, 4);
+  unit.writeUInt8(0x80, byteCount - 1);
+  return unit;
+}
+
 /** Creates a playable H.264 MP4. `location` is an ISO 6709 string, stored as phones store it. */
 export async function createMp4({
   durationSec = 2,
+  bytesPerSec = 8,
   location = '+53.4808-002.2426/',
 } = {}): Promise<Buffer> {
   const target = new BufferTarget();
@@ -47,8 +57,9 @@ export async function createMp4({
     codedHeight: 48,
     description: AVC_CONFIGURATION,
   };
+  const frame = Buffer.concat([AVC_KEY_FRAME, createFillerUnit(bytesPerSec)]);
   for (let second = 0; second < durationSec; second += 1) {
-    await source.add(new EncodedPacket(AVC_KEY_FRAME, 'key', second, 1), {
+    await source.add(new EncodedPacket(frame, 'key', second, 1), {
       decoderConfig,
     });
   }

@@ -17,21 +17,17 @@ export type VideoWorkerResult =
   | { width: number; height: number; durationSec: number }
   | { errorCode: 'unsupported_media' | 'video_too_long' | 'storage_full' };
 
-const DURATION_TOLERANCE_SEC = 0.5;
-
-function openVideo(path: string): Input {
-  return new Input({
-    source: new FilePathSource(path),
-    formats: [MP4, QTFF, WEBM],
-  });
-}
+const DURATION_TOLERANCE_SEC = 1;
 
 /** Copies the primary tracks into a new MP4, which leaves out every tag and metadata track. */
 async function remuxVideo(
   inputPath: string,
   outputPath: string,
 ): Promise<VideoWorkerResult> {
-  const input = openVideo(inputPath);
+  const input = new Input({
+    source: new FilePathSource(inputPath),
+    formats: [MP4, QTFF, WEBM],
+  });
   const videoTrack = await input.getPrimaryVideoTrack();
   if (!videoTrack) {
     return { errorCode: 'unsupported_media' };
@@ -40,6 +36,12 @@ async function remuxVideo(
   const durationSec = await input.computeDuration();
   if (isVideoTooLong(durationSec)) {
     return { errorCode: 'video_too_long' };
+  }
+  const declaredDurationSec = (await input.getDurationFromMetadata()) ?? 0;
+  const isTruncated =
+    declaredDurationSec - durationSec > DURATION_TOLERANCE_SEC;
+  if (isTruncated) {
+    return { errorCode: 'unsupported_media' };
   }
   const conversion = await Conversion.init({
     input,
@@ -56,11 +58,6 @@ async function remuxVideo(
     return { errorCode: 'unsupported_media' };
   }
   await conversion.execute();
-  // The copy of a truncated file ends early without an error.
-  const copiedDurationSec = await openVideo(outputPath).computeDuration();
-  if (durationSec - copiedDurationSec > DURATION_TOLERANCE_SEC) {
-    return { errorCode: 'unsupported_media' };
-  }
   return {
     width: await videoTrack.getDisplayWidth(),
     height: await videoTrack.getDisplayHeight(),
