@@ -1,11 +1,4 @@
-import {
-  expect,
-  goOffline,
-  goOnline,
-  openTab,
-  restartApp,
-  test,
-} from '../support/fixtures';
+import { expect, openTab, test } from '../support/fixtures';
 
 test('each tab opens its first screen', async ({ server, openApp }) => {
   const page = await openApp({ member: await server.createMember() });
@@ -16,12 +9,18 @@ test('each tab opens its first screen', async ({ server, openApp }) => {
       page.getByRole('heading', { name, exact: true }),
     ).toBeVisible();
   }
-  await page.screenshot({ path: '/tmp/shell-1.png' });
-  await goOffline(page);
-  await restartApp(page);
-  await openTab(page, 'Me');
-  console.log(await page.evaluate(() => navigator.onLine));
-  const response = page.waitForResponse('**/api/me');
-  await goOnline(page);
-  console.log((await response).status());
+});
+
+test('the app starts right to left on an Arabic phone', async ({
+  server,
+  openApp,
+}) => {
+  const member = await server.createMember({ appLocale: 'ar' });
+  const page = await openApp({ member, locale: 'ar-SY', width: 390 });
+
+  const firstTabBox = await page
+    .getByRole('tab', { name: 'استكشاف' })
+    .boundingBox();
+
+  expect(firstTabBox?.x).toBeGreaterThan(390 / 2);
 });

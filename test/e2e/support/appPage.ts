@@ -83,6 +83,8 @@ export async function goOffline(page: Page): Promise<void> {
     const fileName = pathname === '/' ? 'index.html' : pathname;
     return route.fulfill({ path: join(PREVIEW_BUILD_DIRECTORY, fileName) });
   });
+  // A page that a route fulfils has no IP address, so it needs this permission to reach the test server.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
 }
 
