@@ -63,6 +63,11 @@ AS $$
       EXISTS (
         SELECT FROM connection_requests
         WHERE status = 'pending' AND (from_id, to_id) IN ((viewer, member), (member, viewer))
+      ) OR EXISTS (
+        -- A request to join an open group is addressed to all of its admins.
+        SELECT FROM connection_requests
+        JOIN channel_members ON channel_id = group_id AND user_id = viewer AND is_admin
+        WHERE status = 'pending' AND from_id = member
       ) AS has_pending_request,
       EXISTS (
         SELECT FROM channel_members AS own
