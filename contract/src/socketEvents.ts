@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import type { ChatClientEvents, ChatServerEvents } from './api/chat';
-import type { ApiErrorBody } from './schemas/error';
+import { chatClientEvents, chatServerEvents } from './api/chat';
+import { apiErrorSchema } from './schemas/error';
+import type { EventListeners, SocketEventTable } from './socketEventDefinition';
 
 export const dataChangedEventSchema = z.object({
   resources: z.array(
@@ -25,11 +26,20 @@ export type DataChangedEvent = z.infer<typeof dataChangedEventSchema>;
 /** A kind of server data. It is also the first element of the app's query keys. */
 export type ResourceName = DataChangedEvent['resources'][number];
 
-export interface ServerEvents extends ChatServerEvents {
-  /** The member's cached copies of these resources are stale. */
-  'data:changed': (event: DataChangedEvent) => void;
-  /** Precedes a server-side disconnect after sign-out, deletion, suspension or a ban. */
-  'session:ended': (event: { error: ApiErrorBody }) => void;
-}
+export const serverEvents = {
+  ...chatServerEvents,
+  'data:changed': {
+    summary: "The member's cached copies of these resources are stale",
+    payload: dataChangedEventSchema,
+  },
+  'session:ended': {
+    summary:
+      'Precedes a server-side disconnect after sign-out, deletion, suspension or a ban',
+    payload: z.object({ error: apiErrorSchema }),
+  },
+} satisfies SocketEventTable;
 
-export type ClientEvents = ChatClientEvents;
+export const clientEvents = chatClientEvents;
+
+export type ServerEvents = EventListeners<typeof serverEvents>;
+export type ClientEvents = EventListeners<typeof clientEvents>;
