@@ -8,7 +8,7 @@ export function useMediaViewer() {
   const { showSheet } = useSheets();
   return useCallback(
     (items: readonly MediaSource[], initialIndex = 0) =>
-      showSheet(close => (
+      void showSheet(close => (
         <MediaViewer
           items={items}
           initialIndex={initialIndex}
