@@ -64,9 +64,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 6,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.field - spacing.xs,
   },
-  label: { flexShrink: 1 },
+  label: { maxWidth: '100%' },
 });
