@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Me, MediaRef } from '@homefolk/contract';
+import type { LocationInput, Me, MediaRef } from '@homefolk/contract';
 import type { MediaKind } from '@homefolk/contract/rules/media';
+import { foldForSearch } from '@homefolk/contract/rules/search';
 import type { Context } from '../../server/src/context';
 import { sql } from '../../server/src/db/sql';
+import { applyLocation } from '../../server/src/services/discovery/applyLocation';
+import { registerCultureTags } from '../../server/src/services/discovery/cultureTags';
 import { attachMedia } from '../../server/src/services/media/attachments';
 import { storeUpload } from '../../server/src/services/media/uploads';
 
@@ -27,8 +30,9 @@ type ProfileField =
   | 'requestPolicy';
 
 export interface MemberFields extends Pick<Me, ProfileField> {
-  location: { lat: number; lng: number };
+  location: LocationInput;
   premiumUntil: Date | null;
+  boostUntil: Date | null;
   /** Encoded images. */
   photos: Buffer[];
 }
@@ -52,6 +56,7 @@ const DEFAULT_FIELDS: MemberFields = {
   requestPolicy: 'everyone',
   location: { lat: 53.4808, lng: -2.2426 },
   premiumUntil: null,
+  boostUntil: null,
   photos: [],
 };
 
@@ -85,15 +90,20 @@ export async function insertMember(
     INSERT INTO users (
       first_name, birth_date, bio, home_country, culture_tags, languages, looking_for, profession,
       arrival_year, app_locale, time_zone, verification, role, paused, private_browsing,
-      request_policy, premium_until, current_country, created_at, onboarded_at, last_active_at
+      folded_profession, request_policy, premium_until, boost_until, created_at, onboarded_at, last_active_at
     ) VALUES (
       ${member.firstName}, ${member.birthDate}, ${member.bio}, ${member.homeCountry},
       ${member.cultureTags}, ${member.languages}, ${member.lookingFor}, ${member.profession},
       ${member.arrivalYear}, ${member.appLocale}, ${member.timeZone}, ${member.verification},
-      ${member.role}, ${member.paused}, ${member.privateBrowsing}, ${member.requestPolicy},
-      ${member.premiumUntil}, 'GB', ${now}, ${now}, ${now}
+      ${member.role}, ${member.paused}, ${member.privateBrowsing},
+      ${member.profession && foldForSearch(member.profession)},
+      ${member.requestPolicy}, ${member.premiumUntil}, ${member.boostUntil}, ${now}, ${now}, ${now}
     )
     RETURNING id`);
+  if (member.cultureTags.length > 0) {
+    await registerCultureTags(context, id, member.cultureTags);
+  }
+  await applyLocation(context, id, member.location);
   if (member.photos.length > 0) {
     const photos = await Promise.all(
       member.photos.map(photo => storeMedia(context, id, photo)),

@@ -1,3 +1,5 @@
-import type { RouterFactory } from '../resourceRouter';
+import { discoverRouter } from './discoverRouter';
+import { filterRouter } from './filterRouter';
+import { locationRouter } from './locationRouter';
 
-export const discoveryRouters: RouterFactory[] = [];
+export const discoveryRouters = [discoverRouter, filterRouter, locationRouter];
