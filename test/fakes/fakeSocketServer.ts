@@ -1,4 +1,9 @@
-import type { ClientEvents, ServerEvents } from '@homefolk/contract';
+import { randomUUID } from 'node:crypto';
+import type {
+  ClientEvents,
+  MessageAck,
+  ServerEvents,
+} from '@homefolk/contract';
 import type {
   SocketFactory,
   SocketOptions,
@@ -75,5 +80,15 @@ export function createFakeSocketServer(): FakeSocketServer {
     },
   };
 
+  const acksByClientId = new Map<string, MessageAck>();
+  server.handleEvent('message:send', ({ clientId }) => {
+    const ack = acksByClientId.get(clientId) ?? {
+      clientId,
+      id: randomUUID(),
+      seq: acksByClientId.size + 1,
+    };
+    acksByClientId.set(clientId, ack);
+    server.emit('message:ack', ack);
+  });
   return server;
 }

@@ -42,7 +42,8 @@ function throwApiError(error: unknown): never {
 export function createHttpTransport(serverUrl: string): ApiTransport {
   const http = axios.create({
     baseURL: serverUrl + API_PREFIX,
-    transitional: { clarifyTimeoutError: true },
+    responseType: 'json',
+    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
   });
   http.interceptors.response.use(undefined, throwApiError);
 

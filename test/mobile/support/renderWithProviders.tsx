@@ -35,7 +35,7 @@ function MemberScope({ children }: ParentProps) {
 }
 
 function TestNavigator() {
-  const { isSignedIn } = useSession();
+  const { isSignedIn, restriction } = useSession();
   const navigator = (
     <NavigationRoot>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -43,7 +43,11 @@ function TestNavigator() {
       </Stack.Navigator>
     </NavigationRoot>
   );
-  return isSignedIn ? <MemberScope>{navigator}</MemberScope> : navigator;
+  return isSignedIn && !restriction ? (
+    <MemberScope>{navigator}</MemberScope>
+  ) : (
+    navigator
+  );
 }
 
 function createWrapper({ dependencies }: TestPhone) {
