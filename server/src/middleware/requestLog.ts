@@ -15,7 +15,11 @@ export function createRequestLog({ logger, metrics }: Context): RequestHandler {
         status: response.statusCode,
       };
       metrics.requestDuration.observe(labels, durationMs / SECOND_MS);
-      logger.info({ ...labels, durationMs: Math.round(durationMs) }, 'request');
+      const level = route.startsWith('/health') ? 'debug' : 'info';
+      logger[level](
+        { ...labels, durationMs: Math.round(durationMs) },
+        'request',
+      );
     });
     next();
   };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoutes } from '../../routeDefinition';
+import { MINUTE_MS } from '../../rules/time';
 
 const healthSchema = z.object({ status: z.literal('ok') });
 
@@ -14,5 +15,7 @@ export const operationsRoutes = defineRoutes({
     summary: 'Liveness: the process responds',
     access: 'public',
     response: healthSchema,
+    // Every phone polls this to detect its network, and a carrier puts thousands behind one address.
+    rateLimit: { maxCount: 1_000_000, windowMs: MINUTE_MS },
   },
 });
