@@ -5,6 +5,7 @@ import { signInRoutes } from './signIn';
 
 export * from './identities';
 export * from './me';
+export * from './profileInput';
 export * from './sessions';
 export * from './signIn';
 

@@ -13,6 +13,7 @@ import {
   timestampSchema,
 } from '../../schemas/common';
 import { mediaRefSchema } from '../../schemas/mediaRef';
+import { onboardingSchema, profileUpdateSchema } from './profileInput';
 
 export const meSchema = z
   .object({
@@ -56,6 +57,18 @@ export const meRoutes = defineRoutes({
   'GET /me': {
     summary: 'The signed-in member',
     access: 'account',
+    response: meSchema,
+  },
+  'POST /me/onboarding': {
+    summary: 'Create the profile. A second call is refused with conflict',
+    access: 'account',
+    body: onboardingSchema,
+    response: meSchema,
+  },
+  'PATCH /me': {
+    summary: 'Change profile fields and privacy controls',
+    access: 'member',
+    body: profileUpdateSchema,
     response: meSchema,
   },
 });

@@ -35,3 +35,14 @@ export async function getMe(context: Context, userId: string): Promise<Me> {
     createdAt: row.createdAt.toISOString(),
   };
 }
+
+/** Returns the member, whose row no other transaction can change until this one ends. */
+export async function lockMe(
+  transaction: Context,
+  userId: string,
+): Promise<Me> {
+  await transaction.db.execute(
+    sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
+  return getMe(transaction, userId);
+}
