@@ -1,3 +1,4 @@
 import type { Job } from '../db/jobQueue';
+import { expireRequestsJob } from '../services/connections/requestExpiry';
 
-export const connectionsJobs: Job<unknown>[] = [];
+export const connectionsJobs: Job<unknown>[] = [expireRequestsJob];

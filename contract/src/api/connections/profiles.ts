@@ -5,6 +5,7 @@ import { HOUR_MS } from '../../rules/time';
 import { idParamsSchema, idSchema } from '../../schemas/common';
 import { mediaRefSchema } from '../../schemas/mediaRef';
 import { memberSummarySchema } from '../../schemas/memberSummary';
+import { distanceBandSchema } from '../discovery';
 
 /** What the viewer can do next with a member. */
 export const relationshipSchema = z.discriminatedUnion('state', [
@@ -39,7 +40,7 @@ export const memberProfileSchema = z
     arrivalYear: z.int().nullable(),
     bornHere: z.boolean(),
     isVerified: z.boolean(),
-    distanceBand: z.enum(['under_5', '5_25', '25_100', 'over_100']).nullable(),
+    distanceBand: distanceBandSchema.nullable(),
     mutualConnectionCount: z.int(),
     mutualConnections: z
       .array(memberSummarySchema)

@@ -19,9 +19,9 @@ CREATE UNIQUE INDEX ON connection_requests (least(from_id, to_id), greatest(from
   WHERE is_open AND to_id IS NOT NULL;
 CREATE UNIQUE INDEX ON connection_requests (from_id, group_id) WHERE is_open AND group_id IS NOT NULL;
 CREATE INDEX ON connection_requests (from_id, to_id);
-CREATE INDEX ON connection_requests (from_id, created_at, id) WHERE is_open;
-CREATE INDEX ON connection_requests (to_id, status, created_at, id);
-CREATE INDEX ON connection_requests (group_id, status, created_at, id) WHERE group_id IS NOT NULL;
+CREATE INDEX ON connection_requests (from_id) WHERE is_open;
+CREATE INDEX ON connection_requests (to_id, status);
+CREATE INDEX ON connection_requests (group_id, status) WHERE group_id IS NOT NULL;
 CREATE INDEX ON connection_requests (created_at) WHERE is_open;
 
 -- The requests that a member has sent in their latest day.

@@ -1,3 +1,9 @@
-import type { RouterFactory } from '../resourceRouter';
+import { connectionRouter } from './connections';
+import { memberProfileRouter } from './profiles';
+import { requestRouter } from './requests';
 
-export const connectionsRouters: RouterFactory[] = [];
+export const connectionsRouters = [
+  memberProfileRouter,
+  requestRouter,
+  connectionRouter,
+];

@@ -1,3 +1,12 @@
-import type { RouterFactory } from '../resourceRouter';
+import { groupRouter } from './groups';
+import { groupInvitationRouter } from './invitations';
+import { groupMemberRouter } from './members';
+import { openGroupRouter } from './openGroups';
 
-export const groupsRouters: RouterFactory[] = [];
+// /groups/open must be matched before /groups/:id.
+export const groupsRouters = [
+  openGroupRouter,
+  groupRouter,
+  groupMemberRouter,
+  groupInvitationRouter,
+];

@@ -1,0 +1,136 @@
+import type { Connection, Page } from '@homefolk/contract';
+import { foldForSearch } from '@homefolk/contract/rules/search';
+import { ApiError } from '../../apiError';
+import type { Context } from '../../context';
+import { emptySql, sql, type Sql } from '../../db/sql';
+import {
+  selectMemberSummary,
+  toMemberSummary,
+  type MemberSummaryRow,
+} from '../members/memberSummary';
+import { createPaginator } from '../pagination';
+import { getTimePosition, isOlderThan, type TimePosition } from './newestFirst';
+
+const PAGE_SIZE = 30;
+
+const paginator = createPaginator<TimePosition>('connections');
+
+interface ConnectionRow extends Omit<Connection, 'createdAt' | 'member'> {
+  createdAt: Date;
+  member: MemberSummaryRow;
+}
+
+/** The FROM and WHERE clauses for the connections that `viewerId` may see. */
+function fromVisibleConnections(viewerId: string): Sql {
+  return sql`
+    FROM member_connections AS connection
+    WHERE connection.user_id = ${viewerId}
+      AND (SELECT shows_content FROM member_visibility(${viewerId}, connection.member_id))`;
+}
+
+function selectConnections(viewerId: string): Sql {
+  return sql`
+    SELECT id, user_a, user_b, chat_channel_id, created_at,
+      ${selectMemberSummary(viewerId, sql`connection.member_id`)} AS member
+    ${fromVisibleConnections(viewerId)}`;
+}
+
+function toConnection(context: Context, row: ConnectionRow): Connection {
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    member: toMemberSummary(context, row.member),
+  };
+}
+
+export async function getConnection(
+  context: Context,
+  viewerId: string,
+  memberId: string,
+): Promise<Connection | undefined> {
+  const row = await context.db.queryOptional<ConnectionRow>(
+    sql`${selectConnections(viewerId)} AND connection.member_id = ${memberId}`,
+  );
+  return row && toConnection(context, row);
+}
+
+/** Names are compared here, because PostgreSQL has no equivalent of `foldForSearch`. */
+async function findConnectedIdsByName(
+  { db }: Context,
+  viewerId: string,
+  searchText: string,
+): Promise<string[]> {
+  const members = await db.query<{ id: string; firstName: string }>(sql`
+    SELECT users.id, users.first_name
+    FROM member_connections
+    JOIN users ON users.id = member_id
+    WHERE user_id = ${viewerId}`);
+  const foldedText = foldForSearch(searchText);
+  return members
+    .filter(member => foldForSearch(member.firstName).includes(foldedText))
+    .map(member => member.id);
+}
+
+export async function listConnections(
+  context: Context,
+  viewerId: string,
+  { q, cursor }: { q?: string; cursor?: string },
+): Promise<Page<Connection>> {
+  const position = paginator.decodeCursor(context, cursor);
+  const nameFilter = q
+    ? sql`AND connection.member_id = ANY (${await findConnectedIdsByName(context, viewerId, q)})`
+    : emptySql;
+  const rows = await context.db.query<ConnectionRow>(sql`
+    ${selectConnections(viewerId)} ${nameFilter} AND ${isOlderThan(sql`created_at, id`, position)}
+    ORDER BY created_at DESC, id DESC
+    LIMIT ${PAGE_SIZE + 1}`);
+  return paginator.createPage(context, {
+    rows,
+    pageSize: PAGE_SIZE,
+    getPosition: row => getTimePosition(row),
+    toItem: row => toConnection(context, row),
+  });
+}
+
+/** Throws `not_connected` unless each of the distinct `memberIds` is a connection of `viewerId`. */
+export async function requireConnections(
+  { db }: Context,
+  viewerId: string,
+  memberIds: readonly string[],
+): Promise<void> {
+  const { count } = await db.queryOne<{ count: number }>(
+    sql`SELECT count(*) ${fromVisibleConnections(viewerId)} AND connection.member_id = ANY (${memberIds})`,
+  );
+  if (count < memberIds.length) {
+    throw new ApiError(
+      'not_connected',
+      'Each of memberIds must be a connection of the caller',
+    );
+  }
+}
+
+export function notifyConnectionChanged(
+  { realtime }: Context,
+  pair: [string, string],
+): void {
+  realtime.notifyDataChanged(pair, [
+    'connections',
+    'profiles',
+    'channels',
+    'requests',
+  ]);
+}
+
+/** Idempotent. The direct channel stays readable, and is reused if the two connect again. */
+export async function removeConnection(
+  context: Context,
+  userId: string,
+  otherId: string,
+): Promise<void> {
+  const removedCount = await context.db.execute(sql`
+    DELETE FROM connections
+    WHERE (user_a, user_b) IN ((${userId}, ${otherId}), (${otherId}, ${userId}))`);
+  if (removedCount > 0) {
+    notifyConnectionChanged(context, [userId, otherId]);
+  }
+}

@@ -1,0 +1,15 @@
+import type { Context } from '../../context';
+import { sql } from '../../db/sql';
+
+/**
+ * Serializes the requests, connections and blocks of `userIds` until the transaction ends.
+ * Take this lock before a group's lock. The id order prevents deadlocks between pairs.
+ */
+export async function lockMembers(
+  { db }: Context,
+  userIds: readonly string[],
+): Promise<void> {
+  await db.execute(
+    sql`SELECT FROM users WHERE id = ANY (${userIds}) ORDER BY id FOR NO KEY UPDATE`,
+  );
+}

@@ -1,0 +1,37 @@
+import type { Context } from '../../context';
+import { sql } from '../../db/sql';
+import { removeConnection } from './connections';
+import { lockMembers } from './memberLock';
+import { isAddressedTo } from './requestQueries';
+import { cancelRequests, setRequestStatus } from './requestStatus';
+
+/**
+ * Removes the connection, the open requests and the group invitations between two members. Call it
+ * in the transaction that stores a block: the lock orders it against a concurrent acceptance.
+ */
+export async function severPair(
+  transaction: Context,
+  userId: string,
+  otherId: string,
+): Promise<void> {
+  await lockMembers(transaction, [userId, otherId]);
+  await removeConnection(transaction, userId, otherId);
+  await cancelRequests(
+    transaction,
+    'withdrawn',
+    sql`(request.from_id = ${userId} AND ${isAddressedTo(otherId)})
+      OR (request.from_id = ${otherId} AND ${isAddressedTo(userId)})`,
+  );
+}
+
+/** Ends every open request from or to a member who deletes their account. */
+export async function cancelMemberRequests(
+  transaction: Context,
+  userId: string,
+): Promise<void> {
+  await setRequestStatus(
+    transaction,
+    'withdrawn',
+    sql`request.from_id = ${userId} OR request.to_id = ${userId}`,
+  );
+}

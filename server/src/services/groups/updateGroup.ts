@@ -1,0 +1,85 @@
+import type { Group, GroupChanges } from '@homefolk/contract';
+import { runInTransaction, type Context } from '../../context';
+import { sql } from '../../db/sql';
+import { writeSystemLines } from '../chat/systemLines';
+import { attachMedia, restrictMedia } from '../media/attachments';
+import { getGroup } from './getGroup';
+import {
+  lockGroup,
+  lockGroupAsAdmin,
+  notifyGroupChanged,
+  type LockedGroup,
+} from './groupLock';
+import { createListing, removeListing } from './listings';
+
+async function saveGroupContent(
+  transaction: Context,
+  group: LockedGroup,
+  { name = group.name, photoKey = group.photoKey, description }: GroupChanges,
+): Promise<void> {
+  await transaction.db.execute(
+    sql`UPDATE channels SET name = ${name}, photo_key = ${photoKey} WHERE id = ${group.id}`,
+  );
+  if (description !== undefined) {
+    await transaction.db.execute(
+      sql`UPDATE groups SET description = ${description} WHERE id = ${group.id}`,
+    );
+  }
+  if (group.photoKey && group.photoKey !== photoKey) {
+    await restrictMedia(transaction, [group.photoKey]);
+  }
+  notifyGroupChanged(transaction, group.memberIds);
+}
+
+export function updateGroup(
+  context: Context,
+  adminId: string,
+  groupId: string,
+  changes: GroupChanges,
+): Promise<Group> {
+  return runInTransaction(context, async transaction => {
+    const group = await lockGroupAsAdmin(transaction, groupId, adminId);
+    const { name = group.name, photoKey = group.photoKey, listed } = changes;
+    const line = { channelId: groupId, actorId: adminId };
+
+    if (photoKey && photoKey !== group.photoKey) {
+      await attachMedia(transaction, adminId, [photoKey], ['image']);
+    }
+    await saveGroupContent(transaction, group, changes);
+    if (name !== group.name) {
+      await writeSystemLines(transaction, { ...line, event: 'group_renamed' });
+    }
+    if (photoKey !== group.photoKey) {
+      await writeSystemLines(transaction, {
+        ...line,
+        event: 'group_photo_changed',
+      });
+    }
+    if (listed === true) {
+      await createListing(transaction, groupId, adminId);
+    } else if (listed === false) {
+      await removeListing(transaction, groupId);
+    }
+    return getGroup(transaction, adminId, groupId);
+  });
+}
+
+/** A moderator's "remove content". The members and the messages stay. Does nothing for a deleted group. */
+export async function clearGroupContent(
+  transaction: Context,
+  groupId: string,
+): Promise<void> {
+  if (
+    await transaction.db.queryOptional(
+      sql`SELECT FROM groups WHERE id = ${groupId}`,
+    )
+  ) {
+    const group = await lockGroup(transaction, groupId);
+    await saveGroupContent(transaction, group, {
+      name: '',
+      photoKey: null,
+      description: '',
+    });
+    await removeListing(transaction, groupId);
+  }
+}
