@@ -13,16 +13,21 @@ const STATE_ROOT_DIRECTORY = fileURLToPath(
   new URL('../../.cache/dev', import.meta.url),
 );
 
+function getStateDirectory(databaseUrl: string): string {
+  return join(STATE_ROOT_DIRECTORY, basename(new URL(databaseUrl).pathname));
+}
+
+export async function removeDevState(databaseUrl: string): Promise<void> {
+  await dropDatabase(databaseUrl);
+  await rm(getStateDirectory(databaseUrl), { recursive: true, force: true });
+}
+
 /** Prepares the database, and the media directory and secret that belong to it. */
 export async function prepareDevState(isReset: boolean) {
   const databaseUrl = getDevDatabaseUrl();
-  const directory = join(
-    STATE_ROOT_DIRECTORY,
-    basename(new URL(databaseUrl).pathname),
-  );
+  const directory = getStateDirectory(databaseUrl);
   if (isReset) {
-    await dropDatabase(databaseUrl);
-    await rm(directory, { recursive: true, force: true });
+    await removeDevState(databaseUrl);
   }
   await createDatabaseIfMissing(databaseUrl);
 

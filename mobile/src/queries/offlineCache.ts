@@ -1,4 +1,9 @@
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import {
+  focusManager,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { isApiError } from '../services/apiError';
 import { MEMBER_KEY_PREFIX, type JsonStorage } from '../services/jsonStorage';
 
@@ -10,7 +15,7 @@ declare module '@tanstack/react-query' {
 
 const QUERY_KEY_PREFIX = `${MEMBER_KEY_PREFIX}query:`;
 const MAX_QUERIES_PER_RESOURCE = 30;
-const WRITE_INTERVAL_MS = 1000;
+const WRITE_DELAY_MS = 1000;
 
 /** At most 1.2 MB in UTF-8. Android cannot read a stored value over 2 MB. */
 const MAX_JSON_LENGTH = 400_000;
@@ -46,6 +51,13 @@ export function createPersistenceOptions<Data>(
   return { gcTime: Infinity, meta: { selectPersistedData } };
 }
 
+function getPersistedData({ state, meta }: Query): unknown {
+  const isWithdrawn = isApiError(state.error, 'not_found', 'forbidden');
+  return state.data === undefined || isWithdrawn
+    ? undefined
+    : meta?.selectPersistedData?.(state.data);
+}
+
 /** Stores each persisted query as a value of its own. */
 export function createOfflineCache(options: OfflineCacheOptions) {
   const { queryClient, storage, appVersion, isSignedIn, onError } = options;
@@ -62,23 +74,20 @@ export function createOfflineCache(options: OfflineCacheOptions) {
       .invalidate();
   }
 
-  async function writeQuery(query: Query) {
-    const { queryKey, queryHash, state, meta } = query;
+  async function writeQuery(queryHash: string) {
     const storageKey = QUERY_KEY_PREFIX + queryHash;
-    const isAvailable =
-      isSignedIn() &&
-      state.data !== undefined &&
-      queryCache.get(queryHash) === query &&
-      !isApiError(state.error, 'not_found', 'forbidden');
-    const data = isAvailable
-      ? meta?.selectPersistedData?.(state.data)
-      : undefined;
-    if (data === undefined || !fitsOfflineCache(data)) {
+    const query = isSignedIn() ? queryCache.get(queryHash) : undefined;
+    const data = query && getPersistedData(query);
+    if (!query || data === undefined || !fitsOfflineCache(data)) {
       return storage.removeValue(storageKey);
     }
-    const updatedAt = state.dataUpdatedAt;
-    const value = { appVersion, queryKey, queryHash, updatedAt, data };
-    return storage.writeValue(storageKey, value satisfies PersistedQuery);
+    return storage.writeValue(storageKey, {
+      appVersion,
+      queryKey: query.queryKey,
+      queryHash,
+      updatedAt: query.state.dataUpdatedAt,
+      data,
+    } satisfies PersistedQuery);
   }
 
   return {
@@ -105,38 +114,35 @@ export function createOfflineCache(options: OfflineCacheOptions) {
       }
     },
 
-    /** Writes each changed query, throttled to one write per interval. Returns the stop function. */
+    /** Writes changed queries in batches, and before the app leaves the foreground. Returns the stop function. */
     persistQueries() {
-      const throttleTimers = new Map<Query, ReturnType<typeof setTimeout>>();
-      const changedQueries = new Set<Query>();
+      const changedHashes = new Set<string>();
+      let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
-      function writeThrottled(query: Query) {
-        if (throttleTimers.has(query)) {
-          changedQueries.add(query);
-          return;
-        }
-        writeQuery(query).catch(onError);
-        const timer = setTimeout(() => {
-          throttleTimers.delete(query);
-          if (changedQueries.delete(query)) {
-            writeThrottled(queryCache.get(query.queryHash) ?? query);
-          }
-        }, WRITE_INTERVAL_MS);
-        throttleTimers.set(query, timer);
+      function flushChanges() {
+        clearTimeout(flushTimer);
+        flushTimer = undefined;
+        changedHashes.forEach(queryHash =>
+          writeQuery(queryHash).catch(onError),
+        );
+        changedHashes.clear();
       }
 
-      const unsubscribe = queryCache.subscribe(event => {
+      const unsubscribeFromFocus = focusManager.subscribe(flushChanges);
+      const unsubscribeFromCache = queryCache.subscribe(event => {
         const hasChanged =
           event.type === 'removed' ||
           (event.type === 'updated' &&
             ['success', 'error'].includes(event.action.type));
         if (hasChanged && event.query.meta?.selectPersistedData) {
-          writeThrottled(event.query);
+          changedHashes.add(event.query.queryHash);
+          flushTimer ??= setTimeout(flushChanges, WRITE_DELAY_MS);
         }
       });
       return () => {
-        unsubscribe();
-        throttleTimers.forEach(timer => clearTimeout(timer));
+        unsubscribeFromFocus();
+        unsubscribeFromCache();
+        flushChanges();
       };
     },
   };

@@ -1,5 +1,4 @@
-import { chatOutboxSenders } from '../queries/chat/outboxSenders';
-import { feedOutboxSenders } from '../queries/feed/outboxSenders';
+import { findOutboxSender } from '../queries/findOutboxSender';
 import {
   createOfflineCache,
   createPersistenceOptions,
@@ -15,16 +14,6 @@ import { createOutboxRepository } from '../state/outbox/outboxRepository';
 import { createSessionManager } from '../state/sessionManager';
 import { createAppStore } from '../state/store';
 import type { AppDependencies } from './appDependencies';
-
-function findOutboxSender(kind: string) {
-  const sender = [...chatOutboxSenders, ...feedOutboxSenders].find(
-    candidate => candidate.kind === kind,
-  );
-  if (!sender) {
-    throw new Error(`No outbox sender is registered for kind "${kind}"`);
-  }
-  return sender;
-}
 
 /** Constructs the app's long-lived objects, without side effects. */
 export function createRuntime(dependencies: AppDependencies) {

@@ -3,6 +3,7 @@ import {
   expect,
   goOffline,
   goOnline,
+  openTab,
   restartApp,
   test,
 } from '../support/fixtures';
@@ -58,4 +59,19 @@ test('a session that was revoked while the phone was offline ends on reconnect',
   await goOnline(page);
 
   await expect.poll(() => listMemberKeys(page)).toEqual([]);
+});
+
+test('a request without a response times out and offers Retry', async ({
+  server,
+  openApp,
+}) => {
+  const member = await server.createMember();
+  const page = await openApp({ member });
+  await page.route('**/api/feed*', () => {});
+
+  await openTab(page, 'Feed');
+
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({
+    timeout: 60_000,
+  });
 });

@@ -70,6 +70,7 @@ describe('after a cold start without a network', () => {
       phone,
     );
     await waitFor(() => expect(result.current).toEqual(['hi']));
+    await waitFor(() => expect(readStorageText(phone)).toContain('["hi"]'));
     const { values } = phone.device.storage;
     for (const [key, json] of values) {
       if (key.includes('messages')) {

@@ -46,13 +46,16 @@ test("a refusal keeps the server's error body", async () => {
   });
 });
 
-test("a proxy's error page is reported as unavailable", async () => {
+test.each([
+  [502, 'unavailable'],
+  [413, 'payload_too_large'],
+])("a proxy's %i page is reported as %s", async (status, code) => {
   const { transport } = await startFaultyServer((_request, response) =>
-    response.writeHead(502).end('<h1>Bad Gateway</h1>'),
+    response.writeHead(status).end('<h1>Error</h1>'),
   );
 
   await expect(transport.sendRequest(meRequest)).rejects.toMatchObject({
-    code: 'unavailable',
+    code,
   });
 });
 

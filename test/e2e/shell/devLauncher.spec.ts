@@ -1,0 +1,122 @@
+import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
+import { expect, test } from '@playwright/test';
+import { getDevDatabaseUrl, replaceDatabaseName } from '../../../dev/database';
+import { removeDevState } from '../../../dev/launcher/devState';
+import { findFreePort } from '../../support/serverProcess';
+import { getPreviewUrl } from '../support/previewBuild';
+
+function spawnLauncher(variables: Record<string, string>) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/index.ts'], {
+    env: {
+      ...process.env,
+      NODE_ENV: 'development',
+      PORT: '0',
+      PREVIEW_PORT: '0',
+      ...variables,
+    },
+  });
+
+  async function readUrl() {
+    for await (const line of createInterface(child.stdout)) {
+      const [, url] = line.split('Homefolk is running at ');
+      if (url) {
+        return url;
+      }
+    }
+    throw new Error(`The launcher exited: ${(await exit).errorOutput}`);
+  }
+
+  const exit = Promise.all([once(child, 'exit'), text(child.stderr)]).then(
+    ([[exitCode], errorOutput]) => ({ exitCode, errorOutput }),
+  );
+  return { child, readUrl, exit };
+}
+
+test.describe('on a database that does not exist yet', () => {
+  test.describe.configure({ mode: 'serial' });
+  const databaseUrl = replaceDatabaseName(
+    getDevDatabaseUrl(),
+    `homefolk_test_${randomBytes(6).toString('hex')}`,
+  );
+  let launcher: ReturnType<typeof spawnLauncher>;
+  let url: string;
+
+  test.beforeAll(async () => {
+    test.setTimeout(300_000);
+    launcher = spawnLauncher({ DATABASE_URL: databaseUrl });
+    url = await launcher.readUrl();
+  });
+
+  test.afterAll(async () => {
+    launcher.child.kill('SIGKILL');
+    await removeDevState(databaseUrl);
+  });
+
+  test('two browser tabs sign in as two test logins', async ({ context }) => {
+    test.slow();
+    const apps = [];
+    for (const name of ['Amara', 'Tunde']) {
+      const page = await context.newPage();
+      await page.goto(url);
+      await page.getByRole('button', { name }).click();
+      const app = page.frameLocator('iframe');
+      await app
+        .getByRole('tab', { name: 'Me', exact: true })
+        .click({ timeout: 120_000 });
+      apps.push({ name, app });
+    }
+
+    for (const { name, app } of apps) {
+      await expect(app.getByRole('button', { name }).first()).toBeVisible();
+    }
+  });
+
+  test("a sign-in code arrives in the panel's inbox", async ({ page }) => {
+    await page.goto(url);
+    const app = page.frameLocator('iframe');
+
+    await app.getByRole('button', { name: 'Continue with e-mail' }).click();
+    await app.getByRole('textbox').fill('newcomer@example.com');
+    await app.getByRole('textbox').press('Enter');
+
+    await expect(
+      page.getByRole('region', { name: 'Inbox' }).getByRole('button'),
+    ).toHaveText(/^\d{6}$/);
+  });
+
+  test('Ctrl-C ends every service', async () => {
+    launcher.child.kill('SIGINT');
+
+    expect(await launcher.exit).toMatchObject({ exitCode: 0 });
+  });
+});
+
+test('a busy port gets a one-line message that names the setting', async () => {
+  const { exit } = spawnLauncher({
+    PREVIEW_PORT: new URL(getPreviewUrl()).port,
+  });
+
+  expect(await exit).toEqual({
+    exitCode: 1,
+    errorOutput: expect.stringMatching(
+      /^Port \d+ is in use.*PREVIEW_PORT.*\n$/,
+    ),
+  });
+});
+
+test('an unreachable database gets a one-line message that names the setting', async () => {
+  const { exit } = spawnLauncher({
+    DATABASE_URL: `postgres://127.0.0.1:${await findFreePort()}/homefolk`,
+  });
+
+  expect(await exit).toEqual({
+    exitCode: 1,
+    errorOutput: expect.stringMatching(
+      /^Cannot connect to PostgreSQL.*DATABASE_URL.*\n$/,
+    ),
+  });
+});
