@@ -21,6 +21,7 @@ type ProfileField =
   | 'lookingFor'
   | 'profession'
   | 'arrivalYear'
+  | 'bornHere'
   | 'appLocale'
   | 'timeZone'
   | 'verification'
@@ -47,6 +48,7 @@ const DEFAULT_FIELDS: MemberFields = {
   lookingFor: ['friends'],
   profession: null,
   arrivalYear: null,
+  bornHere: false,
   appLocale: 'en',
   timeZone: 'Europe/London',
   verification: 'none',
@@ -88,16 +90,18 @@ export async function insertMember(
   const now = context.clock.now();
   const { id } = await context.db.queryOne<{ id: string }>(sql`
     INSERT INTO users (
-      first_name, birth_date, bio, home_country, culture_tags, languages, looking_for, profession,
-      arrival_year, app_locale, time_zone, verification, role, paused, private_browsing,
-      folded_profession, request_policy, premium_until, boost_until, created_at, onboarded_at, last_active_at
+      first_name, birth_date, bio, home_country, culture_tags, languages, looking_for,
+      profession, folded_profession, arrival_year, born_here, app_locale, time_zone,
+      verification, role, paused, private_browsing, request_policy, premium_until, boost_until,
+      created_at, onboarded_at, last_active_at
     ) VALUES (
       ${member.firstName}, ${member.birthDate}, ${member.bio}, ${member.homeCountry},
-      ${member.cultureTags}, ${member.languages}, ${member.lookingFor}, ${member.profession},
-      ${member.arrivalYear}, ${member.appLocale}, ${member.timeZone}, ${member.verification},
-      ${member.role}, ${member.paused}, ${member.privateBrowsing},
-      ${member.profession && foldForSearch(member.profession)},
-      ${member.requestPolicy}, ${member.premiumUntil}, ${member.boostUntil}, ${now}, ${now}, ${now}
+      ${member.cultureTags}, ${member.languages}, ${member.lookingFor},
+      ${member.profession}, ${member.profession && foldForSearch(member.profession)},
+      ${member.arrivalYear}, ${member.bornHere}, ${member.appLocale}, ${member.timeZone},
+      ${member.verification}, ${member.role}, ${member.paused}, ${member.privateBrowsing},
+      ${member.requestPolicy}, ${member.premiumUntil}, ${member.boostUntil},
+      ${now}, ${now}, ${now}
     )
     RETURNING id`);
   if (member.cultureTags.length > 0) {

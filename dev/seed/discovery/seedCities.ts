@@ -1,0 +1,26 @@
+export const SEED_CITIES = {
+  Barcelona: { lat: 41.389, lng: 2.159, timeZone: 'Europe/Madrid' },
+  Berlin: { lat: 52.52, lng: 13.405, timeZone: 'Europe/Berlin' },
+  Birmingham: { lat: 52.481, lng: -1.9, timeZone: 'Europe/London' },
+  Chicago: { lat: 41.85, lng: -87.7, timeZone: 'America/Chicago' },
+  Dubai: { lat: 25.15, lng: 55.3, timeZone: 'Asia/Dubai' },
+  Hamburg: { lat: 53.551, lng: 9.993, timeZone: 'Europe/Berlin' },
+  Kraków: { lat: 50.061, lng: 19.937, timeZone: 'Europe/Warsaw' },
+  Leeds: { lat: 53.796, lng: -1.548, timeZone: 'Europe/London' },
+  Leipzig: { lat: 51.34, lng: 12.371, timeZone: 'Europe/Berlin' },
+  Lisbon: { lat: 38.74, lng: -9.15, timeZone: 'Europe/Lisbon' },
+  Liverpool: { lat: 53.411, lng: -2.978, timeZone: 'Europe/London' },
+  Łódź: { lat: 51.771, lng: 19.474, timeZone: 'Europe/Warsaw' },
+  London: { lat: 51.507, lng: -0.128, timeZone: 'Europe/London' },
+  Madrid: { lat: 40.417, lng: -3.704, timeZone: 'Europe/Madrid' },
+  Manchester: { lat: 53.481, lng: -2.243, timeZone: 'Europe/London' },
+  Paris: { lat: 48.853, lng: 2.349, timeZone: 'Europe/Paris' },
+  Porto: { lat: 41.15, lng: -8.611, timeZone: 'Europe/Lisbon' },
+  Potsdam: { lat: 52.399, lng: 13.066, timeZone: 'Europe/Berlin' },
+  Sheffield: { lat: 53.383, lng: -1.466, timeZone: 'Europe/London' },
+  Toronto: { lat: 43.7, lng: -79.416, timeZone: 'America/Toronto' },
+  Vancouver: { lat: 49.25, lng: -123.119, timeZone: 'America/Vancouver' },
+  Warsaw: { lat: 52.23, lng: 21.012, timeZone: 'Europe/Warsaw' },
+};
+
+export type SeedCityName = keyof typeof SEED_CITIES;
