@@ -35,3 +35,11 @@ export function isPostEmpty(post: {
 }): boolean {
   return post.text.trim() === '' && post.mediaCount === 0 && !post.isMeetup;
 }
+
+/** A meetup takes guests until it starts or is cancelled. */
+export function isMeetupOpen(
+  meetup: { startsAt: string; isCancelled: boolean },
+  now: Date,
+): boolean {
+  return !meetup.isCancelled && new Date(meetup.startsAt) > now;
+}

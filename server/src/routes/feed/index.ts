@@ -1,3 +1,11 @@
-import type { RouterFactory } from '../resourceRouter';
+import { commentRouter } from './commentRouter';
+import { meetupRouter } from './meetupRouter';
+import { postRouter } from './postRouter';
+import { savedPostRouter } from './savedPostRouter';
 
-export const feedRouters: RouterFactory[] = [];
+export const feedRouters = [
+  postRouter,
+  commentRouter,
+  meetupRouter,
+  savedPostRouter,
+];

@@ -1,0 +1,19 @@
+import { sql, type Sql } from '../../db/sql';
+
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
+/** A row's sort key in a list that is ordered by a time, then by id. */
+export interface Position {
+  id: string;
+  sortedAt: Date | string;
+}
+
+/** A condition for a descending list. `columns` names the time and the id. */
+export function isBeforePosition(columns: Sql, position?: Position): Sql {
+  return sql`(${columns}) < (${position?.sortedAt ?? 'infinity'}, ${position?.id ?? NIL_UUID})`;
+}
+
+/** A condition for an ascending list. `columns` names the time and the id. */
+export function isAfterPosition(columns: Sql, position?: Position): Sql {
+  return sql`(${columns}) > (${position?.sortedAt ?? '-infinity'}, ${position?.id ?? NIL_UUID})`;
+}
