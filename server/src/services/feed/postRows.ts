@@ -1,4 +1,4 @@
-import type { Meetup, Page, Post } from '@homefolk/contract';
+import type { Page, Post } from '@homefolk/contract';
 import { requireFound } from '../../apiError';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
