@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sql } from '../../../server/src/db/sql';
 import { connectMembers } from '../../support/connections';
+import { BERLIN, setFilters } from '../../support/discovery';
 import { createPost, getPost, listFeedPostIds } from '../../support/feed';
 import { setUpServer } from '../setUpServer';
 import {
@@ -10,8 +11,6 @@ import {
   deletePost,
   setMemberStatus,
 } from './fixtures';
-
-const BERLIN = { lat: 52.52, lng: 13.405 };
 
 const server = await setUpServer();
 
@@ -35,9 +34,7 @@ describe('community', () => {
       await server.createMember({ homeCountry: 'NE', cultureTags: ['hausa'] }),
     );
 
-    await viewer.api.request('PATCH /me/filters', {
-      body: { homeCountryOnly: true },
-    });
+    await setFilters(viewer, { homeCountryOnly: true });
 
     expect(await listFeedPostIds(viewer)).toEqual([]);
   });
@@ -96,9 +93,7 @@ describe('filters', () => {
   test("verified-only follows the author's current badge", async () => {
     const [author, viewer] = await createMembers(server, 2);
     const post = await createPost(author);
-    await viewer.api.request('PATCH /me/filters', {
-      body: { verifiedOnly: true },
-    });
+    await setFilters(viewer, { verifiedOnly: true });
     expect(await listFeedPostIds(viewer)).toEqual([]);
 
     await server.context.db.execute(

@@ -24,12 +24,9 @@ export async function createFeedFilter(
 ): Promise<FeedFilter> {
   const viewer = await db.queryOne<ViewerRow>(sql`
     SELECT current_country, show_verified_only,
-      community_keys(
-        home_country, CASE WHEN filter_prefs.home_country_only THEN '{}' ELSE users.culture_tags END
-      ) AS community_keys
+      community_keys(home_country, CASE WHEN home_country_only THEN '{}' ELSE culture_tags END) AS community_keys
     FROM users
-    LEFT JOIN filter_prefs ON filter_prefs.user_id = users.id
-    WHERE users.id = ${viewerId}`);
+    WHERE id = ${viewerId}`);
   return {
     communityKeys: viewer.communityKeys,
     // Each combination is a statement of its own, so that its cached plan can use a partial index.
