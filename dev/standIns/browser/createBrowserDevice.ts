@@ -1,6 +1,7 @@
 import { version } from '../../../mobile/package.json';
 import type { Device, DeviceInfo } from '../../../mobile/src/device';
 import { createLocalBilling } from '../localBilling';
+import { createLocalIdentitySignIns } from '../localIdentitySignIn';
 import {
   createLocalPushGateway,
   type LocalPushGateway,
@@ -83,6 +84,7 @@ export async function createBrowserDevice(): Promise<BrowserDevice> {
     crashReporter: { setUserId: () => {}, recordError: console.error },
     generateUuid,
     CityMap,
+    ...createLocalIdentitySignIns(tabId, generateUuid),
     pushGateway: createLocalPushGateway(tabId),
     billing: createLocalBilling({
       info,

@@ -6,14 +6,13 @@ import { phoneFonts } from '../theme/fonts';
 import { readBuildSettings } from './buildSettings';
 import { createNativeDevice } from './createNativeDevice';
 
-type VendorAdapters = Pick<Device, 'pushGateway' | 'billing'>;
-
+/** `adapters` adds what has no native adapter here, such as `pushGateway` and `billing`. */
 export function createPhoneDependencies(
-  vendorAdapters: VendorAdapters,
+  adapters: Partial<Device>,
 ): AppDependencies {
   const settings = readBuildSettings();
   return {
-    device: { ...createNativeDevice(settings), ...vendorAdapters },
+    device: { ...createNativeDevice(settings), ...adapters },
     serverUrl: settings.serverUrl,
     transport: createHttpTransport(settings.serverUrl),
     createSocket: createIoSocket,
