@@ -39,7 +39,7 @@ export async function createPreviewApp() {
   window.previewDevice = device;
   await applyNextSession(device);
 
-  const serverUrl: string =
+  const serverUrl =
     sessionStorage.getItem(SERVER_URL_STORAGE_KEY) ??
     import.meta.env.VITE_SERVER_URL;
   const App = createApp({

@@ -1,4 +1,3 @@
-/// <reference types="vite/client" />
 import '@fontsource-variable/roboto/index.css';
 import '@fontsource-variable/roboto-condensed/index.css';
 import { createElement } from 'react';
