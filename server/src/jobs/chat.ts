@@ -1,3 +1,4 @@
 import type { Job } from '../db/jobQueue';
+import { eraseMessageRevisionsJob } from '../services/chat/revisions';
 
-export const chatJobs: Job<unknown>[] = [];
+export const chatJobs: Job<unknown>[] = [eraseMessageRevisionsJob];

@@ -11,6 +11,13 @@ export interface Realtime {
     event: Event,
     ...payload: Parameters<ServerEvents[Event]>
   ): void;
+  /** Reaches only the devices on which these members have the channel open. */
+  emitToOpenChannel<Event extends keyof ServerEvents>(
+    channelId: string,
+    userIds: readonly string[],
+    event: Event,
+    ...payload: Parameters<ServerEvents[Event]>
+  ): void;
   /** Makes the members' apps refetch `resources`. */
   notifyDataChanged(
     userIds: readonly string[],
@@ -28,6 +35,10 @@ export function createDeferredRealtime(
   return {
     emitToUsers: (userIds, event, ...payload) =>
       defer(() => realtime.emitToUsers(userIds, event, ...payload)),
+    emitToOpenChannel: (channelId, userIds, event, ...payload) =>
+      defer(() =>
+        realtime.emitToOpenChannel(channelId, userIds, event, ...payload),
+      ),
     notifyDataChanged: (...args) =>
       defer(() => realtime.notifyDataChanged(...args)),
     disconnectUser: (...args) => defer(() => realtime.disconnectUser(...args)),

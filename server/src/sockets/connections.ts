@@ -1,8 +1,11 @@
 import { toApiError } from '../apiError';
 import type { Context } from '../context';
+import { SendQueue } from '../services/chat/sendQueue';
 import { authenticateToken } from '../services/sessions/authenticate';
 import { authorizeViewer } from '../services/sessions/authorize';
+import { listenForChannelEvents } from './channelEvents';
 import { getSessionRoom, getUserRoom } from './rooms';
+import { listenForSends } from './sendEvent';
 import type { MemberSocket, SocketServer } from './socketServer';
 
 async function authenticateSocket(
@@ -15,11 +18,20 @@ async function authenticateSocket(
     typeof token === 'string' ? token : undefined,
   );
   authorizeViewer(context, viewer, 'account');
-  socket.data = { userId: viewer.id, sessionId: viewer.sessionId };
+  socket.data.userId = viewer.id;
+  socket.data.sessionId = viewer.sessionId;
 }
 
-/** Authenticates handshakes. A refused client gets `connect_error` with the API error as its `data`. */
-export function acceptConnections(context: Context, io: SocketServer): void {
+/**
+ * Authenticates handshakes and serves events. A refused client gets `connect_error` with the API
+ * error as its `data`. Returns a function that drains the send queue, to call before sockets close.
+ */
+export function acceptConnections(
+  context: Context,
+  io: SocketServer,
+): () => Promise<void> {
+  const sendQueue = new SendQueue(context);
+
   io.use((socket, next) => {
     authenticateSocket(context, socket).then(
       () => next(),
@@ -38,7 +50,12 @@ export function acceptConnections(context: Context, io: SocketServer): void {
     // A revocation between the handshake's query and the join would have missed this socket.
     authenticateSocket(context, socket).catch(() => socket.conn.close());
 
+    listenForSends(context, socket, sendQueue);
+    listenForChannelEvents(context, socket);
+
     context.metrics.socketCount.inc();
     socket.on('disconnect', () => context.metrics.socketCount.dec());
   });
+
+  return () => sendQueue.drain();
 }

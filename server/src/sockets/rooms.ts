@@ -5,3 +5,7 @@ export function getUserRoom(userId: string): string {
 export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
+
+export function getOpenChannelRoom(userId: string, channelId: string): string {
+  return `open:${userId}:${channelId}`;
+}

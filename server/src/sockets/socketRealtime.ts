@@ -1,15 +1,19 @@
-import type { ApiErrorBody } from '@homefolk/contract';
+import type { ApiErrorBody, ServerEvents } from '@homefolk/contract';
 import type { Realtime } from '../runtime/realtime';
-import { getSessionRoom, getUserRoom } from './rooms';
+import { getOpenChannelRoom, getSessionRoom, getUserRoom } from './rooms';
 import type { SocketServer } from './socketServer';
 
 export function createSocketRealtime(io: SocketServer): Realtime {
-  const emitToUsers: Realtime['emitToUsers'] = (userIds, event, ...payload) => {
+  function emitToRooms<Event extends keyof ServerEvents>(
+    rooms: string[],
+    event: Event,
+    ...payload: Parameters<ServerEvents[Event]>
+  ): void {
     // Socket.IO broadcasts to every socket when the room list is empty.
-    if (userIds.length > 0) {
-      io.to(userIds.map(getUserRoom)).emit(event, ...payload);
+    if (rooms.length > 0) {
+      io.to(rooms).emit(event, ...payload);
     }
-  };
+  }
 
   function disconnectRoom(room: string, error: ApiErrorBody): void {
     io.to(room).emit('session:ended', { error });
@@ -19,9 +23,16 @@ export function createSocketRealtime(io: SocketServer): Realtime {
   }
 
   return {
-    emitToUsers,
+    emitToUsers: (userIds, event, ...payload) =>
+      emitToRooms(userIds.map(getUserRoom), event, ...payload),
+    emitToOpenChannel: (channelId, userIds, event, ...payload) =>
+      emitToRooms(
+        userIds.map(userId => getOpenChannelRoom(userId, channelId)),
+        event,
+        ...payload,
+      ),
     notifyDataChanged: (userIds, resources) =>
-      emitToUsers(userIds, 'data:changed', { resources }),
+      emitToRooms(userIds.map(getUserRoom), 'data:changed', { resources }),
     disconnectUser: (userId, error) =>
       disconnectRoom(getUserRoom(userId), error),
     disconnectSession: (sessionId, error) =>

@@ -13,6 +13,7 @@ type UntrustedClientEvents = Record<
 interface SocketData {
   userId: string;
   sessionId: string;
+  openChannelId?: string;
 }
 
 export type SocketServer = Server<

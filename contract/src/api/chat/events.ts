@@ -14,6 +14,7 @@ import {
 } from '../../schemas/common';
 import { apiErrorSchema } from '../../schemas/error';
 import { mediaKeySchema } from '../../schemas/mediaRef';
+import type { SocketEventTable } from '../../socketEventDefinition';
 import { unreadStateSchema } from './channels';
 import { messageSchema, seqSchema } from './message';
 
@@ -60,13 +61,6 @@ const messageAckSchema = z.object({
 export type SendMessageInput = z.input<typeof sendMessageSchema>;
 export type MessageAck = z.infer<typeof messageAckSchema>;
 
-export interface SocketEventDefinition {
-  summary: string;
-  payload: z.ZodType;
-  /** The argument of the acknowledgement callback, for an event that has one. */
-  response?: z.ZodType;
-}
-
 export const chatClientEvents = {
   'channel:join': {
     summary:
@@ -87,12 +81,12 @@ export const chatClientEvents = {
       'Send a message. Idempotent on clientId; answered by message:ack or message:refused',
     payload: sendMessageSchema,
   },
-} satisfies Record<string, SocketEventDefinition>;
+} satisfies SocketEventTable;
 
 export const chatServerEvents = {
   'message:ack': {
     summary:
-      'The message is committed. On a first send, message:new precedes this event',
+      'The message is committed. It follows message:new, or message:updated for a repeated send',
     payload: messageAckSchema,
   },
   'message:refused': {
@@ -111,7 +105,8 @@ export const chatServerEvents = {
     payload: messageSchema,
   },
   'message:updated': {
-    summary: 'The text, quote, reactions or votes of a message changed',
+    summary:
+      'The text, quote, reactions or votes of a message changed, or its sender repeated the send',
     payload: messageSchema,
   },
   'message:deleted': {
@@ -134,16 +129,4 @@ export const chatServerEvents = {
     summary: "The member's own read position moved on one of their devices",
     payload: unreadStateSchema,
   },
-} satisfies Record<string, SocketEventDefinition>;
-
-type EventListeners<Table extends Record<string, SocketEventDefinition>> = {
-  [Name in keyof Table]: Table[Name] extends { response: z.ZodType }
-    ? (
-        event: z.input<Table[Name]['payload']>,
-        respond?: (response: z.output<Table[Name]['response']>) => void,
-      ) => void
-    : (event: z.input<Table[Name]['payload']>) => void;
-};
-
-export type ChatClientEvents = EventListeners<typeof chatClientEvents>;
-export type ChatServerEvents = EventListeners<typeof chatServerEvents>;
+} satisfies SocketEventTable;

@@ -27,11 +27,12 @@ interface ReactionRow {
   emoji: ReactionEmoji;
 }
 
+/** `messageColumn` omits null fields at every depth. */
 export interface MessageRow extends Omit<
   Message,
   'mediaRef' | 'reactions' | 'poll' | 'system'
 > {
-  media?: MediaRow;
+  media?: Omit<MediaRow, 'durationSec'> & { durationSec?: number };
   reactions?: ReactionRow[];
   poll?: StoredPoll;
   votes?: VoteRow[];
@@ -74,7 +75,7 @@ export function toMessage(
     ...row,
     sentAt: new Date(row.sentAt).toISOString(),
     editedAt: row.editedAt && new Date(row.editedAt).toISOString(),
-    mediaRef: media && toMediaRef(context, media),
+    mediaRef: media && toMediaRef(context, { durationSec: null, ...media }),
     replyTo: row.replyTo && toQuote(row.replyTo),
     reactions: row.reactions && toReactions(row.reactions),
     poll: row.poll && toPoll(row.poll, votes, viewerId),
