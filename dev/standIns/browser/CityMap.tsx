@@ -1,3 +1,4 @@
+import { parseCityRow } from '@homefolk/contract/rules/cities';
 import {
   useEffect,
   useState,
@@ -8,30 +9,27 @@ import { View } from 'react-native';
 import type { CityMapProps, Coordinates } from '../../../mobile/src/device';
 
 const WORLD_SPAN_DEGREES = 360;
-const REGION_SPAN_DEGREES = 60;
+const REGION_SPAN_DEGREES = 40;
 const WORLD_CENTER: Coordinates = { lat: 0, lng: 0 };
 
-/** Returns every country's rough border as an SVG path, with x = longitude and y = -latitude. */
-async function loadBorderPath(): Promise<string> {
-  const { borders } = await import('@rapideditor/country-coder');
-  return borders.features
-    .flatMap(({ geometry }) =>
-      geometry?.type === 'MultiPolygon' ? geometry.coordinates.flat() : [],
-    )
-    .map(
-      ring => `M${ring.map(([lng, lat = 0]) => `${lng},${-lat}`).join('L')}Z`,
-    )
+/** Returns an SVG path with a dot for each bundled city, at x = longitude and y = -latitude. */
+async function loadCityPath(): Promise<string> {
+  const cityRows =
+    await import('@homefolk/contract/data/generated/cities.json');
+  return cityRows.default
+    .map(parseCityRow)
+    .map(({ lat, lng }) => `M${lng},${-lat}h0`)
     .join('');
 }
 
 /** A drawn map in place of Google Maps. */
 export function CityMap({ marker, style, onPress }: CityMapProps) {
-  const [borderPath, setBorderPath] = useState('');
+  const [cityPath, setCityPath] = useState('');
   const { lat, lng } = marker ?? WORLD_CENTER;
   const span = marker ? REGION_SPAN_DEGREES : WORLD_SPAN_DEGREES;
 
   useEffect(() => {
-    loadBorderPath().then(setBorderPath);
+    loadCityPath().then(setCityPath);
   }, []);
 
   function handleClick(event: MouseEvent<SVGSVGElement>) {
@@ -51,10 +49,10 @@ export function CityMap({ marker, style, onPress }: CityMapProps) {
         onClick={handleClick}
       >
         <path
-          d={borderPath}
-          fill="#F1EFE4"
-          stroke="#B9C4B4"
-          strokeWidth={span / 500}
+          d={cityPath}
+          strokeLinecap="round"
+          stroke="#8FBFA6"
+          strokeWidth={span / 220}
         />
         {marker && (
           <circle
@@ -75,6 +73,6 @@ const mapStyle: CSSProperties = {
   position: 'absolute',
   width: '100%',
   height: '100%',
-  background: '#CFE3F0',
+  background: '#ECF5F0',
   cursor: 'crosshair',
 };

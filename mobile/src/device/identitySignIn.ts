@@ -4,6 +4,8 @@ export interface AppleCredential {
   nonce: string;
   /** The server exchanges it for the refresh token that it revokes on account deletion. */
   authorizationCode: string;
+  /** Present on Android, where Apple requires it again in the code exchange. */
+  redirectUri?: string;
   /** Apple sends the name on the first sign-in only. */
   firstName?: string;
 }

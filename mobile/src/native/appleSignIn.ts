@@ -46,6 +46,7 @@ async function signInOnAndroid(
     idToken,
     nonce,
     authorizationCode: code,
+    redirectUri: webClient.redirectUri,
     firstName: user?.name?.firstName,
   };
 }

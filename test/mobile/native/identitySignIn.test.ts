@@ -42,6 +42,7 @@ describe('Apple', () => {
       idToken: 'token',
       nonce: 'raw-nonce',
       authorizationCode: 'code',
+      redirectUri: Platform.select({ android: 'https://homefolk.test/apple' }),
       firstName: 'Amara',
     });
   });
