@@ -69,6 +69,9 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
   }
   logger.error({ error }, 'unexpected error');
   return isDatabaseUnavailable(error)
-    ? new ApiError('unavailable', 'The database is unavailable; retry later')
+    ? new ApiError(
+        'unavailable',
+        'The database or media store is unavailable; retry later',
+      )
     : new ApiError('internal_error', 'Internal server error');
 }

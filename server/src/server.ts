@@ -64,9 +64,10 @@ async function serveApi(
     },
     createApp(context),
   ).setTimeout(INACTIVITY_TIMEOUT_MS);
-  acceptConnections(context, io);
+  const drainSends = acceptConnections(context, io);
   io.attach(httpServer);
   cleanups.add(() => drainConnections(httpServer, io));
+  cleanups.add(drainSends);
   const { HOST: host, PORT: port } = context.settings;
   return listenOnPort(httpServer, { host, port, settingName: 'PORT' });
 }
