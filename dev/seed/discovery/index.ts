@@ -1,12 +1,12 @@
 import type { AppLocale } from '@homefolk/contract/rules/locales';
 import { addMilliseconds, DAY_MS } from '@homefolk/contract/rules/time';
+import { sql } from '../../../server/src/db/sql';
 import { offsetPoint } from '../../offsetPoint';
 import { insertMember, type MemberFields } from '../insertMember';
 import { createPastContext, type SeedStep } from '../seedStep';
 import { readMemberRows, type MemberRow } from './memberRows';
 import { drawPortrait } from './portraits';
 import { SEED_CITIES } from './seedCities';
-import { sql } from '../../../server/src/db/sql';
 
 const MEMBERSHIP_AGE_MS = 90 * DAY_MS;
 /** Successive multiples of this angle spread members evenly around a city. */
@@ -72,13 +72,14 @@ const seedMembers: SeedStep = async (context, ids) => {
   const now = context.clock.now();
   const pastContext = createPastContext(context, MEMBERSHIP_AGE_MS);
   const rows = await readMemberRows();
-  // Concurrent, because image encoding takes most of the time and uses every core.
-  await Promise.all(
-    rows.map(async (row, rowIndex) => {
-      const fields = await buildMemberFields(row, rowIndex, now);
-      ids.set(row.name, await insertMember(pastContext, fields));
-    }),
-  );
+  // Portraits are drawn in the background while earlier members are inserted.
+  const members = rows.map((row, rowIndex) => ({
+    name: row.name,
+    pendingFields: buildMemberFields(row, rowIndex, now),
+  }));
+  for (const { name, pendingFields } of members) {
+    ids.set(name, await insertMember(pastContext, await pendingFields));
+  }
   await context.db.execute(sql`UPDATE users SET last_active_at = ${now}`);
 };
 

@@ -1,3 +1,4 @@
+import type { Options } from '@dicebear/open-peeps';
 import { readFile } from 'node:fs/promises';
 import {
   countryCodeSchema,
@@ -7,7 +8,6 @@ import {
 import { LOOKING_FOR_OPTIONS } from '@homefolk/contract/rules/profile';
 import { z } from 'zod';
 import { SEED_CITIES, type SeedCityName } from './seedCities';
-import type { Options } from '@dicebear/open-peeps';
 
 const wordListSchema = z
   .string()

@@ -3,7 +3,7 @@ import * as openPeeps from '@dicebear/open-peeps';
 import sharp from 'sharp';
 import type { MemberRow } from './memberRows';
 
-const PORTRAIT_SIZE_PX = 640;
+const PORTRAIT_SIZE_PX = 512;
 const GREY_HAIR_MIN_AGE = 50;
 
 const BACKGROUND_COLORS = [

@@ -1,1 +1,1 @@
-export type DiscoveryParams = Record<never, never>;
+export type DiscoveryParams = { Location: undefined };

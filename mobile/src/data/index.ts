@@ -1,0 +1,4 @@
+export * from './flags';
+export * from './options';
+export * from './useCityDirectory';
+export * from './useReferenceNames';
