@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import englishNames from '../../../data/generated/names/en.json';
+import englishNames from '../../../data/generated/names/en.json' with { type: 'json' };
 import {
   formatCustomCultureTag,
   getCultureTagKey,

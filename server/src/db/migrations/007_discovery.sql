@@ -23,8 +23,6 @@ ALTER TABLE users
   -- The centre of the 2 km cell to which other members measure.
   ADD cell_lat float8,
   ADD cell_lng float8,
-  -- The times of the position changes that count towards the limits.
-  ADD location_changed_at timestamptz(3)[] NOT NULL DEFAULT '{}',
   -- foldForSearch(profession).
   ADD folded_profession text,
   ADD is_recently_active boolean NOT NULL DEFAULT true,

@@ -1,4 +1,4 @@
-import cityRows from '@homefolk/contract/data/generated/cities.json';
+import cityRows from '@homefolk/contract/data/generated/cities.json' with { type: 'json' };
 import {
   findNearestCity,
   parseCityRow,
