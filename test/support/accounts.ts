@@ -8,6 +8,7 @@ import { createJpeg } from './mediaFiles';
 import { connectSocket } from './socketClient';
 import type { TestMember, TestServer } from './testServer';
 
+type PublicServer = Pick<TestServer, 'url' | 'api' | 'inbox'>;
 type OnboardingBody = RouteInput<'POST /me/onboarding'>['body'];
 
 export function generateEmail(): string {
@@ -24,7 +25,7 @@ export function readCode(messages: ReceivedMail[], address: string): string {
   return code;
 }
 
-export async function requestEmailCode(server: TestServer, email: string) {
+export async function requestEmailCode(server: PublicServer, email: string) {
   const { challengeId } = await server.api.request('POST /auth/code', {
     body: { email },
   });
@@ -33,7 +34,7 @@ export async function requestEmailCode(server: TestServer, email: string) {
 
 /** Signs in through real SMTP. A new address gets an account that has not completed onboarding. */
 export async function signInByEmail(
-  server: TestServer,
+  server: PublicServer,
   email = generateEmail(),
 ): Promise<TestMember> {
   const { token, me } = await server.api.request('POST /auth/verify', {
@@ -73,7 +74,7 @@ export async function completeOnboarding(
 
 /** Creates a member through the public routes: code, upload and onboarding. */
 export async function signUpMember(
-  server: TestServer,
+  server: PublicServer,
   overrides: Partial<OnboardingBody> = {},
 ): Promise<TestMember> {
   const member = await signInByEmail(server);

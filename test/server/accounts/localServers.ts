@@ -46,7 +46,7 @@ export async function setUpSmsRelay() {
 export async function setUpIdentityProviders() {
   const signingKeys = generateRsaKeys();
   const clientKeys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const state = { isAvailable: true, revokedTokens: [] };
+  const state = { isAvailable: true, revokedTokens: [], lastForm: {} };
 
   function requireClientSecret({ body }, _response, next) {
     jwt.verify(body.client_secret, clientKeys.publicKey, {
@@ -55,6 +55,7 @@ export async function setUpIdentityProviders() {
       subject: body.client_id,
       audience: APPLE_ISSUER,
     });
+    state.lastForm = body;
     next();
   }
 

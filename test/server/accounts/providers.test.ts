@@ -183,6 +183,14 @@ test("Google's issuer is accepted without its scheme", async () => {
 });
 
 describe('Apple', () => {
+  test("receives the web flow's redirect address in the code exchange", async () => {
+    const redirectUri = 'https://homefolk.example/apple';
+
+    await postProof('apple', { ...createProof('apple'), redirectUri });
+
+    expect(state.lastForm).toMatchObject({ redirect_uri: redirectUri });
+  });
+
   test("accepts Android's Services id as the audience", async () => {
     await expect(signIn('apple', { aud: SERVICES_ID })).resolves.toHaveProperty(
       'token',

@@ -58,6 +58,9 @@ export const googleProofSchema = z.object({ idToken: createTokenSchema(8192) });
 export const appleProofSchema = googleProofSchema.extend({
   nonce: createTokenSchema(256).describe('The raw nonce, before hashing'),
   authorizationCode: createTokenSchema(1024),
+  redirectUri: createTokenSchema(1024)
+    .optional()
+    .describe("The redirect_uri of Apple's web flow, on Android"),
 });
 
 const deviceShape = {

@@ -82,13 +82,19 @@ export function createAppleIdentityGateway({
     });
   }
 
-  /** Returns the refresh token, or undefined if `code` is expired or used. */
-  async function exchangeCode(code: string, clientId: string, now: Date) {
-    const response = await postForm(
-      '/auth/token',
-      { client_id: clientId, grant_type: 'authorization_code', code },
-      now,
-    );
+  /** Returns the refresh token, or undefined if `authorizationCode` is expired or used. */
+  async function exchangeCode(
+    { authorizationCode, redirectUri }: AppleProof,
+    clientId: string,
+    now: Date,
+  ) {
+    const fields = {
+      client_id: clientId,
+      grant_type: 'authorization_code',
+      code: authorizationCode,
+      ...(redirectUri && { redirect_uri: redirectUri }),
+    };
+    const response = await postForm('/auth/token', fields, now);
     const body: unknown = await response.json();
     return invalidGrantSchema.safeParse(body).success
       ? undefined
@@ -96,18 +102,14 @@ export function createAppleIdentityGateway({
   }
 
   return {
-    async verifyProof({ idToken, nonce, authorizationCode }, now) {
-      const claims = await verifyIdToken(idToken, now);
-      const nonceHash = createHash('sha256').update(nonce).digest('hex');
+    async verifyProof(proof, now) {
+      const claims = await verifyIdToken(proof.idToken, now);
+      const nonceHash = createHash('sha256').update(proof.nonce).digest('hex');
       if (claims?.nonce !== nonceHash) {
         return undefined;
       }
       const account = toProviderAccount(claims, isEmailAuthoritative(claims));
-      const refreshToken = await exchangeCode(
-        authorizationCode,
-        account.clientId,
-        now,
-      );
+      const refreshToken = await exchangeCode(proof, account.clientId, now);
       return refreshToken ? { ...account, refreshToken } : undefined;
     },
 
