@@ -1,6 +1,6 @@
 import type { NotificationEvent } from '@homefolk/contract/rules/notifications';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { sql, type Sql } from '../../db/sql';
 
 interface NewNotification {
   recipientIds: string[];
@@ -32,22 +32,40 @@ export async function createNotification(
   );
 }
 
-/** Removes the notifications of an event that was undone, such as a withdrawn request or like. */
-export async function removeNotifications(
+type EventFilter = Pick<NewNotification, 'event' | 'targetId' | 'actorId'>;
+
+async function changeNotifications(
   { db, realtime }: Context,
-  {
-    event,
-    targetId,
-    actorId,
-  }: Pick<NewNotification, 'event' | 'targetId' | 'actorId'>,
+  change: Sql,
+  { event, targetId, actorId }: EventFilter,
 ): Promise<void> {
   const rows = await db.query<{ userId: string }>(sql`
-    DELETE FROM notifications
+    ${change}
     WHERE target_id = ${targetId} AND event = ${event}
       AND (${actorId}::uuid IS NULL OR actor_id = ${actorId})
     RETURNING user_id`);
   realtime.notifyDataChanged(
     rows.map(row => row.userId),
     ['notifications'],
+  );
+}
+
+/** Removes the notifications of an event that was undone, such as a withdrawn request or like. */
+export function removeNotifications(
+  context: Context,
+  filter: EventFilter,
+): Promise<void> {
+  return changeNotifications(context, sql`DELETE FROM notifications`, filter);
+}
+
+/** Marks the notifications of an event as read once the recipient has acted on it. */
+export function markEventRead(
+  context: Context,
+  filter: EventFilter,
+): Promise<void> {
+  return changeNotifications(
+    context,
+    sql`UPDATE notifications SET read = true`,
+    filter,
   );
 }
