@@ -5,6 +5,10 @@ const rootDir = path.resolve(__dirname, '../..');
 /** These packages publish ES modules, JSX or Flow, so Babel must transform them. */
 const untranspiledPackages = [
   '(jest-)?react-native[^/]*',
+  '@bam.tech',
+  '@dr.pogodin',
+  '@invertase',
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
@@ -50,5 +54,18 @@ module.exports = {
       testMatch: ['<rootDir>/test/mobile/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/test/mobile/native/'],
     },
+    ...['ios', 'android'].map(platform => ({
+      ...sharedConfig,
+      displayName: platform,
+      haste: {
+        defaultPlatform: platform,
+        platforms: ['android', 'ios', 'native'],
+      },
+      testMatch: ['<rootDir>/test/mobile/native/*.test.{ts,tsx}'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/mobile/native/support/setup.ts',
+        ...sharedConfig.setupFilesAfterEnv,
+      ],
+    })),
   ],
 };
