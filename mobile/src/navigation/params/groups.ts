@@ -1,5 +1,7 @@
 export type GroupsParams = {
   NewGroup: undefined;
+  NewGroupDetails: { memberIds: string[]; isListed: boolean };
   GroupInfo: { groupId: string };
+  AddGroupMembers: { groupId: string };
   OpenGroups: undefined;
 };
