@@ -3,6 +3,11 @@ import {
   type ApiErrorBody,
   type ErrorCode,
 } from '@homefolk/contract';
+import {
+  isWithinStructureLimits,
+  MAX_INPUT_DEPTH,
+  MAX_INPUT_VALUE_COUNT,
+} from '@homefolk/contract/rules/transport';
 import type { z } from 'zod';
 import { isDatabaseUnavailable } from './db/databaseErrors';
 import type { Logger } from './runtime/logger';
@@ -46,6 +51,12 @@ export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
+  if (!isWithinStructureLimits(input)) {
+    throw new ApiError(
+      'invalid_input',
+      `input has more than ${MAX_INPUT_VALUE_COUNT} values or ${MAX_INPUT_DEPTH} levels`,
+    );
+  }
   const result = schema.safeParse(input);
   if (result.success) {
     return result.data;
