@@ -1,5 +1,5 @@
-import accounts from './accounts.json';
-import notifications from './notifications.json';
-import privacy from './privacy.json';
+import accounts from './accounts.json' with { type: 'json' };
+import notifications from './notifications.json' with { type: 'json' };
+import privacy from './privacy.json' with { type: 'json' };
 
 export const ar = { accounts, notifications, privacy };
