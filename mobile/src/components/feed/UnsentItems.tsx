@@ -1,0 +1,24 @@
+import type { Post } from '@homefolk/contract';
+import { useOutboxEntries } from '../../queries';
+import { commentSender, postSender } from '../../queries/feed/outboxSenders';
+import { UnsentPostCard } from './post/UnsentPostCard';
+import { UnsentComment } from './thread/UnsentComment';
+
+/** The member's unsent posts, newest first, and their failed comments, whose post may be gone. */
+export function UnsentItems({ listedPosts }: { listedPosts: readonly Post[] }) {
+  const postEntries = useOutboxEntries(postSender)
+    .filter(entry => !listedPosts.some(post => post.clientId === entry.clientId))
+    .reverse();
+  const commentEntries = useOutboxEntries(commentSender).filter(entry => entry.status === 'failed');
+
+  return (
+    <>
+      {postEntries.map(entry => (
+        <UnsentPostCard key={entry.clientId} entry={entry} />
+      ))}
+      {commentEntries.map(entry => (
+        <UnsentComment key={entry.clientId} entry={entry} />
+      ))}
+    </>
+  );
+}
