@@ -3,9 +3,18 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMe, useRouteMutation } from '../../queries';
+import { useMe } from '../../queries';
+import { useUpdateFilters } from '../../queries/discovery/useFilters';
 import type { FeedFilters } from '../../queries/feed/usePosts';
-import { Chip, ChipGroup, IconButton, Row, SearchField, SegmentedControl, useToast } from '../ui';
+import {
+  Chip,
+  ChipGroup,
+  IconButton,
+  Row,
+  SearchField,
+  SegmentedControl,
+  useToast,
+} from '../ui';
 import { TopicChips } from './TopicChips';
 
 interface FeedControlsProps {
@@ -18,10 +27,7 @@ export function FeedControls({ filters, onChange }: FeedControlsProps) {
   const { t } = useTranslation(['feed', 'common']);
   const { showError } = useToast();
   const { showVerifiedOnly } = useMe();
-  const updateSavedFilters = useRouteMutation('PATCH /me/filters', {
-    invalidates: ['me', 'discover', 'posts'],
-    onError: showError,
-  });
+  const updateSavedFilters = useUpdateFilters(showError);
   const { scope, topic, kind, q } = filters;
   const isSearchOpen = q !== undefined;
 
@@ -30,7 +36,10 @@ export function FeedControls({ filters, onChange }: FeedControlsProps) {
       <Row>
         <View style={styles.scopes}>
           <SegmentedControl
-            options={FEED_SCOPES.map(value => ({ value, label: t(`scopes.${value}`) }))}
+            options={FEED_SCOPES.map(value => ({
+              value,
+              label: t(`scopes.${value}`),
+            }))}
             value={scope}
             onChange={value => onChange({ scope: value })}
           />
@@ -55,14 +64,21 @@ export function FeedControls({ filters, onChange }: FeedControlsProps) {
         <Chip
           label={t('common:verified')}
           isSelected={showVerifiedOnly}
-          onPress={() => updateSavedFilters.mutate({ body: { verifiedOnly: !showVerifiedOnly } })}
+          onPress={() =>
+            updateSavedFilters.mutate({
+              body: { verifiedOnly: !showVerifiedOnly },
+            })
+          }
         />
         <Chip
           label={t('questions')}
           isSelected={kind === 'question'}
           onPress={() => onChange({ kind: kind ? undefined : 'question' })}
         />
-        <TopicChips value={topic} onChange={value => onChange({ topic: value })} />
+        <TopicChips
+          value={topic}
+          onChange={value => onChange({ topic: value })}
+        />
       </ChipGroup>
     </>
   );

@@ -18,20 +18,37 @@ export function FeedEmptyState({ filters, onChange }: FeedEmptyStateProps) {
   const { showVerifiedOnly } = useMe();
 
   const widenScopeButton = filters.scope === 'nearby' && (
-    <Button label={t('lookEverywhere')} variant="secondary" onPress={() => onChange({ scope: 'everywhere' })} />
+    <Button
+      label={t('lookEverywhere')}
+      variant="secondary"
+      onPress={() => onChange({ scope: 'everywhere' })}
+    />
   );
 
   if (filters.q || filters.topic || filters.kind || showVerifiedOnly) {
     return (
-      <EmptyState icon={SearchX} title={t('noMatches.title')} message={t('noMatches.message')}>
-        <Button label={t('askQuestion')} onPress={() => navigation.navigate('PostComposer', { kind: 'question' })} />
+      <EmptyState
+        icon={SearchX}
+        title={t('noMatches.title')}
+        message={t('noMatches.message')}
+      >
+        <Button
+          label={t('askQuestion')}
+          onPress={() =>
+            navigation.navigate('PostComposer', { kind: 'question' })
+          }
+        />
         {widenScopeButton}
       </EmptyState>
     );
   }
   return (
     <>
-      <EmptyState icon={Newspaper} title={t('empty.title')} message={t('empty.message')}>
+      <EmptyState
+        icon={Newspaper}
+        title={t('empty.title')}
+        message={t('empty.message')}
+      >
         {widenScopeButton}
       </EmptyState>
       <FirstDayActions />

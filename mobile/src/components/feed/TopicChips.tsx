@@ -9,7 +9,7 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../ui';
 
-export const TOPIC_ICONS: Record<PostTopic, LucideIcon> = {
+export const ICONS_BY_TOPIC: Record<PostTopic, LucideIcon> = {
   housing: House,
   work: Briefcase,
   papers: FileText,
@@ -30,7 +30,7 @@ export function TopicChips({ value, onChange }: TopicChipsProps) {
     <Chip
       key={topic}
       label={t(`topics.${topic}`)}
-      icon={TOPIC_ICONS[topic]}
+      icon={ICONS_BY_TOPIC[topic]}
       isSelected={topic === value}
       onPress={() => onChange(topic === value ? undefined : topic)}
     />

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOutbox, type OutboxSender } from '../../queries';
 import type { OutboxEntry } from '../../state/outbox/outboxEntry';
-import { Button, Icon, Notice, Row, Text, useSheets } from '../ui';
+import { Button, Icon, Notice, Row, Text } from '../ui';
+import { useConfirmDraftDiscard } from './useConfirmDraftDiscard';
 
 interface UnsentStatusProps<Payload> {
   sender: OutboxSender<Payload>;
@@ -14,22 +15,20 @@ interface UnsentStatusProps<Payload> {
 }
 
 /** The state of a post or comment in the outbox, with Retry and Discard. */
-export function UnsentStatus<Payload>({ sender, entry, onEdit }: UnsentStatusProps<Payload>) {
+export function UnsentStatus<Payload>({
+  sender,
+  entry,
+  onEdit,
+}: UnsentStatusProps<Payload>) {
   const { t } = useTranslation(['feed', 'common', 'errors']);
-  const { confirm } = useSheets();
+  const confirmDraftDiscard = useConfirmDraftDiscard();
   const { retry, discard } = useOutbox(sender);
   const { clientId, status, errorCode } = entry;
   const hasFailed = status === 'failed';
   const canRetry = hasFailed || (status === 'pending' && errorCode !== null);
 
   async function discardEntry() {
-    const isConfirmed = await confirm({
-      title: t('discardDraft'),
-      message: t('common:discardChanges.message'),
-      confirmLabel: t('common:discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmDraftDiscard()) {
       discard(clientId);
     }
   }
@@ -53,12 +52,27 @@ export function UnsentStatus<Payload>({ sender, entry, onEdit }: UnsentStatusPro
             </Text>
           </Row>
         )}
-        <Button label={t('common:discard')} variant="plain" size="small" onPress={discardEntry} />
+        <Button
+          label={t('common:discard')}
+          variant="plain"
+          size="small"
+          onPress={discardEntry}
+        />
         {hasFailed && onEdit && (
-          <Button label={t('common:edit')} variant="plain" size="small" onPress={onEdit} />
+          <Button
+            label={t('common:edit')}
+            variant="plain"
+            size="small"
+            onPress={onEdit}
+          />
         )}
         {canRetry && (
-          <Button label={t('common:retry')} variant="tonal" size="small" onPress={() => retry(clientId)} />
+          <Button
+            label={t('common:retry')}
+            variant="tonal"
+            size="small"
+            onPress={() => retry(clientId)}
+          />
         )}
       </Row>
     </>

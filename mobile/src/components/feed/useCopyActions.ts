@@ -14,5 +14,7 @@ export function useCopyActions(text: string): SheetAction[] {
     showToast(t('copied'));
   }
 
-  return text === '' ? [] : [{ label: t('copyText'), icon: Copy, onPress: copyText }];
+  return text === ''
+    ? []
+    : [{ label: t('copyText'), icon: Copy, onPress: copyText }];
 }

@@ -6,7 +6,11 @@ import { MeetupsScreen } from '../../screens/feed/MeetupsScreen';
 import { PostComposerScreen } from '../../screens/feed/PostComposerScreen';
 import { PostScreen } from '../../screens/feed/PostScreen';
 import { SavedPostsScreen } from '../../screens/feed/SavedPostsScreen';
-import { defineScreen, type AreaNavigation, type TabDefinition } from '../areaNavigation';
+import {
+  defineScreen,
+  type AreaNavigation,
+  type TabDefinition,
+} from '../areaNavigation';
 
 export const feedTab: TabDefinition = { component: FeedScreen };
 

@@ -12,12 +12,21 @@ export function getCommentsQueryKey(postId: string, anchorId?: string) {
 }
 
 /** Adds or replaces `comment`. `useComments` sorts, so the page that holds it does not matter. */
-export function cacheComment(queryClient: QueryClient, comment: PostComment): void {
+export function cacheComment(
+  queryClient: QueryClient,
+  comment: PostComment,
+): void {
   prependCachedItem(queryClient, getCommentsQueryKey(comment.postId), comment);
 }
 
-export function removeCachedComment(queryClient: QueryClient, postId: string, commentId: string): void {
-  updateCachedPages<PostComment>(queryClient, getCommentsQueryKey(postId), comments =>
-    comments.filter(comment => comment.id !== commentId),
+export function removeCachedComment(
+  queryClient: QueryClient,
+  postId: string,
+  commentId: string,
+): void {
+  updateCachedPages<PostComment>(
+    queryClient,
+    getCommentsQueryKey(postId),
+    comments => comments.filter(comment => comment.id !== commentId),
   );
 }

@@ -24,7 +24,10 @@ export interface CommentPayload {
 
 export const postSender: OutboxSender<PostPayload> = {
   kind: 'post',
-  async send({ clientId, payload, uploadedMedia }, { api, queryClient, signal }) {
+  async send(
+    { clientId, payload, uploadedMedia },
+    { api, queryClient, signal },
+  ) {
     const mediaKeys = uploadedMedia.map(media => media.key);
     const post = await api.request('POST /posts', {
       body: { ...payload, clientId, mediaKeys },
@@ -47,7 +50,10 @@ export const commentSender: OutboxSender<CommentPayload> = {
     });
     cacheComment(queryClient, comment);
     // A resend may have been counted already, so the count comes from the server.
-    replaceCachedPost(queryClient, await api.request('GET /posts/:id', { params, signal }));
+    replaceCachedPost(
+      queryClient,
+      await api.request('GET /posts/:id', { params, signal }),
+    );
   },
 };
 

@@ -2,12 +2,25 @@ import type { Page, Post } from '@homefolk/contract';
 import { FEED_SCOPES } from '@homefolk/contract/rules/feed';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { getRouteQueryKey } from '../routeQuery';
-import { prependCachedItem, updateCachedPages, updateCachedQueries } from './updateCachedQueries';
+import {
+  prependCachedItem,
+  updateCachedPages,
+  updateCachedQueries,
+} from './updateCachedQueries';
 
-const POST_LIST_ROUTES = ['GET /feed', 'GET /meetups', 'GET /saved-posts'] as const;
-const POST_LIST_KEYS = POST_LIST_ROUTES.map(route => getRouteQueryKey('posts', route));
+const POST_LIST_ROUTES = [
+  'GET /feed',
+  'GET /meetups',
+  'GET /saved-posts',
+] as const;
+const POST_LIST_KEYS = POST_LIST_ROUTES.map(route =>
+  getRouteQueryKey('posts', route),
+);
 
-export function findListedPost(queryClient: QueryClient, postId: string): Post | undefined {
+export function findListedPost(
+  queryClient: QueryClient,
+  postId: string,
+): Post | undefined {
   return POST_LIST_KEYS.flatMap(queryKey =>
     queryClient.getQueriesData<InfiniteData<Page<Post>>>({ queryKey }),
   )
@@ -38,9 +51,14 @@ export function replaceCachedPost(queryClient: QueryClient, post: Post): void {
   updateCachedPost(queryClient, post.id, () => post);
 }
 
-export function removeListedPost(queryClient: QueryClient, postId: string): void {
+export function removeListedPost(
+  queryClient: QueryClient,
+  postId: string,
+): void {
   for (const queryKey of POST_LIST_KEYS) {
-    updateCachedPages<Post>(queryClient, queryKey, posts => posts.filter(post => post.id !== postId));
+    updateCachedPages<Post>(queryClient, queryKey, posts =>
+      posts.filter(post => post.id !== postId),
+    );
   }
 }
 
@@ -49,6 +67,10 @@ export function prependToFeeds(queryClient: QueryClient, post: Post): void {
   for (const scope of FEED_SCOPES) {
     // A key matches partially, so each absent filter is named.
     const query = { scope, topic: undefined, kind: undefined, q: undefined };
-    prependCachedItem(queryClient, getRouteQueryKey('posts', 'GET /feed', { query }), post);
+    prependCachedItem(
+      queryClient,
+      getRouteQueryKey('posts', 'GET /feed', { query }),
+      post,
+    );
   }
 }

@@ -28,13 +28,15 @@ export function createThreadRows(
     .map<ThreadRow>(entry => ({
       type: 'unsent',
       key: entry.clientId,
-      threadSeq: entry.payload.replyTarget?.threadSeq ?? Number.MAX_SAFE_INTEGER,
+      threadSeq:
+        entry.payload.replyTarget?.threadSeq ?? Number.MAX_SAFE_INTEGER,
       entry,
     }));
   const rows = [...sentRows, ...unsentRows].sort(
     (first, second) => first.threadSeq - second.threadSeq,
   );
-  const isPinned = (row: ThreadRow) => row.type === 'sent' && row.comment.id === pinnedId;
+  const isPinned = (row: ThreadRow) =>
+    row.type === 'sent' && row.comment.id === pinnedId;
   const sharesThread = (row: ThreadRow) =>
     rows.some(other => other !== row && other.threadSeq === row.threadSeq);
   return rows.filter(row => !isPinned(row) || sharesThread(row));

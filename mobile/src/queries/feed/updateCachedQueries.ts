@@ -1,5 +1,10 @@
 import type { Page } from '@homefolk/contract';
-import { noop, type InfiniteData, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  noop,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 /** Applies `update`, which must be idempotent, to the data of every query that matches `queryKey`. */
 export function updateCachedQueries<Data>(
@@ -10,10 +15,14 @@ export function updateCachedQueries<Data>(
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     const applyUpdate = () => {
       const { isInvalidated, dataUpdatedAt } = query.state;
-      queryClient.setQueryData<Data>(query.queryKey, data => data && update(data), {
-        // A local change does not make the rest of the data fresh.
-        updatedAt: isInvalidated ? 0 : dataUpdatedAt,
-      });
+      queryClient.setQueryData<Data>(
+        query.queryKey,
+        data => data && update(data),
+        {
+          // A local change does not make the rest of the data fresh.
+          updatedAt: isInvalidated ? 0 : dataUpdatedAt,
+        },
+      );
     };
     applyUpdate();
     if (query.state.fetchStatus === 'fetching') {
@@ -29,13 +38,17 @@ export function updateCachedPages<Item>(
   queryKey: QueryKey,
   updateItems: (items: Item[], pageIndex: number) => Item[],
 ): void {
-  updateCachedQueries<InfiniteData<Page<Item>>>(queryClient, queryKey, data => ({
-    ...data,
-    pages: data.pages.map((page, pageIndex) => ({
-      ...page,
-      items: updateItems(page.items, pageIndex),
-    })),
-  }));
+  updateCachedQueries<InfiniteData<Page<Item>>>(
+    queryClient,
+    queryKey,
+    data => ({
+      ...data,
+      pages: data.pages.map((page, pageIndex) => ({
+        ...page,
+        items: updateItems(page.items, pageIndex),
+      })),
+    }),
+  );
 }
 
 /** Puts `item` first in the first page, and removes any other copy of it. */

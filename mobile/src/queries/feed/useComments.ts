@@ -1,4 +1,8 @@
-import type { CommentPage, CommentQuery, PostComment } from '@homefolk/contract';
+import type {
+  CommentPage,
+  CommentQuery,
+  PostComment,
+} from '@homefolk/contract';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -6,15 +10,22 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 import { useApi, useRouteMutation } from '..';
-import { cacheComment, getCommentsQueryKey, removeCachedComment } from './commentCache';
+import {
+  cacheComment,
+  getCommentsQueryKey,
+  removeCachedComment,
+} from './commentCache';
 import { replaceCachedPost } from './postCache';
 
 /** A comment that the member has just sent can also arrive in a later page. */
-function selectSortedComments({ pages }: InfiniteData<CommentPage>): PostComment[] {
+function selectSortedComments({
+  pages,
+}: InfiniteData<CommentPage>): PostComment[] {
   const comments = pages.flatMap(page => page.items);
   const commentsById = new Map(comments.map(comment => [comment.id, comment]));
   return [...commentsById.values()].sort(
-    (first, second) => first.threadSeq - second.threadSeq || first.seq - second.seq,
+    (first, second) =>
+      first.threadSeq - second.threadSeq || first.seq - second.seq,
   );
 }
 
@@ -25,10 +36,16 @@ export function useComments(postId: string, anchorId: string | undefined) {
   return useInfiniteQuery({
     queryKey: getCommentsQueryKey(postId, anchorId),
     queryFn: ({ pageParam, signal }) =>
-      api.request('GET /posts/:id/comments', { params: { id: postId }, query: pageParam, signal }),
+      api.request('GET /posts/:id/comments', {
+        params: { id: postId },
+        query: pageParam,
+        signal,
+      }),
     initialPageParam,
-    getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
-    getPreviousPageParam: ({ previousCursor }) => (previousCursor ? { cursor: previousCursor } : null),
+    getNextPageParam: ({ nextCursor }) =>
+      nextCursor ? { cursor: nextCursor } : null,
+    getPreviousPageParam: ({ previousCursor }) =>
+      previousCursor ? { cursor: previousCursor } : null,
     select: selectSortedComments,
     placeholderData: keepPreviousData,
     staleTime: 0,
@@ -46,7 +63,8 @@ export function useUpdateComment() {
 export function useDeleteComment(postId: string) {
   const queryClient = useQueryClient();
   return useRouteMutation('DELETE /comments/:id', {
-    onSuccess: (_response, { params }) => removeCachedComment(queryClient, postId, params.id),
+    onSuccess: (_response, { params }) =>
+      removeCachedComment(queryClient, postId, params.id),
     invalidates: ['posts'],
   });
 }

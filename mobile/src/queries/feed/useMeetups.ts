@@ -42,7 +42,10 @@ export function useCancelMeetup() {
 }
 
 export function useSetGuestStatus() {
-  return useRouteMutation('PUT /posts/:id/guests/:userId', useMeetupMutationOptions());
+  return useRouteMutation(
+    'PUT /posts/:id/guests/:userId',
+    useMeetupMutationOptions(),
+  );
 }
 
 export function useLeaveMeetup() {
@@ -51,7 +54,11 @@ export function useLeaveMeetup() {
     onSuccess: (_response, { params }) =>
       updateCachedPost(queryClient, params.id, post => ({
         ...post,
-        meetup: post.meetup && { ...post.meetup, viewerStatus: null, place: null },
+        meetup: post.meetup && {
+          ...post.meetup,
+          viewerStatus: null,
+          place: null,
+        },
       })),
     invalidates: ['posts'],
   });

@@ -3,7 +3,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePagedRouteQuery, useRouteMutation, useRouteQuery } from '..';
 import { isApiError } from '../../services/apiError';
-import { findListedPost, removeListedPost, replaceCachedPost } from './postCache';
+import {
+  findListedPost,
+  removeListedPost,
+  replaceCachedPost,
+} from './postCache';
 
 export type FeedFilters = Omit<FeedQuery, 'cursor'>;
 
@@ -20,7 +24,11 @@ export function useFeed(filters: FeedFilters) {
 export function usePost(postId: string) {
   const queryClient = useQueryClient();
   const query = useRouteQuery(
-    { resource: 'posts', route: 'GET /posts/:id', input: { params: { id: postId } } },
+    {
+      resource: 'posts',
+      route: 'GET /posts/:id',
+      input: { params: { id: postId } },
+    },
     { initialData: () => findListedPost(queryClient, postId), staleTime: 0 },
   );
   const isMissing = isApiError(query.error, 'not_found');
@@ -45,6 +53,7 @@ export function useUpdatePost() {
 export function useDeletePost() {
   const queryClient = useQueryClient();
   return useRouteMutation('DELETE /posts/:id', {
-    onSuccess: (_response, { params }) => removeListedPost(queryClient, params.id),
+    onSuccess: (_response, { params }) =>
+      removeListedPost(queryClient, params.id),
   });
 }

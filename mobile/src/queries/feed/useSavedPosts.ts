@@ -21,11 +21,16 @@ export function useToggleSaved() {
 
   return useMutation({
     mutationFn: ({ id, isSaved }: Post) =>
-      api.request(isSaved ? 'DELETE /saved-posts/:id' : 'PUT /saved-posts/:id', { params: { id } }),
+      api.request(
+        isSaved ? 'DELETE /saved-posts/:id' : 'PUT /saved-posts/:id',
+        { params: { id } },
+      ),
     onMutate: post => setIsSaved(post.id, !post.isSaved),
     onError: (_error, post) => setIsSaved(post.id, post.isSaved),
     onSuccess: () => {
-      void queryClient.invalidateQueries({ queryKey: getRouteQueryKey('posts', 'GET /saved-posts') });
+      void queryClient.invalidateQueries({
+        queryKey: getRouteQueryKey('posts', 'GET /saved-posts'),
+      });
     },
   });
 }

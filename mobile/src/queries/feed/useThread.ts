@@ -14,7 +14,10 @@ export interface ThreadFocus {
 }
 
 /** Returns the rows of a post's thread, loaded around the comment that has the focus. */
-export function useThread(post: Post, { targetCommentId, sentClientId }: ThreadFocus) {
+export function useThread(
+  post: Post,
+  { targetCommentId, sentClientId }: ThreadFocus,
+) {
   const [anchorId, setAnchorId] = useState(targetCommentId);
   const [isTargetMissing, setIsTargetMissing] = useState(false);
   const query = useComments(post.id, anchorId);

@@ -38,7 +38,9 @@ export function useToggleLike() {
     const isSending = pendingLikesByPostId.has(post.id);
     const isLiked = !(pendingLikesByPostId.get(post.id) ?? post.isLiked);
     pendingLikesByPostId.set(post.id, isLiked);
-    updateCachedPost(queryClient, post.id, cached => applyLike(cached, isLiked));
+    updateCachedPost(queryClient, post.id, cached =>
+      applyLike(cached, isLiked),
+    );
     if (!isSending) {
       await sendPendingLike(post);
     }

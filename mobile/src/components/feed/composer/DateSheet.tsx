@@ -8,6 +8,13 @@ import { radii, sizes, useTheme } from '../../../theme';
 import { IconButton, Row, SelectionTouchable, Sheet, Text } from '../../ui';
 import { addMonths, getMonth, listCalendarWeeks } from './calendarMonth';
 
+const MONTH_FORMAT = {
+  month: 'long',
+  year: 'numeric',
+  timeZone: 'UTC',
+} as const;
+const WEEKDAY_FORMAT = { weekday: 'short', timeZone: 'UTC' } as const;
+
 /** Dates are YYYY-MM-DD. */
 interface DateSheetProps {
   selectedDate: string | undefined;
@@ -41,7 +48,11 @@ export function DateSheet({ selectedDate, minDate, onSelect }: DateSheetProps) {
         ]}
         onPress={() => onSelect(date)}
       >
-        <Text variant="bodyStrong" color={isSelected ? 'onBrand' : 'ink'} align="center">
+        <Text
+          variant="bodyStrong"
+          color={isSelected ? 'onBrand' : 'ink'}
+          align="center"
+        >
           {formatNumber(new Date(date).getUTCDate())}
         </Text>
       </SelectionTouchable>
@@ -58,8 +69,13 @@ export function DateSheet({ selectedDate, minDate, onSelect }: DateSheetProps) {
           isDisabled={month <= getMonth(minDate)}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <Text variant="rowTitle" align="center" aria-live="polite" style={styles.fill}>
-          {formatInstant(`${month}-01`, { month: 'long', year: 'numeric', timeZone: 'UTC' })}
+        <Text
+          variant="rowTitle"
+          align="center"
+          aria-live="polite"
+          style={styles.fill}
+        >
+          {formatInstant(`${month}-01`, MONTH_FORMAT)}
         </Text>
         <IconButton
           icon={ChevronRight}
@@ -68,11 +84,21 @@ export function DateSheet({ selectedDate, minDate, onSelect }: DateSheetProps) {
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </Row>
-      <View role="radiogroup" aria-label={t('meetupForm.date')} style={styles.grid}>
+      <View
+        role="radiogroup"
+        aria-label={t('meetupForm.date')}
+        style={styles.grid}
+      >
         <View aria-hidden style={styles.week}>
           {weeks[0]?.map(date => (
-            <Text key={date} variant="caption" align="center" numberOfLines={1} style={styles.fill}>
-              {formatInstant(date, { weekday: 'short', timeZone: 'UTC' })}
+            <Text
+              key={date}
+              variant="caption"
+              align="center"
+              numberOfLines={1}
+              style={styles.fill}
+            >
+              {formatInstant(date, WEEKDAY_FORMAT)}
             </Text>
           ))}
         </View>
@@ -91,5 +117,10 @@ const styles = StyleSheet.create({
   // Seven touch targets fit a 320-point screen only by reaching into the gutters.
   grid: { marginHorizontal: -18 },
   week: { flexDirection: 'row' },
-  day: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget, borderRadius: radii.field },
+  day: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.field,
+  },
 });

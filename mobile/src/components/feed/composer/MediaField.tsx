@@ -7,7 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LocalMedia } from '../../../device';
 import { radii } from '../../../theme';
-import { MediaTile, useMediaPicker, useMediaViewer, type MediaSource } from '../../media';
+import {
+  MediaTile,
+  useMediaPicker,
+  useMediaViewer,
+  type MediaSource,
+} from '../../media';
 import { Button, IconButton, Row } from '../../ui';
 
 export interface MediaFieldProps<Media extends MediaSource> {
@@ -17,13 +22,19 @@ export interface MediaFieldProps<Media extends MediaSource> {
   onRemoveMedia: (item: Media) => void;
 }
 
-export function MediaField<Media extends MediaSource>({ media, onAddMedia, onRemoveMedia }: MediaFieldProps<Media>) {
+export function MediaField<Media extends MediaSource>({
+  media,
+  onAddMedia,
+  onRemoveMedia,
+}: MediaFieldProps<Media>) {
   const { t } = useTranslation(['feed', 'common']);
   const pickMedia = useMediaPicker();
   const openViewer = useMediaViewer();
   const [isPicking, setIsPicking] = useState(false);
   const hasVideo = media.some(item => item.kind === 'video');
-  const remainingPhotoCount = hasVideo ? 0 : MAX_POST_PHOTO_COUNT - media.length;
+  const remainingPhotoCount = hasVideo
+    ? 0
+    : MAX_POST_PHOTO_COUNT - media.length;
 
   async function addMedia(kind: LocalMedia['kind'], maxCount: number) {
     setIsPicking(true);

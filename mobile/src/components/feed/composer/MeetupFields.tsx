@@ -1,9 +1,17 @@
-import { MEETUP_GUEST_LIMITS, MEETUP_PLACE_LIMITS, MEETUP_TITLE_LIMITS } from '@homefolk/contract/rules/feed';
+import {
+  MEETUP_GUEST_LIMITS,
+  MEETUP_PLACE_LIMITS,
+  MEETUP_TITLE_LIMITS,
+} from '@homefolk/contract/rules/feed';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 import { SettingsCard, SwitchRow, TextField } from '../../ui';
 import { MeetupStartFields } from './MeetupStartFields';
-import { validateMeetup, type MeetupDraft, type MeetupErrors } from './postDraft';
+import {
+  validateMeetup,
+  type MeetupDraft,
+  type MeetupErrors,
+} from './postDraft';
 
 interface MeetupFieldsProps {
   meetup: MeetupDraft;
@@ -12,13 +20,19 @@ interface MeetupFieldsProps {
   onChange: (changes: Partial<MeetupDraft>) => void;
 }
 
-export function MeetupFields({ meetup, hasSubmitted, onChange }: MeetupFieldsProps) {
+export function MeetupFields({
+  meetup,
+  hasSubmitted,
+  onChange,
+}: MeetupFieldsProps) {
   const { t } = useTranslation('feed');
   const errors = hasSubmitted ? validateMeetup(meetup, new Date()) : undefined;
 
   function getErrorText(field: keyof MeetupErrors) {
     const cause = errors?.[field];
-    return cause ? t(`meetupForm.errors.${cause}`, MEETUP_GUEST_LIMITS) : undefined;
+    return cause
+      ? t(`meetupForm.errors.${cause}`, MEETUP_GUEST_LIMITS)
+      : undefined;
   }
 
   return (
@@ -30,7 +44,11 @@ export function MeetupFields({ meetup, hasSubmitted, onChange }: MeetupFieldsPro
         error={getErrorText('title')}
         onChangeText={title => onChange({ title })}
       />
-      <MeetupStartFields meetup={meetup} error={getErrorText('startsAt')} onChange={onChange} />
+      <MeetupStartFields
+        meetup={meetup}
+        error={getErrorText('startsAt')}
+        onChange={onChange}
+      />
       <TextField
         label={t('meetupForm.place')}
         hint={t('meetup.placeHidden')}
@@ -50,7 +68,11 @@ export function MeetupFields({ meetup, hasSubmitted, onChange }: MeetupFieldsPro
         <SwitchRow
           icon={UserCheck}
           title={t('meetupForm.approveGuests')}
-          subtitle={meetup.approveGuests ? t('meetupForm.approvalOn') : t('meetupForm.approvalOff')}
+          subtitle={
+            meetup.approveGuests
+              ? t('meetupForm.approvalOn')
+              : t('meetupForm.approvalOff')
+          }
           isOn={meetup.approveGuests}
           onChange={approveGuests => onChange({ approveGuests })}
         />

@@ -15,7 +15,11 @@ interface MeetupStartFieldsProps {
   onChange: (changes: Partial<MeetupDraft>) => void;
 }
 
-export function MeetupStartFields({ meetup, error, onChange }: MeetupStartFieldsProps) {
+export function MeetupStartFields({
+  meetup,
+  error,
+  onChange,
+}: MeetupStartFieldsProps) {
   const { t } = useTranslation('feed');
   const { formatInstant, formatTime } = useFormatters();
   const { showSheet } = useSheets();
@@ -24,15 +28,27 @@ export function MeetupStartFields({ meetup, error, onChange }: MeetupStartFields
   function formatStartDate() {
     return date === undefined
       ? t('meetupForm.choose')
-      : formatInstant(date, { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' });
+      : formatInstant(date, {
+          weekday: 'long',
+          day: 'numeric',
+          month: 'long',
+          timeZone: 'UTC',
+        });
   }
 
   function formatStartTime() {
     const start = getStartInstant(meetup);
     if (start) {
-      return formatInstant(start, { hour: 'numeric', minute: '2-digit', timeZone, timeZoneName: 'long' });
+      return formatInstant(start, {
+        hour: 'numeric',
+        minute: '2-digit',
+        timeZone,
+        timeZoneName: 'long',
+      });
     }
-    return minuteOfDay === undefined ? t('meetupForm.choose') : formatTime(minuteOfDay * MINUTE_MS, 'UTC');
+    return minuteOfDay === undefined
+      ? t('meetupForm.choose')
+      : formatTime(minuteOfDay * MINUTE_MS, 'UTC');
   }
 
   function chooseDate() {
@@ -63,8 +79,18 @@ export function MeetupStartFields({ meetup, error, onChange }: MeetupStartFields
   return (
     <>
       <SettingsCard>
-        <SettingsRow icon={Calendar} title={t('meetupForm.date')} subtitle={formatStartDate()} onPress={chooseDate} />
-        <SettingsRow icon={Clock} title={t('meetupForm.time')} subtitle={formatStartTime()} onPress={chooseTime} />
+        <SettingsRow
+          icon={Calendar}
+          title={t('meetupForm.date')}
+          subtitle={formatStartDate()}
+          onPress={chooseDate}
+        />
+        <SettingsRow
+          icon={Clock}
+          title={t('meetupForm.time')}
+          subtitle={formatStartTime()}
+          onPress={chooseTime}
+        />
       </SettingsCard>
       {error ? (
         <Text variant="secondary" color="alert" role="alert">

@@ -6,13 +6,30 @@ import { useMe } from '../../../queries';
 import type { PostPayload } from '../../../queries/feed/outboxSenders';
 import { isApiError } from '../../../services/apiError';
 import type { MediaSource } from '../../media';
-import { Button, ChipGroup, Header, Notice, Screen, SectionLabel, SegmentedControl, TextField, useToast } from '../../ui';
+import {
+  Button,
+  ChipGroup,
+  Header,
+  Notice,
+  Screen,
+  SectionLabel,
+  SegmentedControl,
+  TextField,
+  useToast,
+} from '../../ui';
 import { TopicChips } from '../TopicChips';
 import { MediaField, type MediaFieldProps } from './MediaField';
 import { MeetupFields } from './MeetupFields';
-import { hasValidContent, POST_KINDS, toPayload, type PostDraft } from './postDraft';
+import {
+  hasValidContent,
+  POST_KINDS,
+  toPayload,
+  type PostDraft,
+} from './postDraft';
 
-interface PostFormProps<Media extends MediaSource> extends MediaFieldProps<Media> {
+interface PostFormProps<
+  Media extends MediaSource,
+> extends MediaFieldProps<Media> {
   draft: PostDraft;
   /** A published post is saved instead of posted, and cannot change its kind. */
   isPublished?: boolean;
@@ -36,7 +53,10 @@ export function PostForm<Media extends MediaSource>({
   const [isSubmitting, setIsSubmitting] = useState(false);
 
   function showSubmitError(error: unknown) {
-    if (isApiError(error) && error.body.fields?.['meetup.limit'] === 'below_guest_count') {
+    if (
+      isApiError(error) &&
+      error.body.fields?.['meetup.limit'] === 'below_guest_count'
+    ) {
       showToast(t('meetupForm.limitBelowGuestCount'), { kind: 'error' });
     } else {
       showError(error);
@@ -76,17 +96,28 @@ export function PostForm<Media extends MediaSource>({
     >
       {!isPublished && (
         <SegmentedControl
-          options={POST_KINDS.map(value => ({ value, label: t(`kinds.${value}`) }))}
+          options={POST_KINDS.map(value => ({
+            value,
+            label: t(`kinds.${value}`),
+          }))}
           value={draft.kind}
           onChange={kind => onChange({ ...draft, kind })}
         />
       )}
-      {(paused || privateBrowsing) && <Notice tone="gold" icon={EyeOff} message={t('composer.hiddenAudience')} />}
+      {(paused || privateBrowsing) && (
+        <Notice
+          tone="gold"
+          icon={EyeOff}
+          message={t('composer.hiddenAudience')}
+        />
+      )}
       {draft.kind === 'meetup' && (
         <MeetupFields
           meetup={draft.meetup}
           hasSubmitted={hasSubmitted}
-          onChange={changes => onChange({ ...draft, meetup: { ...draft.meetup, ...changes } })}
+          onChange={changes =>
+            onChange({ ...draft, meetup: { ...draft.meetup, ...changes } })
+          }
         />
       )}
       <TextField
@@ -100,7 +131,10 @@ export function PostForm<Media extends MediaSource>({
       <MediaField {...mediaProps} />
       <SectionLabel>{t('composer.topic')}</SectionLabel>
       <ChipGroup label={t('composer.topic')}>
-        <TopicChips value={draft.topic} onChange={topic => onChange({ ...draft, topic })} />
+        <TopicChips
+          value={draft.topic}
+          onChange={topic => onChange({ ...draft, topic })}
+        />
       </ChipGroup>
     </Screen>
   );

@@ -16,10 +16,15 @@ interface TimeSheetProps {
   onSelect: (minuteOfDay: number) => void;
 }
 
-export function TimeSheet({ initialMinuteOfDay = DEFAULT_MINUTE_OF_DAY, onSelect }: TimeSheetProps) {
+export function TimeSheet({
+  initialMinuteOfDay = DEFAULT_MINUTE_OF_DAY,
+  onSelect,
+}: TimeSheetProps) {
   const { t } = useTranslation('feed');
   const { formatInstant, formatNumber, formatTime } = useFormatters();
-  const [hour, setHour] = useState(Math.floor(initialMinuteOfDay / MINUTES_PER_HOUR));
+  const [hour, setHour] = useState(
+    Math.floor(initialMinuteOfDay / MINUTES_PER_HOUR),
+  );
   const [minute, setMinute] = useState(initialMinuteOfDay % MINUTES_PER_HOUR);
   const minuteOfDay = hour * MINUTES_PER_HOUR + minute;
 
@@ -32,11 +37,15 @@ export function TimeSheet({ initialMinuteOfDay = DEFAULT_MINUTE_OF_DAY, onSelect
             label={t('meetupForm.minutes')}
             options={MINUTES}
             value={minute}
-            formatOption={option => formatNumber(option, { minimumIntegerDigits: 2 })}
+            formatOption={option =>
+              formatNumber(option, { minimumIntegerDigits: 2 })
+            }
             onChange={setMinute}
           />
           <Button
-            label={t('meetupForm.startAt', { time: formatTime(minuteOfDay * MINUTE_MS, 'UTC') })}
+            label={t('meetupForm.startAt', {
+              time: formatTime(minuteOfDay * MINUTE_MS, 'UTC'),
+            })}
             onPress={() => onSelect(minuteOfDay)}
           />
         </>
@@ -46,7 +55,9 @@ export function TimeSheet({ initialMinuteOfDay = DEFAULT_MINUTE_OF_DAY, onSelect
         label={t('meetupForm.hour')}
         options={HOURS}
         value={hour}
-        formatOption={option => formatInstant(option * HOUR_MS, { hour: 'numeric', timeZone: 'UTC' })}
+        formatOption={option =>
+          formatInstant(option * HOUR_MS, { hour: 'numeric', timeZone: 'UTC' })
+        }
         onChange={setHour}
       />
     </Sheet>
@@ -61,14 +72,25 @@ interface NumberChipsProps {
   onChange: (option: number) => void;
 }
 
-function NumberChips({ label, options, value, formatOption, onChange }: NumberChipsProps) {
+function NumberChips({
+  label,
+  options,
+  value,
+  formatOption,
+  onChange,
+}: NumberChipsProps) {
   return (
     <>
       <SectionLabel>{label}</SectionLabel>
       <ChipGroup role="radiogroup" label={label}>
         {options.map(option => (
           <View key={option} style={styles.cell}>
-            <Chip role="radio" label={formatOption(option)} isSelected={option === value} onPress={() => onChange(option)} />
+            <Chip
+              role="radio"
+              label={formatOption(option)}
+              isSelected={option === value}
+              onPress={() => onChange(option)}
+            />
           </View>
         ))}
       </ChipGroup>

@@ -17,11 +17,14 @@ export function addMonths(month: string, count: number): string {
 /** Returns six weeks of YYYY-MM-DD dates, from the Monday on or before the first of `month`. */
 export function listCalendarWeeks(month: string): string[][] {
   const firstDay = new Date(`${month}-01`);
-  const daysSinceMonday = (firstDay.getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  const daysSinceMonday =
+    (firstDay.getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
   return Array.from({ length: MAX_WEEKS_PER_MONTH }, (_week, weekIndex) =>
     Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) => {
       const dayOffset = weekIndex * DAYS_PER_WEEK + dayIndex - daysSinceMonday;
-      return new Date(firstDay.getTime() + dayOffset * DAY_MS).toISOString().slice(0, 10);
+      return new Date(firstDay.getTime() + dayOffset * DAY_MS)
+        .toISOString()
+        .slice(0, 10);
     }),
   );
 }

@@ -7,7 +7,12 @@ import {
   POST_TEXT_LIMITS,
   type PostTopic,
 } from '@homefolk/contract/rules/feed';
-import { foldDigits, getTextLengthError, normalizeText, type TextLengthError } from '@homefolk/contract/rules/text';
+import {
+  foldDigits,
+  getTextLengthError,
+  normalizeText,
+  type TextLengthError,
+} from '@homefolk/contract/rules/text';
 import type { PostPayload } from '../../../queries/feed/outboxSenders';
 import { toInstant, toWallTime, type WallTime } from '../meetup/wallTime';
 
@@ -52,7 +57,11 @@ export function toDraft(
   timeZone: string,
 ): PostDraft {
   const { text, topic, isQuestion, meetup } = post;
-  const draft = { ...createEmptyDraft(timeZone), text, topic: topic ?? undefined };
+  const draft = {
+    ...createEmptyDraft(timeZone),
+    text,
+    topic: topic ?? undefined,
+  };
   if (!meetup) {
     return { ...draft, kind: isQuestion ? 'question' : 'post' };
   }
@@ -75,14 +84,21 @@ export function hasTypedText({ text, meetup }: PostDraft): boolean {
 }
 
 /** Whether the text and media can be posted. A meetup's own fields are checked by `validateMeetup`. */
-export function hasValidContent({ kind, text }: PostDraft, mediaCount: number): boolean {
+export function hasValidContent(
+  { kind, text }: PostDraft,
+  mediaCount: number,
+): boolean {
   return (
     getTextLengthError(text, POST_TEXT_LIMITS) === null &&
     !isPostEmpty({ text, mediaCount, isMeetup: kind === 'meetup' })
   );
 }
 
-export function getStartInstant({ date, minuteOfDay, timeZone }: MeetupDraft): Date | null {
+export function getStartInstant({
+  date,
+  minuteOfDay,
+  timeZone,
+}: MeetupDraft): Date | null {
   return date === undefined || minuteOfDay === undefined
     ? null
     : toInstant({ date, minuteOfDay }, timeZone);
@@ -92,7 +108,10 @@ function parseLimit(text: string): number | null {
   return text.trim() === '' ? null : Number(foldDigits(text));
 }
 
-function validateStart(start: Date | null, now: Date): MeetupErrors['startsAt'] {
+function validateStart(
+  start: Date | null,
+  now: Date,
+): MeetupErrors['startsAt'] {
   if (!start) {
     return 'start_missing';
   }
@@ -103,7 +122,9 @@ export function validateMeetup(meetup: MeetupDraft, now: Date): MeetupErrors {
   const limit = parseLimit(meetup.limit);
   const isLimitValid =
     limit === null ||
-    (Number.isInteger(limit) && limit >= MEETUP_GUEST_LIMITS.min && limit <= MEETUP_GUEST_LIMITS.max);
+    (Number.isInteger(limit) &&
+      limit >= MEETUP_GUEST_LIMITS.min &&
+      limit <= MEETUP_GUEST_LIMITS.max);
   return {
     title: getTextLengthError(meetup.title, MEETUP_TITLE_LIMITS),
     place: getTextLengthError(meetup.place, MEETUP_PLACE_LIMITS),
@@ -113,8 +134,15 @@ export function validateMeetup(meetup: MeetupDraft, now: Date): MeetupErrors {
 }
 
 /** Returns null if the draft is a meetup with an invalid field. */
-export function toPayload({ kind, text, topic, meetup }: PostDraft, now: Date): PostPayload | null {
-  const payload = { text: normalizeText(text), topic, isQuestion: kind === 'question' };
+export function toPayload(
+  { kind, text, topic, meetup }: PostDraft,
+  now: Date,
+): PostPayload | null {
+  const payload = {
+    text: normalizeText(text),
+    topic,
+    isQuestion: kind === 'question',
+  };
   if (kind !== 'meetup') {
     return payload;
   }

@@ -6,7 +6,10 @@ import { useToast } from '../../ui';
 export function useDraftMedia() {
   const { files } = useDevice();
   const { showError } = useToast();
-  const [media, setMedia, clearMedia] = useDraft<LocalMedia[]>('post:media', []);
+  const [media, setMedia, clearMedia] = useDraft<LocalMedia[]>(
+    'post:media',
+    [],
+  );
 
   function deleteFile(item: LocalMedia) {
     files.removeMedia(item).catch(showError);

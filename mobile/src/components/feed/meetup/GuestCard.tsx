@@ -4,7 +4,15 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSetGuestStatus } from '../../../queries/feed/useMeetups';
-import { Button, Card, IconButton, MemberRow, Row, useSheets, useToast } from '../../ui';
+import {
+  Button,
+  Card,
+  IconButton,
+  MemberRow,
+  Row,
+  useSheets,
+  useToast,
+} from '../../ui';
 import { useProfileLink } from '../useProfileLink';
 
 interface GuestCardProps {
@@ -14,7 +22,12 @@ interface GuestCardProps {
   isHostView: boolean;
 }
 
-export function GuestCard({ postId, guest, status, isHostView }: GuestCardProps) {
+export function GuestCard({
+  postId,
+  guest,
+  status,
+  isHostView,
+}: GuestCardProps) {
   const { t } = useTranslation(['feed', 'common']);
   const { confirm } = useSheets();
   const { showError } = useToast();

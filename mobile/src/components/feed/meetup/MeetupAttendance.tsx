@@ -7,7 +7,10 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation';
 import { useIsOnline } from '../../../queries';
-import { useJoinMeetup, useLeaveMeetup } from '../../../queries/feed/useMeetups';
+import {
+  useJoinMeetup,
+  useLeaveMeetup,
+} from '../../../queries/feed/useMeetups';
 import { Button, StatusBadge, useSheets, useToast } from '../../ui';
 
 interface MeetupAttendanceProps {
@@ -41,7 +44,13 @@ export function MeetupAttendance({ postId, meetup }: MeetupAttendanceProps) {
   }
 
   if (meetup.isCancelled) {
-    return <StatusBadge label={t('meetup.cancelled')} tone="alert" icon={CalendarX} />;
+    return (
+      <StatusBadge
+        label={t('meetup.cancelled')}
+        tone="alert"
+        icon={CalendarX}
+      />
+    );
   }
   if (!isMeetupOpen(meetup, new Date())) {
     return <StatusBadge label={t('meetup.closed')} tone="neutral" />;
@@ -52,7 +61,9 @@ export function MeetupAttendance({ postId, meetup }: MeetupAttendanceProps) {
         label={t('meetup.reviewRequests', { total: meetup.requestedCount })}
         icon={UserCheck}
         size="small"
-        onPress={() => navigation.navigate('MeetupGuests', { postId, status: 'requested' })}
+        onPress={() =>
+          navigation.navigate('MeetupGuests', { postId, status: 'requested' })
+        }
       />
     ) : (
       <StatusBadge label={t('meetup.hosting')} />

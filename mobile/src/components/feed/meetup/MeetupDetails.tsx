@@ -37,9 +37,19 @@ export function MeetupDetails({ postId, meetup }: MeetupDetailsProps) {
   return (
     <View style={[styles.details, { borderColor: colors.line }]}>
       <Row style={styles.row}>
-        <Icon icon={place ? MapPin : Lock} size={18} color={place ? 'brand' : 'inkSoft'} />
+        <Icon
+          icon={place ? MapPin : Lock}
+          size={18}
+          color={place ? 'brand' : 'inkSoft'}
+        />
         {place ? (
-          <MemberText variant="chip" align="start" hasLinks selectable style={styles.text}>
+          <MemberText
+            variant="chip"
+            align="start"
+            hasLinks
+            selectable
+            style={styles.text}
+          >
             {place}
           </MemberText>
         ) : (
@@ -49,7 +59,11 @@ export function MeetupDetails({ postId, meetup }: MeetupDetailsProps) {
         )}
       </Row>
       {canListGuests ? (
-        <Touchable onPress={() => navigation.navigate('MeetupGuests', { postId, status: 'going' })}>
+        <Touchable
+          onPress={() =>
+            navigation.navigate('MeetupGuests', { postId, status: 'going' })
+          }
+        >
           {guestRow}
         </Touchable>
       ) : (
@@ -61,7 +75,11 @@ export function MeetupDetails({ postId, meetup }: MeetupDetailsProps) {
 
 const styles = StyleSheet.create({
   details: { borderWidth: 1, borderRadius: radii.field },
-  row: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   dividedRow: { borderTopWidth: 1 },
   text: { flex: 1 },
 });

@@ -16,16 +16,26 @@ export function MeetupSummary({ meetup }: MeetupSummaryProps) {
   const { info } = useDevice();
   const { formatInstant, formatDateTime } = useFormatters();
   const isLocalTime =
-    formatDateTime(startsAt, timeZone) === formatDateTime(startsAt, info.getTimeZone());
+    formatDateTime(startsAt, timeZone) ===
+    formatDateTime(startsAt, info.getTimeZone());
+  const month = formatInstant(startsAt, { month: 'short', timeZone });
+  const day = formatInstant(startsAt, { day: 'numeric', timeZone });
+  const weekdayAndTime = formatInstant(startsAt, {
+    weekday: 'long',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone,
+    timeZoneName: isLocalTime ? undefined : 'short',
+  });
 
   return (
     <Row gap="md">
       <View style={[styles.dateTile, { backgroundColor: colors.brandWash }]}>
         <Text variant="badge" color="brand" align="center">
-          {formatInstant(startsAt, { month: 'short', timeZone })}
+          {month}
         </Text>
         <Text variant="heading" color="brand" align="center">
-          {formatInstant(startsAt, { day: 'numeric', timeZone })}
+          {day}
         </Text>
       </View>
       <View style={styles.text}>
@@ -33,13 +43,7 @@ export function MeetupSummary({ meetup }: MeetupSummaryProps) {
           {title}
         </MemberText>
         <Text variant="secondaryStrong" color="brand">
-          {formatInstant(startsAt, {
-            weekday: 'long',
-            hour: 'numeric',
-            minute: '2-digit',
-            timeZone,
-            timeZoneName: isLocalTime ? undefined : 'short',
-          })}
+          {weekdayAndTime}
         </Text>
       </View>
     </Row>

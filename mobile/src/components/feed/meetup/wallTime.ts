@@ -32,7 +32,9 @@ export function toUtcEpochMs({ date, minuteOfDay }: WallTime): number {
 }
 
 export function toWallTime(instant: Date, timeZone: string): WallTime {
-  const [month, day, year, hour, minute] = getNumericFormat(timeZone).format(instant).split(/\D+/);
+  const [month, day, year, hour, minute] = getNumericFormat(timeZone)
+    .format(instant)
+    .split(/\D+/);
   return {
     date: `${year}-${month}-${day}`,
     // Some engines print midnight as hour 24.

@@ -13,7 +13,10 @@ export function AnswerPreview({ comment, onPress }: AnswerPreviewProps) {
   const { t } = useTranslation('feed');
   const { colors } = useTheme();
   return (
-    <Touchable style={[styles.answer, { backgroundColor: colors.brandWash }]} onPress={onPress}>
+    <Touchable
+      style={[styles.answer, { backgroundColor: colors.brandWash }]}
+      onPress={onPress}
+    >
       <Text variant="secondaryStrong" color="brand">
         {t('post.helpfulAnswerBy', { name: comment.author.firstName })}
       </Text>

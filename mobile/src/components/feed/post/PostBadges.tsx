@@ -3,20 +3,36 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useTranslation } from 'react-i18next';
 import { Row, StatusBadge } from '../../ui';
-import { TOPIC_ICONS } from '../TopicChips';
+import { ICONS_BY_TOPIC } from '../TopicChips';
 
-export function PostBadges({ post: { isQuestion, helpfulComment, topic } }: { post: Post }) {
+export function PostBadges({
+  post: { isQuestion, helpfulComment, topic },
+}: {
+  post: Post;
+}) {
   const { t } = useTranslation('feed');
   if (!isQuestion && !topic) {
     return null;
   }
   return (
     <Row canWrap>
-      {helpfulComment && <StatusBadge label={t('post.answered')} icon={CircleCheck} />}
-      {isQuestion && !helpfulComment && (
-        <StatusBadge label={t('kinds.question')} tone="gold" icon={CircleQuestionMark} />
+      {helpfulComment && (
+        <StatusBadge label={t('post.answered')} icon={CircleCheck} />
       )}
-      {topic && <StatusBadge label={t(`topics.${topic}`)} tone="neutral" icon={TOPIC_ICONS[topic]} />}
+      {isQuestion && !helpfulComment && (
+        <StatusBadge
+          label={t('kinds.question')}
+          tone="gold"
+          icon={CircleQuestionMark}
+        />
+      )}
+      {topic && (
+        <StatusBadge
+          label={t(`topics.${topic}`)}
+          tone="neutral"
+          icon={ICONS_BY_TOPIC[topic]}
+        />
+      )}
     </Row>
   );
 }

@@ -34,7 +34,9 @@ export const PostCard = memo(function PostListCard({ post }: { post: Post }) {
       <PostBadges post={post} />
       <PostPreview post={post} onPress={openPost} />
       <PostAttachments post={post} />
-      {post.helpfulComment && <AnswerPreview comment={post.helpfulComment} onPress={openPost} />}
+      {post.helpfulComment && (
+        <AnswerPreview comment={post.helpfulComment} onPress={openPost} />
+      )}
       <PostToolbar post={post} onComment={openPost} />
     </Card>
   );

@@ -6,7 +6,6 @@ import { useReferenceNames } from '../../../data';
 import { useFormatters } from '../../../i18n';
 import { useMe } from '../../../queries';
 import { spacing } from '../../../theme';
-import { useSafetyActions } from '../../safety/useSafetyActions';
 import { IconButton, MemberRow, useSheets } from '../../ui';
 import { useCopyActions } from '../useCopyActions';
 import { useProfileLink } from '../useProfileLink';
@@ -29,7 +28,6 @@ export function PostHeader({ post, onHidden }: PostHeaderProps) {
   const saveAction = useSaveAction(post);
   const copyActions = useCopyActions(post.text);
   const ownActions = useOwnPostActions(post, onHidden);
-  const getSafetyActions = useSafetyActions();
 
   const details = [
     post.currentCountry && getCountryName(post.currentCountry),
@@ -38,10 +36,10 @@ export function PostHeader({ post, onHidden }: PostHeaderProps) {
   ];
 
   function showPostActions() {
-    const finalActions = isOwn
-      ? ownActions
-      : getSafetyActions({ targetType: 'post', targetId: post.id, member: post.author, onHidden });
-    void showActions({ actions: [saveAction, ...copyActions, ...finalActions] });
+    const finalActions = isOwn ? ownActions : [];
+    void showActions({
+      actions: [saveAction, ...copyActions, ...finalActions],
+    });
   }
 
   return (

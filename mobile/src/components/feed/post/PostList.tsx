@@ -17,6 +17,11 @@ const renderPost = (post: Post) => <PostCard post={post} />;
 
 export function PostList(props: PostListProps) {
   return (
-    <PagedList {...props} getKey={getPostId} renderItem={renderPost} skeleton={<PostSkeleton cardCount={3} />} />
+    <PagedList
+      {...props}
+      getKey={getPostId}
+      renderItem={renderPost}
+      skeleton={<PostSkeleton cardCount={3} />}
+    />
   );
 }

@@ -15,7 +15,10 @@ interface PostPreviewProps {
 }
 
 /** The start of a post's text, as a button that opens the post. */
-export function PostPreview({ post: { text, meetup }, onPress }: PostPreviewProps) {
+export function PostPreview({
+  post: { text, meetup },
+  onPress,
+}: PostPreviewProps) {
   const { t } = useTranslation('feed');
   const firstLines = text.split('\n', PREVIEW_LINE_COUNT).join('\n');
   const previewText = truncateText(firstLines, PREVIEW_CHARACTER_COUNT);

@@ -7,7 +7,15 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../../i18n';
 import { useToggleLike } from '../../../queries/feed/useToggleLike';
 import { sizes, spacing } from '../../../theme';
-import { Icon, IconButton, Row, SelectionTouchable, Text, Touchable, useToast } from '../../ui';
+import {
+  Icon,
+  IconButton,
+  Row,
+  SelectionTouchable,
+  Text,
+  Touchable,
+  useToast,
+} from '../../ui';
 import { useSaveAction } from './useSaveAction';
 
 interface PostToolbarProps {

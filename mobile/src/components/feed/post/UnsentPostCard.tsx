@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { postSender, type PostPayload } from '../../../queries/feed/outboxSenders';
+import {
+  postSender,
+  type PostPayload,
+} from '../../../queries/feed/outboxSenders';
 import type { OutboxEntry } from '../../../state/outbox/outboxEntry';
 import { MediaGrid } from '../../media';
 import { Card, MemberRow, MemberText, ProgressBar } from '../../ui';
@@ -15,13 +18,21 @@ export function UnsentPostCard({ entry }: { entry: OutboxEntry<PostPayload> }) {
   const { formatRelativeTime } = useFormatters();
   const navigation = useAppNavigation();
   const author = useOwnSummary();
-  const { clientId, payload, media } = entry;
+  const { payload, media } = entry;
 
   return (
     <Card role="article">
-      <MemberRow member={author} subtitle={formatRelativeTime(entry.createdAt)} avatarSize={42} />
+      <MemberRow
+        member={author}
+        subtitle={formatRelativeTime(entry.createdAt)}
+        avatarSize={42}
+      />
       {payload.meetup && <MeetupSummary meetup={payload.meetup} />}
-      {payload.text !== '' && <MemberText numberOfLines={PREVIEW_LINE_COUNT}>{payload.text}</MemberText>}
+      {payload.text !== '' && (
+        <MemberText numberOfLines={PREVIEW_LINE_COUNT}>
+          {payload.text}
+        </MemberText>
+      )}
       <MediaGrid items={media} />
       {entry.status === 'sending' && media.length > 0 && (
         <ProgressBar progress={entry.uploadProgress} label={t('uploading')} />
@@ -29,7 +40,7 @@ export function UnsentPostCard({ entry }: { entry: OutboxEntry<PostPayload> }) {
       <UnsentStatus
         sender={postSender}
         entry={entry}
-        onEdit={() => navigation.navigate('EditUnsentPost', { clientId })}
+        onEdit={() => navigation.navigate('EditUnsentPost', { entry })}
       />
     </Card>
   );

@@ -10,7 +10,10 @@ import { useDeletePost } from '../../../queries/feed/usePosts';
 import { useSheets, useToast, type SheetAction } from '../../ui';
 
 /** The action sheet rows that a post's author has. */
-export function useOwnPostActions(post: Post, onDeleted?: () => void): SheetAction[] {
+export function useOwnPostActions(
+  post: Post,
+  onDeleted?: () => void,
+): SheetAction[] {
   const { t } = useTranslation(['feed', 'common']);
   const navigation = useAppNavigation();
   const { confirm } = useSheets();
@@ -18,7 +21,8 @@ export function useOwnPostActions(post: Post, onDeleted?: () => void): SheetActi
   const deletePost = useDeletePost();
   const cancelMeetup = useCancelMeetup();
   const params = { id: post.id };
-  const hasOpenMeetup = post.meetup !== null && isMeetupOpen(post.meetup, new Date());
+  const hasOpenMeetup =
+    post.meetup !== null && isMeetupOpen(post.meetup, new Date());
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
@@ -62,5 +66,7 @@ export function useOwnPostActions(post: Post, onDeleted?: () => void): SheetActi
     isDestructive: true,
     onPress: () => confirmDeletion().catch(showError),
   };
-  return hasOpenMeetup ? [editAction, cancelAction, deleteAction] : [editAction, deleteAction];
+  return hasOpenMeetup
+    ? [editAction, cancelAction, deleteAction]
+    : [editAction, deleteAction];
 }

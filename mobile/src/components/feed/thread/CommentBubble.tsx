@@ -35,8 +35,16 @@ export function CommentBubble({
   const { colors } = useTheme();
   const identity = (
     <Row style={styles.identity}>
-      <Avatar name={author.firstName} url={author.avatarUrl} size={AVATAR_SIZE} />
-      <MemberName name={author.firstName} isVerified={author.isVerified} variant="bodyStrong" />
+      <Avatar
+        name={author.firstName}
+        url={author.avatarUrl}
+        size={AVATAR_SIZE}
+      />
+      <MemberName
+        name={author.firstName}
+        isVerified={author.isVerified}
+        variant="bodyStrong"
+      />
     </Row>
   );
 
@@ -47,13 +55,23 @@ export function CommentBubble({
         styles.bubble,
         isNested && styles.nested,
         { backgroundColor: colors.card, borderColor: colors.line },
-        isHelpful && { backgroundColor: colors.brandWash, borderColor: colors.brand },
-        isHighlighted && { backgroundColor: colors.goldWash, borderColor: colors.gold },
+        isHelpful && {
+          backgroundColor: colors.brandWash,
+          borderColor: colors.brand,
+        },
+        isHighlighted && {
+          backgroundColor: colors.goldWash,
+          borderColor: colors.gold,
+        },
       ]}
     >
       <Row>
         {onPressAuthor ? (
-          <Touchable hitSlop={spacing.sm} style={styles.identity} onPress={onPressAuthor}>
+          <Touchable
+            hitSlop={spacing.sm}
+            style={styles.identity}
+            onPress={onPressAuthor}
+          >
             {identity}
           </Touchable>
         ) : (

@@ -1,15 +1,29 @@
 import { COMMENT_TEXT_LIMITS } from '@homefolk/contract/rules/feed';
-import { getTextLengthError, normalizeText } from '@homefolk/contract/rules/text';
+import {
+  getTextLengthError,
+  normalizeText,
+} from '@homefolk/contract/rules/text';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useOutbox } from '../../../queries';
-import { commentSender, type ReplyTarget } from '../../../queries/feed/outboxSenders';
+import {
+  commentSender,
+  type ReplyTarget,
+} from '../../../queries/feed/outboxSenders';
 import { useDraft } from '../../../state/useDraft';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
-import { BareTextInput, CharacterCounter, IconButton, MemberText, Row, Text, useToast } from '../../ui';
+import {
+  BareTextInput,
+  CharacterCounter,
+  IconButton,
+  MemberText,
+  Row,
+  Text,
+  useToast,
+} from '../../ui';
 
 const COUNTER_MIN_LENGTH = COMMENT_TEXT_LIMITS.max * 0.9;
 
@@ -21,7 +35,13 @@ interface CommentComposerProps {
   onSent: (clientId: string) => void;
 }
 
-export function CommentComposer({ inputRef, postId, replyTarget, onCancelReply, onSent }: CommentComposerProps) {
+export function CommentComposer({
+  inputRef,
+  postId,
+  replyTarget,
+  onCancelReply,
+  onSent,
+}: CommentComposerProps) {
   const { t } = useTranslation(['feed', 'common']);
   const { colors } = useTheme();
   const { showError } = useToast();
@@ -51,10 +71,17 @@ export function CommentComposer({ inputRef, postId, replyTarget, onCancelReply, 
               {replyTarget.text}
             </MemberText>
           </View>
-          <IconButton icon={X} label={t('comment.cancelReply')} color="inkSoft" onPress={onCancelReply} />
+          <IconButton
+            icon={X}
+            label={t('comment.cancelReply')}
+            color="inkSoft"
+            onPress={onCancelReply}
+          />
         </Row>
       )}
-      {text.length >= COUNTER_MIN_LENGTH && <CharacterCounter text={text} max={COMMENT_TEXT_LIMITS.max} />}
+      {text.length >= COUNTER_MIN_LENGTH && (
+        <CharacterCounter text={text} max={COMMENT_TEXT_LIMITS.max} />
+      )}
       <Row style={styles.inputRow}>
         <BareTextInput
           ref={inputRef}
@@ -62,7 +89,10 @@ export function CommentComposer({ inputRef, postId, replyTarget, onCancelReply, 
           placeholder={t('comment.write')}
           multiline
           value={text}
-          style={[styles.input, { backgroundColor: colors.canvas, borderColor: colors.line }]}
+          style={[
+            styles.input,
+            { backgroundColor: colors.canvas, borderColor: colors.line },
+          ]}
           onChangeText={setText}
         />
         <IconButton

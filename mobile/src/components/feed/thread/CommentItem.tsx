@@ -8,7 +8,15 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../../i18n';
 import { useSetHelpfulComment } from '../../../queries/feed/useComments';
 import { sizes, spacing } from '../../../theme';
-import { Icon, IconButton, Row, SelectionTouchable, Text, Touchable, useToast } from '../../ui';
+import {
+  Icon,
+  IconButton,
+  Row,
+  SelectionTouchable,
+  Text,
+  Touchable,
+  useToast,
+} from '../../ui';
 import { useProfileLink } from '../useProfileLink';
 import { CommentBubble } from './CommentBubble';
 import { useCommentMenu } from './useCommentMenu';
@@ -24,7 +32,10 @@ interface CommentItemProps {
   onReply: (comment: PostComment) => void;
 }
 
-function HelpfulToggle({ comment, isHelpful }: Pick<CommentItemProps, 'comment' | 'isHelpful'>) {
+function HelpfulToggle({
+  comment,
+  isHelpful,
+}: Pick<CommentItemProps, 'comment' | 'isHelpful'>) {
   const { t } = useTranslation('feed');
   const { showError } = useToast();
   const { mutateAsync, isPending } = useSetHelpfulComment();
@@ -65,7 +76,10 @@ export const CommentItem = memo(function SentComment({
   const { formatRelativeTime } = useFormatters();
   const openProfile = useProfileLink(comment.author);
   const showMenu = useCommentMenu(comment);
-  const details = [formatRelativeTime(comment.createdAt), comment.editedAt && t('edited')];
+  const details = [
+    formatRelativeTime(comment.createdAt),
+    comment.editedAt && t('edited'),
+  ];
   const isReply = comment.seq !== comment.threadSeq;
   const replyLabel = comment.parentAuthorName
     ? t('comment.replyTo', { name: comment.parentAuthorName })
@@ -89,7 +103,9 @@ export const CommentItem = memo(function SentComment({
             {t('comment.reply')}
           </Text>
         </Touchable>
-        {canMarkHelpful && <HelpfulToggle comment={comment} isHelpful={isHelpful} />}
+        {canMarkHelpful && (
+          <HelpfulToggle comment={comment} isHelpful={isHelpful} />
+        )}
         <IconButton
           icon={Ellipsis}
           label={t('common:more')}

@@ -26,7 +26,10 @@ export function EditCommentSheet({ comment, onClose }: EditCommentSheetProps) {
   }
 
   function saveComment() {
-    updateComment.mutate({ params: { id: comment.id }, body: { text } }, { onSuccess: () => onClose() });
+    updateComment.mutate(
+      { params: { id: comment.id }, body: { text } },
+      { onSuccess: () => onClose() },
+    );
   }
 
   return (

@@ -8,7 +8,15 @@ import { useMe } from '../../../queries';
 import type { ThreadRow } from '../../../queries/feed/threadRows';
 import { useThread, type ThreadFocus } from '../../../queries/feed/useThread';
 import { spacing } from '../../../theme';
-import { Button, EmptyState, Notice, PagedListFooter, QueryPlaceholder, SectionLabel, useToast } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  PagedListFooter,
+  QueryPlaceholder,
+  SectionLabel,
+  useToast,
+} from '../../ui';
 import { CommentItem } from './CommentItem';
 import { UnsentComment } from './UnsentComment';
 
@@ -22,19 +30,34 @@ interface ThreadListProps extends ThreadFocus {
 const getRowKey = (row: ThreadRow) => row.key;
 const getRowType = (row: ThreadRow) => row.type;
 
-export function ThreadList({ post, postCard, onReply, ...focus }: ThreadListProps) {
+export function ThreadList({
+  post,
+  postCard,
+  onReply,
+  ...focus
+}: ThreadListProps) {
   const { t } = useTranslation(['feed', 'errors']);
   const { showError } = useToast();
-  const { query, rows, isTargetMissing, focusIndex, focusKey } = useThread(post, focus);
+  const { query, rows, isTargetMissing, focusIndex, focusKey } = useThread(
+    post,
+    focus,
+  );
   const canMarkHelpful = useMe().id === post.authorId && post.isQuestion;
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const scrolledFocusKeyRef = useRef<string>(null);
   const [isListMeasured, setIsListMeasured] = useState(false);
 
   useEffect(() => {
-    if (isListMeasured && focusIndex >= 0 && scrolledFocusKeyRef.current !== focusKey) {
+    if (
+      isListMeasured &&
+      focusIndex >= 0 &&
+      scrolledFocusKeyRef.current !== focusKey
+    ) {
       scrolledFocusKeyRef.current = focusKey;
-      void listRef.current?.scrollToIndex({ index: focusIndex, viewPosition: 0.4 });
+      void listRef.current?.scrollToIndex({
+        index: focusIndex,
+        viewPosition: 0.4,
+      });
     }
   }, [isListMeasured, focusIndex, focusKey]);
 
@@ -57,14 +80,20 @@ export function ThreadList({ post, postCard, onReply, ...focus }: ThreadListProp
   }
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+    if (
+      query.hasNextPage &&
+      !query.isFetchingNextPage &&
+      !query.isFetchNextPageError
+    ) {
       void query.fetchNextPage();
     }
   }
 
   const header = (
     <View style={styles.header}>
-      {isTargetMissing && <Notice tone="gold" message={t('errors:not_found')} />}
+      {isTargetMissing && (
+        <Notice tone="gold" message={t('errors:not_found')} />
+      )}
       {postCard}
       {post.helpfulComment && (
         <>
@@ -78,21 +107,29 @@ export function ThreadList({ post, postCard, onReply, ...focus }: ThreadListProp
           />
         </>
       )}
-      {rows.length > 0 && <SectionLabel>{t('comment.sectionTitle')}</SectionLabel>}
+      {rows.length > 0 && (
+        <SectionLabel>{t('comment.sectionTitle')}</SectionLabel>
+      )}
       {query.hasPreviousPage && (
         <Button
           label={t('comment.showEarlier')}
           variant="tonal"
           size="small"
           isLoading={query.isFetchingPreviousPage}
-          onPress={() => query.fetchPreviousPage({ throwOnError: true }).catch(showError)}
+          onPress={() =>
+            query.fetchPreviousPage({ throwOnError: true }).catch(showError)
+          }
         />
       )}
     </View>
   );
 
   const emptyState = post.helpfulComment ? null : (
-    <EmptyState icon={MessageCircle} title={t('comment.emptyTitle')} message={t('comment.emptyMessage')} />
+    <EmptyState
+      icon={MessageCircle}
+      title={t('comment.emptyTitle')}
+      message={t('comment.emptyMessage')}
+    />
   );
 
   return (
@@ -107,7 +144,9 @@ export function ThreadList({ post, postCard, onReply, ...focus }: ThreadListProp
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
-      ListEmptyComponent={query.data ? emptyState : <QueryPlaceholder query={query} />}
+      ListEmptyComponent={
+        query.data ? emptyState : <QueryPlaceholder query={query} />
+      }
       ListFooterComponent={
         <PagedListFooter
           isLoading={query.isFetchingNextPage}

@@ -4,7 +4,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../queries';
 import { useDeleteComment } from '../../../queries/feed/useComments';
-import { useSafetyActions } from '../../safety/useSafetyActions';
 import { useSheets, useToast, type SheetAction } from '../../ui';
 import { useCopyActions } from '../useCopyActions';
 import { EditCommentSheet } from './EditCommentSheet';
@@ -16,7 +15,6 @@ export function useCommentMenu(comment: PostComment) {
   const { showError } = useToast();
   const isOwn = useMe().id === comment.authorId;
   const copyActions = useCopyActions(comment.text);
-  const getSafetyActions = useSafetyActions();
   const deleteComment = useDeleteComment(comment.postId);
 
   async function confirmDeletion() {
@@ -35,7 +33,10 @@ export function useCommentMenu(comment: PostComment) {
     {
       label: t('common:edit'),
       icon: Pencil,
-      onPress: () => showSheet(close => <EditCommentSheet comment={comment} onClose={close} />),
+      onPress: () =>
+        showSheet(close => (
+          <EditCommentSheet comment={comment} onClose={close} />
+        )),
     },
     {
       label: t('common:delete'),
@@ -46,9 +47,7 @@ export function useCommentMenu(comment: PostComment) {
   ];
 
   return function showCommentMenu() {
-    const finalActions = isOwn
-      ? ownActions
-      : getSafetyActions({ targetType: 'comment', targetId: comment.id, member: comment.author });
+    const finalActions = isOwn ? ownActions : [];
     void showActions({ actions: [...copyActions, ...finalActions] });
   };
 }

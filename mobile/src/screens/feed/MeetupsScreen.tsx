@@ -1,0 +1,63 @@
+import { MEETUP_SCOPES, type MeetupScope } from '@homefolk/contract/rules/feed';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PostList } from '../../components/feed/post/PostList';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  EmptyState,
+  FloatingButton,
+  Header,
+  Screen,
+} from '../../components/ui';
+import type { ScreenProps } from '../../navigation';
+import { useMeetups } from '../../queries/feed/useMeetups';
+
+export function MeetupsScreen({ navigation }: ScreenProps<'Meetups'>) {
+  const { t } = useTranslation('feed');
+  const [scope, setScope] = useState<MeetupScope>('nearby');
+  const meetups = useMeetups(scope);
+  const isEmpty = meetups.data?.items.length === 0;
+  const openComposer = () =>
+    navigation.navigate('PostComposer', { kind: 'meetup' });
+
+  return (
+    <Screen header={<Header title={t('meetups.title')} />}>
+      <PostList
+        query={meetups}
+        header={
+          <ChipGroup role="radiogroup" label={t('meetups.title')} isScrollable>
+            {MEETUP_SCOPES.map(option => (
+              <Chip
+                key={option}
+                role="radio"
+                label={t(`scopes.${option}`)}
+                isSelected={option === scope}
+                onPress={() => setScope(option)}
+              />
+            ))}
+          </ChipGroup>
+        }
+        empty={
+          <EmptyState
+            icon={CalendarDays}
+            title={t('meetups.emptyTitle')}
+            message={
+              scope === 'mine'
+                ? t('meetups.emptyMine')
+                : t('meetups.emptyMessage')
+            }
+          >
+            <Button label={t('meetups.plan')} onPress={openComposer} />
+          </EmptyState>
+        }
+        hasFloatingButton
+      />
+      {!isEmpty && (
+        <FloatingButton label={t('meetups.plan')} onPress={openComposer} />
+      )}
+    </Screen>
+  );
+}

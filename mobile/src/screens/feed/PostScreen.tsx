@@ -1,0 +1,78 @@
+import type { PostComment } from '@homefolk/contract';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import { FullPostCard } from '../../components/feed/post/PostCard';
+import { PostSkeleton } from '../../components/feed/post/PostSkeleton';
+import { CommentComposer } from '../../components/feed/thread/CommentComposer';
+import { ThreadList } from '../../components/feed/thread/ThreadList';
+import { getVisibleData, Header, QueryView, Screen } from '../../components/ui';
+import type { ScreenProps } from '../../navigation';
+import type { ReplyTarget } from '../../queries/feed/outboxSenders';
+import { usePost } from '../../queries/feed/usePosts';
+import { useDraft } from '../../state/useDraft';
+import { spacing } from '../../theme';
+
+export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
+  const { postId, commentId } = route.params;
+  const { t } = useTranslation('feed');
+  const postQuery = usePost(postId);
+  const inputRef = useRef<TextInput>(null);
+  const [sentClientId, setSentClientId] = useState<string>();
+  const [replyTarget, setReplyTarget, clearReplyTarget] =
+    useDraft<ReplyTarget | null>(`comment:${postId}:reply`, null);
+
+  const replyToComment = useCallback(
+    ({ id, threadSeq, author, text }: PostComment) => {
+      setReplyTarget({ id, threadSeq, authorName: author.firstName, text });
+      inputRef.current?.focus();
+    },
+    [setReplyTarget],
+  );
+
+  function handleCommentSent(clientId: string) {
+    clearReplyTarget();
+    setSentClientId(clientId);
+  }
+
+  return (
+    <Screen
+      barColor="card"
+      header={<Header title={t('kinds.post')} />}
+      footerStyle={styles.footer}
+      footer={
+        getVisibleData(postQuery) && (
+          <CommentComposer
+            inputRef={inputRef}
+            postId={postId}
+            replyTarget={replyTarget}
+            onCancelReply={clearReplyTarget}
+            onSent={handleCommentSent}
+          />
+        )
+      }
+    >
+      <QueryView query={postQuery} skeleton={<PostSkeleton />} hasGutters>
+        {post => (
+          <ThreadList
+            post={post}
+            targetCommentId={commentId}
+            sentClientId={sentClientId}
+            postCard={
+              <FullPostCard
+                post={post}
+                onComment={() => inputRef.current?.focus()}
+                onHidden={navigation.goBack}
+              />
+            }
+            onReply={replyToComment}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+});
