@@ -1,0 +1,88 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Zap from 'lucide-react-native/icons/zap';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
+import { useMe } from '../../../queries';
+import { useUpdateMe } from '../../../queries/accounts/useUpdateMe';
+import { SettingsCard, SettingsRow, SwitchRow, useToast } from '../../ui';
+
+function PrivateBrowsingRow() {
+  const { t } = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  const me = useMe();
+  const { showError } = useToast();
+  const updateMe = useUpdateMe({ onError: showError });
+  const content = {
+    icon: EyeOff,
+    tone: 'gold',
+    title: t('me.privateBrowsing'),
+    subtitle: t('me.privateBrowsingHint'),
+  } as const;
+
+  return me.isPremium ? (
+    <SwitchRow
+      {...content}
+      isOn={me.privateBrowsing}
+      isDisabled={updateMe.isPending}
+      onChange={privateBrowsing =>
+        updateMe.mutate({ body: { privateBrowsing } })
+      }
+    />
+  ) : (
+    <SettingsRow
+      {...content}
+      isLocked
+      onPress={() =>
+        navigation.navigate('Upgrade', { reason: 'private_browsing' })
+      }
+    />
+  );
+}
+
+function BoostRow() {
+  const { t } = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  const { formatDateTime } = useFormatters();
+  const { isPremium, boostUntil } = useMe();
+  const isBoosted = boostUntil !== null && Date.parse(boostUntil) > Date.now();
+
+  return (
+    <SettingsRow
+      icon={Zap}
+      tone="gold"
+      title={t('me.boost')}
+      subtitle={
+        isBoosted
+          ? t('me.boostedUntil', { time: formatDateTime(boostUntil) })
+          : t('me.boostHint')
+      }
+      isLocked={!isPremium}
+      onPress={() =>
+        isPremium
+          ? navigation.navigate('Boost')
+          : navigation.navigate('Upgrade', { reason: 'boost' })
+      }
+    />
+  );
+}
+
+export function VisibilityCard() {
+  const { t } = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  const { verification } = useMe();
+
+  return (
+    <SettingsCard>
+      <SettingsRow
+        icon={BadgeCheck}
+        title={verification === 'approved' ? t('me.verified') : t('me.verify')}
+        subtitle={t(`me.verificationStatuses.${verification}`)}
+        onPress={() => navigation.navigate('Verification')}
+      />
+      <PrivateBrowsingRow />
+      <BoostRow />
+    </SettingsCard>
+  );
+}
