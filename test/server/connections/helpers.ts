@@ -47,7 +47,7 @@ export function listMessages(member, channelId) {
 
 export function listNotifications(server, member) {
   return server.context.db.query(
-    sql`SELECT event, actor_id, target_id FROM notifications WHERE user_id = ${member.id}`,
+    sql`SELECT event, actor_id, target_id, read FROM notifications WHERE user_id = ${member.id}`,
   );
 }
 

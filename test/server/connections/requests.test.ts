@@ -159,6 +159,14 @@ describe('accepting', () => {
     ]);
   });
 
+  test("the recipient's own notification is marked as read", async () => {
+    await connectMembers(sender, recipient);
+
+    expect(await listNotifications(server, recipient)).toMatchObject([
+      { event: 'request_received', read: true },
+    ]);
+  });
+
   test('concurrent acceptances return one connection', async () => {
     const request = await sendRequest(sender, recipient);
 

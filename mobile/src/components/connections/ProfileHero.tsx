@@ -40,7 +40,7 @@ export function ProfileHero({ profile }: { profile: MemberProfile }) {
       <View style={styles.caption}>
         <Row gap="xs">
           <Text variant="heading" role="heading" style={styles.shrink}>
-            {t('profile.nameAndAge', { name: firstName, age })}
+            {t('discovery:card.nameAndAge', { name: firstName, age })}
           </Text>
           {profile.isVerified && <VerifiedMark />}
         </Row>

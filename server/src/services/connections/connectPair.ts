@@ -4,7 +4,7 @@ import { openDirectChannel } from '../chat/channelMembership';
 import { createNotification } from '../notifications/createNotification';
 import { notifyConnectionChanged } from './connections';
 import { isBetween, isExpired } from './requestQueries';
-import { setRequestStatus } from './requestStatus';
+import { markRequestsAccepted } from './requestStatus';
 
 /**
  * Connects two members whose locks the caller holds, and returns the id of their direct channel.
@@ -16,9 +16,8 @@ export async function connectPair(
   extraNote?: { fromId: string; note: string },
 ): Promise<string> {
   const now = transaction.clock.now();
-  const acceptedRequests = await setRequestStatus(
+  const acceptedRequests = await markRequestsAccepted(
     transaction,
-    'accepted',
     sql`${isBetween(userId, otherId)} AND NOT ${isExpired(now)}`,
   );
   const notes = extraNote ? [...acceptedRequests, extraNote] : acceptedRequests;

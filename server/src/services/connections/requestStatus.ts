@@ -1,7 +1,10 @@
 import type { RequestStatus } from '@homefolk/contract/rules/requests';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
-import { removeNotifications } from '../notifications/createNotification';
+import {
+  markEventRead,
+  removeNotifications,
+} from '../notifications/createNotification';
 
 export interface ChangedRequest {
   id: string;
@@ -52,6 +55,18 @@ export async function setRequestStatus(
     WHERE request.is_open AND (${condition})
     RETURNING ${changedRequestColumns}`);
   requests.forEach(request => notifyRequestChanged(context, request));
+  return requests;
+}
+
+/** Accepts the open requests that match `condition`, and returns them. */
+export async function markRequestsAccepted(
+  transaction: Context,
+  condition: Sql,
+): Promise<ChangedRequest[]> {
+  const requests = await setRequestStatus(transaction, 'accepted', condition);
+  for (const request of requests) {
+    await markEventRead(transaction, getRequestNotification(request));
+  }
   return requests;
 }
 

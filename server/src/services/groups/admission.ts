@@ -3,7 +3,7 @@ import { ApiError } from '../../apiError';
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
 import { addChannelMembers } from '../chat/channelMembership';
-import { setRequestStatus } from '../connections/requestStatus';
+import { markRequestsAccepted } from '../connections/requestStatus';
 import { notifyGroupChanged, type LockedGroup } from './groupLock';
 
 export function requireCapacity(memberCount: number): void {
@@ -26,9 +26,8 @@ export async function admitMembers(
   await transaction.db.execute(
     sql`DELETE FROM group_departures WHERE group_id = ${group.id} AND user_id = ANY (${userIds})`,
   );
-  await setRequestStatus(
+  await markRequestsAccepted(
     transaction,
-    'accepted',
     sql`request.group_id = ${group.id} AND request.from_id = ANY (${userIds})`,
   );
   notifyGroupChanged(transaction, [...group.memberIds, ...userIds]);

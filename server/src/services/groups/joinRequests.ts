@@ -8,7 +8,7 @@ import { connectPair } from '../connections/connectPair';
 import { createRequest } from '../connections/createRequest';
 import { lockMembers } from '../connections/memberLock';
 import { isOutgoing, selectIsInCooldown } from '../connections/requestQueries';
-import { setRequestStatus } from '../connections/requestStatus';
+import { markRequestsAccepted } from '../connections/requestStatus';
 import { createNotification } from '../notifications/createNotification';
 import { admitMembers, requireCapacity } from './admission';
 import { lockGroup, lockGroupAsAdmin } from './groupLock';
@@ -67,9 +67,8 @@ export async function acceptJoinRequest(
   { requestId, groupId }: { requestId: string; groupId: string },
 ): Promise<void> {
   const group = await lockGroupAsAdmin(transaction, groupId, adminId);
-  const [request] = await setRequestStatus(
+  const [request] = await markRequestsAccepted(
     transaction,
-    'accepted',
     sql`request.id = ${requestId}`,
   );
   const { fromId, note } = requireFound(request, 'Request');
