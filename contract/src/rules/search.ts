@@ -30,16 +30,17 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   '\u06C1': '\u0647',
 };
 
+const REPLACED_LETTERS = new RegExp(
+  `[${Object.keys(LETTER_REPLACEMENTS).join('')}]`,
+  'g',
+);
+
 /** Returns the form in which two texts are compared regardless of case, accents, digits and spacing. */
 export function foldForSearch(text: string): string {
-  const unmarkedText = foldDigits(text.normalize('NFKD'))
+  return foldDigits(text.normalize('NFKD'))
     .toLowerCase()
-    .replace(OPTIONAL_MARKS, '');
-  return Array.from(
-    unmarkedText,
-    letter => LETTER_REPLACEMENTS[letter] ?? letter,
-  )
-    .join('')
+    .replace(OPTIONAL_MARKS, '')
+    .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();
 }

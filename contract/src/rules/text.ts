@@ -76,11 +76,9 @@ function getDigitValue(codePoint: number): number {
 
 /** Replaces the decimal digits of any script with ASCII digits. */
 export function foldDigits(text: string): string {
-  return Array.from(text, character =>
-    DECIMAL_DIGIT.test(character)
-      ? getDigitValue(character.codePointAt(0) ?? 0)
-      : character,
-  ).join('');
+  return text.replace(/\p{Nd}/gu, digit =>
+    String(getDigitValue(digit.codePointAt(0) ?? 0)),
+  );
 }
 
 /** Returns the direction of the first letter, or null if `text` has no letter. */
