@@ -17,6 +17,7 @@ import { exitOnStartupError } from './runtime/startupError';
 import { acceptConnections } from './sockets/connections';
 import { createSocketRealtime } from './sockets/socketRealtime';
 import { createSocketServer, type SocketServer } from './sockets/socketServer';
+import { coalesceWrites } from './sockets/writeCoalescing';
 
 const HEADERS_TIMEOUT_MS = 20 * SECOND_MS;
 /** A 100 MB video at 250 kbit/s takes 53 minutes. */
@@ -66,6 +67,7 @@ async function serveApi(
   ).setTimeout(INACTIVITY_TIMEOUT_MS);
   const drainSends = acceptConnections(context, io);
   io.attach(httpServer);
+  coalesceWrites(io);
   cleanups.add(() => drainConnections(httpServer, io));
   cleanups.add(drainSends);
   const { HOST: host, PORT: port } = context.settings;
