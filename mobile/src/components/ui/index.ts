@@ -31,7 +31,7 @@ export * from './layout/Header';
 export * from './layout/LargeHeader';
 export * from './layout/Row';
 export * from './layout/Screen';
-export type { SheetAction } from './overlays/ActionSheet';
+export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export type { ConfirmOptions } from './overlays/ConfirmSheet';
 export { SheetProvider } from './overlays/SheetProvider';
 export * from './overlays/Overlay';
