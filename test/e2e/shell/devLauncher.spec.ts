@@ -3,11 +3,15 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { getDevDatabaseUrl, replaceDatabaseName } from '../../../dev/database';
 import { removeDevState } from '../../../dev/launcher/devState';
+import { ApiClient } from '../../support/apiClient';
 import { findFreePort } from '../../support/serverProcess';
 import { getPreviewUrl } from '../support/previewBuild';
+
+/** On its first start, Vite bundles every dependency. */
+const COLD_START_TIMEOUT_MS = 120_000;
 
 function spawnLauncher(variables: Record<string, string>) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/index.ts'], {
@@ -36,6 +40,17 @@ function spawnLauncher(variables: Record<string, string>) {
   return { child, readUrl, exit };
 }
 
+async function signInFromPanel(page: Page, url: string, name: string) {
+  await page.goto(url);
+  await page
+    .getByRole('button', { name })
+    .click({ timeout: COLD_START_TIMEOUT_MS });
+  await page
+    .frameLocator('iframe')
+    .getByRole('tab', { name: 'Discover' })
+    .waitFor({ timeout: COLD_START_TIMEOUT_MS });
+}
+
 test.describe('on a database that does not exist yet', () => {
   test.describe.configure({ mode: 'serial' });
   const databaseUrl = replaceDatabaseName(
@@ -44,10 +59,15 @@ test.describe('on a database that does not exist yet', () => {
   );
   let launcher: ReturnType<typeof spawnLauncher>;
   let url: string;
+  let serverPort: number;
 
   test.beforeAll(async () => {
     test.setTimeout(300_000);
-    launcher = spawnLauncher({ DATABASE_URL: databaseUrl });
+    serverPort = await findFreePort();
+    launcher = spawnLauncher({
+      DATABASE_URL: databaseUrl,
+      PORT: String(serverPort),
+    });
     url = await launcher.readUrl();
   });
 
@@ -58,30 +78,25 @@ test.describe('on a database that does not exist yet', () => {
 
   test('two browser tabs sign in as two test logins', async ({ context }) => {
     test.slow();
-    const apps = [];
-    for (const name of ['Amara', 'Tunde']) {
-      const page = await context.newPage();
-      await page.goto(url);
-      await page.getByRole('button', { name }).click();
-      const app = page.frameLocator('iframe');
-      await app
-        .getByRole('tab', { name: 'Me', exact: true })
-        .click({ timeout: 120_000 });
-      apps.push({ name, app });
-    }
+    const firstTab = await context.newPage();
+    await signInFromPanel(firstTab, url, 'Amara');
+    await signInFromPanel(await context.newPage(), url, 'Tunde');
 
-    for (const { name, app } of apps) {
-      await expect(app.getByRole('button', { name }).first()).toBeVisible();
-    }
+    const meResponse = firstTab.waitForResponse('**/api/me');
+    await firstTab.getByRole('button', { name: 'Restart the app' }).click();
+
+    expect(await (await meResponse).json()).toMatchObject({
+      firstName: 'Amara',
+    });
   });
 
   test("a sign-in code arrives in the panel's inbox", async ({ page }) => {
     await page.goto(url);
-    const app = page.frameLocator('iframe');
 
-    await app.getByRole('button', { name: 'Continue with e-mail' }).click();
-    await app.getByRole('textbox').fill('newcomer@example.com');
-    await app.getByRole('textbox').press('Enter');
+    await new ApiClient(`http://127.0.0.1:${serverPort}`).request(
+      'POST /auth/code',
+      { body: { email: 'newcomer@example.com' } },
+    );
 
     await expect(
       page.getByRole('region', { name: 'Inbox' }).getByRole('button'),

@@ -3,7 +3,6 @@ import {
   expect,
   goOffline,
   goOnline,
-  openTab,
   restartApp,
   test,
 } from '../support/fixtures';
@@ -67,9 +66,15 @@ test('a request without a response times out and offers Retry', async ({
 }) => {
   const member = await server.createMember();
   const page = await openApp({ member });
-  await page.route('**/api/feed*', () => {});
+  await expect(page.getByRole('tab', { name: 'Discover' })).toBeVisible();
+  await page.addInitScript(() =>
+    Object.keys(sessionStorage)
+      .filter(key => key.includes(':query:'))
+      .forEach(key => sessionStorage.removeItem(key)),
+  );
+  await page.route('**/api/me', () => {});
 
-  await openTab(page, 'Feed');
+  await restartApp(page);
 
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({
     timeout: 60_000,
