@@ -53,6 +53,9 @@ export async function startDevServer(
     settings.PUBLIC_URL = getOrigin(HOST, server.port);
   }
 
+  console.log(
+    'Starting. The first run also seeds the database, which takes a moment.',
+  );
   await seedDatabase(server.context);
   if (!settings.S3_URL) {
     await warnIfMediaIsMissing(settings.MEDIA_DIR);

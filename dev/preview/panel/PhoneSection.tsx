@@ -1,7 +1,12 @@
+import { DRAFT_KEY_PREFIX } from '../../../mobile/src/state/storePersistence';
+import { createTabStorage } from '../../standIns/browser/tabStorage';
 import { PanelSection } from './PanelSection';
 import { SelectField } from './SelectField';
 import { SIMULATED_CITIES } from './simulatedCities';
 import { useSimulation } from './useSimulation';
+
+/** The app reports its position at most once an hour, counted from the time stored here. */
+const POSITION_UPDATE_TIME_KEY = `${DRAFT_KEY_PREFIX}lastPositionUpdateTime`;
 
 const PERMISSION_OPTIONS = { Allowed: 'granted', Refused: 'denied' };
 const LOCATION_OPTIONS = {
@@ -30,10 +35,16 @@ const FIELDS = [
 
 export function PhoneSection({ onRestart }: { onRestart: () => void }) {
   const [simulation, changeSimulation] = useSimulation();
+
+  async function restartApp() {
+    await createTabStorage('storage').removeItem(POSITION_UPDATE_TIME_KEY);
+    onRestart();
+  }
+
   return (
     <PanelSection
       title="Simulated phone"
-      hint="What the phone answers when the app asks."
+      hint="The app reads its position once an hour. Restart it here to skip the wait."
     >
       <div className="fields">
         {FIELDS.map(({ name, label, options }) => (
@@ -46,7 +57,7 @@ export function PhoneSection({ onRestart }: { onRestart: () => void }) {
           />
         ))}
       </div>
-      <button className="button" onClick={onRestart}>
+      <button className="button" onClick={restartApp}>
         Restart the app
       </button>
     </PanelSection>

@@ -4,7 +4,7 @@ import { preferencesChanged, type Preferences } from './preferencesSlice';
 import type { AppStore, RootState } from './store';
 
 const PREFERENCES_KEY = 'preferences';
-const DRAFT_KEY_PREFIX = `${MEMBER_KEY_PREFIX}draft:`;
+export const DRAFT_KEY_PREFIX = `${MEMBER_KEY_PREFIX}draft:`;
 
 /** Loads the preferences and the drafts. The session must be restored first. */
 export async function restoreStore(store: AppStore, storage: JsonStorage) {

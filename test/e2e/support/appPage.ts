@@ -30,9 +30,12 @@ function createInitialStorage(
   serverUrl: string,
   { member, simulation = {} }: AppOptions,
 ) {
+  // The app reports its position on start, and the default position would move the member.
+  const locationStatus =
+    member && !simulation.coordinates ? 'denied' : 'located';
   const storage: Record<string, string> = {
     [SERVER_URL_STORAGE_KEY]: serverUrl,
-    [SIMULATION_STORAGE_KEY]: JSON.stringify(simulation),
+    [SIMULATION_STORAGE_KEY]: JSON.stringify({ locationStatus, ...simulation }),
   };
   if (member) {
     const session: PreviewSession = {
