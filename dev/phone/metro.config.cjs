@@ -1,5 +1,14 @@
+const path = require('node:path');
 const { mergeConfig } = require('@react-native/metro-config');
-const releaseConfig = require('../../mobile/metro.config');
+const appConfig = require('../../mobile/metro.config');
 
-// A debug build requests the project root's `index`, which is now the development entry.
-module.exports = mergeConfig(releaseConfig, { projectRoot: __dirname });
+/** A debug build always requests `/index.bundle`. Fast Refresh sends the same URL with its origin. */
+const ENTRY_URL_PATTERN = /^(?<origin>\w+:\/\/[^/]+)?\/index\./;
+
+module.exports = mergeConfig(appConfig, {
+  server: {
+    unstable_serverRoot: path.resolve(__dirname, '../..'),
+    rewriteRequestUrl: url =>
+      url.replace(ENTRY_URL_PATTERN, '$<origin>/dev/phone/index.'),
+  },
+});
