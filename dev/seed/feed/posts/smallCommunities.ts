@@ -1,0 +1,153 @@
+import type { SeedPost } from '../seedPost';
+
+export const SMALL_COMMUNITY_POSTS: SeedPost[] = [
+  {
+    author: 'rohan',
+    ageHours: 6,
+    text: 'टोरंटो में पहली सर्दी है। गरम कपड़े सस्ते कहाँ मिलेंगे?',
+    isQuestion: true,
+    likeCount: 4,
+    comments: [
+      {
+        author: 'ananya',
+        text: 'पहले सेकंड-हैंड दुकानों में देखिए। जूते वॉटरप्रूफ़ ही लीजिए।',
+        isHelpful: true,
+      },
+    ],
+  },
+  {
+    author: 'harpreet',
+    ageHours: 18,
+    text: 'आज पड़ोसियों के लिए पकौड़े बनाए। बर्फ़ में चाय का मज़ा ही अलग है।',
+    topic: 'food',
+    pictures: ['fritters'],
+    likeCount: 6,
+  },
+  {
+    author: 'reza',
+    ageHours: 8,
+    text: 'در هامبورگ دندان‌پزشک فارسی‌زبان می‌شناسید؟',
+    topic: 'health',
+    isQuestion: true,
+    likeCount: 3,
+    comments: [
+      {
+        author: 'golnar',
+        text: 'در سایت بیمه‌تان می‌توانید پزشک را بر اساس زبان جست‌وجو کنید.',
+        isHelpful: true,
+      },
+    ],
+  },
+  {
+    author: 'zahra',
+    ageHours: 10,
+    text: 'امروز امتحان زبان آلمانی را کامیاب شدم!',
+    pictures: ['park'],
+    likeCount: 3,
+    comments: [{ author: 'farid', text: 'تبریک باشد! شیرینی یادتان نرود.' }],
+  },
+  {
+    author: 'bilal',
+    ageHours: 9,
+    text: 'برمنگھم میں بچوں کے لیے اردو کی کلاس کہاں ہوتی ہے؟',
+    topic: 'family',
+    isQuestion: true,
+    likeCount: 4,
+    comments: [
+      {
+        author: 'ayesha',
+        text: 'ہمارے محلے کی لائبریری میں ہر ہفتے کی صبح ہوتی ہے، اور مفت ہے۔',
+        isHelpful: true,
+      },
+    ],
+  },
+  {
+    author: 'maricel',
+    ageHours: 7,
+    text: 'Magdala ng ulam at kuwento. Ako na ang bahala sa kanin!',
+    meetup: {
+      title: 'Salu-salo sa parke',
+      place: 'Zabeel Park, Gate 2',
+      weekday: 0,
+      hour: 16,
+      guests: ['paolo', 'luz', 'bea'],
+    },
+    likeCount: 5,
+    comments: [{ author: 'paolo', text: 'May dala akong adobo.' }],
+  },
+  {
+    author: 'fatou',
+    ageHours: 4,
+    text: 'Premier thiéboudiène dans ma petite cuisine parisienne. Il en reste pour deux !',
+    topic: 'food',
+    pictures: ['jollof'],
+    likeCount: 5,
+    comments: [{ author: 'moussa', text: 'J’arrive avec le bissap.' }],
+  },
+  {
+    author: 'thiago',
+    ageHours: 13,
+    text: 'Um ano em Lisboa hoje. A saudade continua, mas este pôr do sol ajuda.',
+    pictures: ['sunset'],
+    likeCount: 4,
+    comments: [
+      { author: 'beatriz', text: 'Parabéns! O primeiro ano é o mais difícil.' },
+    ],
+  },
+  {
+    author: 'diego',
+    ageHours: 15,
+    text: '¿Dónde venden buenas tortillas de maíz en Chicago?',
+    topic: 'food',
+    isQuestion: true,
+    likeCount: 2,
+    comments: [
+      {
+        author: 'lupita',
+        text: 'En las tortillerías de Pilsen. Ve temprano y te las dan calientitas.',
+        isHelpful: true,
+      },
+    ],
+  },
+  {
+    author: 'aigerim',
+    ageHours: 17,
+    text: 'Напекла баурсаков на весь подъезд. Кто в Берлине, заходите на чай!',
+    topic: 'food',
+    pictures: ['fritters'],
+    likeCount: 3,
+    comments: [{ author: 'timur', text: 'Уже еду!' }],
+  },
+  {
+    author: 'kwame',
+    ageHours: 36,
+    text: 'With respect to my Nigerian friends, this is what jollof should look like.',
+    topic: 'food',
+    pictures: ['jollof'],
+    likeCount: 2,
+    comments: [{ author: 'abena', text: 'Say it louder.' }],
+  },
+  {
+    author: 'otieno',
+    ageHours: 19,
+    text: 'Karibuni! A slow five kilometres, then chai.',
+    meetup: {
+      title: 'Saturday morning run',
+      place: 'Alexandra Park, main gate',
+      weekday: 6,
+      hour: 9,
+      guests: ['wanjiru'],
+    },
+    likeCount: 2,
+  },
+  {
+    author: 'selam',
+    ageHours: 21,
+    text: 'I finally found green coffee beans in Leeds. The smoke alarm did not enjoy the ceremony.',
+    topic: 'food',
+    likeCount: 1,
+    comments: [
+      { author: 'yonas', text: 'Open a window and invite me next time.' },
+    ],
+  },
+];
