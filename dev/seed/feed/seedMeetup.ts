@@ -1,6 +1,6 @@
 import type { MeetupInput, Post } from '@homefolk/contract';
 import { addMilliseconds, DAY_MS } from '@homefolk/contract/rules/time';
-import { toInstant } from '../../../mobile/src/components/feed/meetup/wallTime';
+import { toInstant } from '@homefolk/contract/rules/wallTime';
 import type { Context } from '../../../server/src/context';
 import { sql } from '../../../server/src/db/sql';
 import {

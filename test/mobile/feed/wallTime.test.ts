@@ -1,7 +1,4 @@
-import {
-  toInstant,
-  toWallTime,
-} from '../../../mobile/src/components/feed/meetup/wallTime';
+import { toInstant, toWallTime } from '@homefolk/contract/rules/wallTime';
 
 const CASES = [
   ['Europe/London', '2027-01-10', 14 * 60, '2027-01-10T14:00:00.000Z'],

@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@homefolk/contract/rules/time';
+import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
-import { runInTransaction } from '../../../server/src/context';
+import { createPastContext } from '../../../dev/seed/seedStep';
 import { createPost as storePost } from '../../../server/src/services/feed/createPost';
-import { SEARCH_SCAN_POST_COUNT } from '../../../server/src/services/feed/listFeed';
+import {
+  listPeriodsBackFrom,
+  listPeriodsContaining,
+} from '../../../server/src/services/feed/searchPeriods';
 import { createMeetup, createPost, listFeedPostIds } from '../../support/feed';
 import { setUpServer } from '../setUpServer';
 import {
@@ -96,27 +101,39 @@ test('a search keeps the topic filter', async () => {
   );
 });
 
-test('paging continues from recent matches to those older than the scanned posts', async () => {
-  const texts = [
-    ...Array(5).fill('visa'),
-    ...Array(SEARCH_SCAN_POST_COUNT).fill('filler'),
-    ...Array(25).fill('visa'),
-  ];
-  const posts = [];
-  await runInTransaction(server.context, async transaction => {
-    for (const text of texts) {
-      server.clock.advanceBy(1);
-      posts.unshift(
-        await storePost(transaction, author.id, {
-          clientId: randomUUID(),
-          text,
-          mediaKeys: [],
-        }),
-      );
-    }
+test('paging finds matches from minutes to years old, newest first', async () => {
+  const expectedIds = [];
+  for (let ageMs = MINUTE_MS; ageMs < 3650 * DAY_MS; ageMs *= 1.4) {
+    const post = await storePost(
+      createPastContext(server.context, ageMs),
+      author.id,
+      { clientId: randomUUID(), text: 'visa', mediaKeys: [] },
+    );
+    expectedIds.push(post.id);
+  }
+
+  expect(await searchPostIds('visa')).toEqual(expectedIds);
+});
+
+test('every earlier time lies in exactly one of the searched periods', () => {
+  const timeArbitrary = fc.date({
+    min: new Date(0),
+    max: new Date('2100-01-01'),
+    noInvalidDate: true,
   });
 
-  expect(await searchPostIds('visa')).toEqual(
-    posts.filter(post => post.text === 'visa').map(post => post.id),
+  fc.assert(
+    fc.property(fc.tuple(timeArbitrary, timeArbitrary), times => {
+      const [postTime, searchTime] = times.toSorted(
+        (first, second) => first - second,
+      );
+      const postPeriods = listPeriodsContaining(postTime);
+
+      expect(
+        listPeriodsBackFrom(searchTime).filter(period =>
+          postPeriods.includes(period),
+        ),
+      ).toHaveLength(1);
+    }),
   );
 });

@@ -149,13 +149,16 @@ CREATE INDEX ON feed_entries (community_key, starts_at, post_id)
 CREATE TABLE post_search_documents (
   post_id uuid PRIMARY KEY REFERENCES posts ON DELETE CASCADE,
   created_at timestamptz(3) NOT NULL,
+  -- Keys of the time spans, from an hour to several years, that contain created_at.
+  periods text[] COLLATE "C" NOT NULL,
   community_keys text[] COLLATE "C" NOT NULL,
   terms text[] COLLATE "C" NOT NULL,
   folded_text text COLLATE "C" NOT NULL
 );
 
 -- Without fastupdate there is no pending list for every search to scan.
-CREATE INDEX post_search_index ON post_search_documents USING gin (terms, community_keys) WITH (fastupdate = off);
+CREATE INDEX post_search_index ON post_search_documents USING gin (periods, terms, community_keys)
+  WITH (fastupdate = off);
 
 -- Rebuilds the feed entries of posts. The caller holds a lock on each post.
 CREATE FUNCTION refresh_feed_entries(post_ids uuid[]) RETURNS void

@@ -1,6 +1,7 @@
 import type { FeedQuery } from '@homefolk/contract';
 import type { Context } from '../../context';
 import { emptySql, sql, type Sql } from '../../db/sql';
+import { createFacetTerms } from './searchTerms';
 
 export interface FeedFilter {
   communityKeys: string[];
@@ -8,6 +9,8 @@ export interface FeedFilter {
   matchesEntry: Sql;
   /** A condition on `entry`. It costs several index lookups, so queries evaluate it last. */
   showsAuthor: Sql;
+  /** The scope and topic as search terms. */
+  facetTerms: string[];
 }
 
 interface ViewerRow {
@@ -29,6 +32,10 @@ export async function createFeedFilter(
     WHERE id = ${viewerId}`);
   return {
     communityKeys: viewer.communityKeys,
+    facetTerms: createFacetTerms(
+      scope === 'nearby' ? viewer.currentCountry : null,
+      topic,
+    ),
     // Each combination is a statement of its own, so that its cached plan can use a partial index.
     matchesEntry: sql`true
       ${scope === 'nearby' ? sql`AND entry.country = ${viewer.currentCountry}` : emptySql}

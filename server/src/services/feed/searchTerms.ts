@@ -85,3 +85,14 @@ export function createSearchQuery(text: string): SearchQuery {
     patterns: stems.map(stem => `%${stem}%`),
   };
 }
+
+/** Terms with which the index applies the feed's filters. No word contains a colon, so none can collide. */
+export function createFacetTerms(
+  country: string | null | undefined,
+  topic: string | null | undefined,
+): string[] {
+  return [
+    ...(country ? [`country:${country}`] : []),
+    ...(topic ? [`topic:${topic}`] : []),
+  ];
+}

@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n';
 import { SettingsCard, SettingsRow, Text, useSheets } from '../../ui';
-import { toWallTime } from '../meetup/wallTime';
+import { toWallTime } from '@homefolk/contract/rules/wallTime';
 import { DateSheet } from './DateSheet';
 import { getStartInstant, type MeetupDraft } from './postDraft';
 import { TimeSheet } from './TimeSheet';

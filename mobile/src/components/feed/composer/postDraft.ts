@@ -14,7 +14,11 @@ import {
   type TextLengthError,
 } from '@homefolk/contract/rules/text';
 import type { PostPayload } from '../../../queries/feed/outboxSenders';
-import { toInstant, toWallTime, type WallTime } from '../meetup/wallTime';
+import {
+  toInstant,
+  toWallTime,
+  type WallTime,
+} from '@homefolk/contract/rules/wallTime';
 
 export const POST_KINDS = ['post', 'question', 'meetup'] as const;
 export type PostKind = (typeof POST_KINDS)[number];

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@homefolk/contract/rules/time';
+import { DAY_MS, MINUTE_MS } from './time';
 
 /** What a calendar and a clock show in some time zone. */
 export interface WallTime {
