@@ -2,15 +2,21 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell opens a browser context fastest. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const executablePath =
     CHROMIUM_PATH ||
-    PATH.split(delimiter)
-      .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)))
-      .find(candidatePath => existsSync(candidatePath));
+    EXECUTABLE_NAMES.flatMap(name =>
+      PATH.split(delimiter).map(directory => join(directory, name)),
+    ).find(candidatePath => existsSync(candidatePath));
   if (!executablePath) {
     throw new Error(
       'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
