@@ -1,4 +1,5 @@
 export type ChatParams = {
   Conversation: { channelId: string; messageId?: string };
+  MessageSearch: { channelId: string };
   SharedMedia: { channelId: string };
 };

@@ -1,0 +1,6 @@
+import { useChatSync } from '../../queries/chat/useChatSync';
+
+export function ChatSync() {
+  useChatSync();
+  return null;
+}

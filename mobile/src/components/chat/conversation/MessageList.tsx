@@ -1,0 +1,143 @@
+import type { Channel } from '@homefolk/contract';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useCallback, useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useTimelinePaging } from '../../../queries/chat/useTimelinePaging';
+import { shadows, spacing } from '../../../theme';
+import { IconButton } from '../../ui';
+import { MessageRow } from '../message/MessageRow';
+import { PagingIndicator } from './PagingIndicator';
+import { isSentMessage, type TimelineRow } from './timelineRows';
+import type { JumpTarget, TimelineView } from './useTimelineView';
+
+/** Within this fraction of the list's height from its end, the list follows new messages. */
+const FOLLOW_THRESHOLD = 0.25;
+/** Leaves some of the preceding messages in view above a jump's target. */
+const TARGET_POSITION = { viewOffset: -96 };
+
+export interface MessageListHandle {
+  showNewest(): void;
+}
+
+interface MessageListProps {
+  ref: Ref<MessageListHandle>;
+  channel: Channel;
+  view: TimelineView;
+  rows: TimelineRow[];
+  hasOlder: boolean;
+  hasNewer: boolean;
+  highlightedId?: string;
+  onJump: (target: JumpTarget) => void;
+  onMessageDisplayed: (seq: number) => void;
+}
+
+function findTargetIndex(rows: TimelineRow[], target: JumpTarget | null) {
+  const index = rows.findIndex(({ item, isFirstUnread }) =>
+    target?.kind === 'message' ? isSentMessage(item) && item.id === target.messageId : isFirstUnread,
+  );
+  return index === -1 || target?.kind === 'newest' ? undefined : index;
+}
+
+function getRowKey(row: TimelineRow) {
+  return row.key;
+}
+
+/** Opens at the target of `view`, so each jump needs a new instance. */
+export function MessageList({ ref, channel, view, rows, hasOlder, hasNewer, highlightedId, onJump, onMessageDisplayed }: MessageListProps) {
+  const { t } = useTranslation('chat');
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const [isNearEnd, setIsNearEnd] = useState(true);
+  const older = useTimelinePaging(channel.id, view.anchor, 'older');
+  const newer = useTimelinePaging(channel.id, view.anchor, 'newer');
+  const targetIndex = findTargetIndex(rows, view.target);
+  const isAtNewest = isNearEnd && !hasNewer;
+  const { kind, peerReadSeq } = channel;
+
+  function showNewest() {
+    if (!isAtNewest) {
+      onJump({ kind: 'newest' });
+    }
+  }
+  useImperativeHandle(ref, () => ({ showNewest }));
+
+  // FlashList tracks viewability by index, so it misses a row that replaces another.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [rows]);
+
+  const handleViewableRows = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) => {
+      const messages = viewableItems.map(token => token.item.item).filter(isSentMessage);
+      onMessageDisplayed(Math.max(0, ...messages.map(({ seq }) => seq)));
+    },
+    [onMessageDisplayed],
+  );
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsNearEnd(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
+  }
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: TimelineRow }) => {
+      const message = isSentMessage(row.item) ? row.item : null;
+      return (
+        <MessageRow
+          item={row.item}
+          day={row.isFirstOfDay ? row.sentAt : undefined}
+          isFirstUnread={row.isFirstUnread}
+          isFirstOfRun={row.isFirstOfRun}
+          isOwn={row.isOwn}
+          isInGroup={kind === 'group'}
+          isRead={row.isOwn && message !== null && message.seq <= peerReadSeq}
+          isHighlighted={message !== null && message.id === highlightedId}
+        />
+      );
+    },
+    [kind, peerReadSeq, highlightedId],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        initialScrollIndex={targetIndex}
+        initialScrollIndexParams={targetIndex === undefined ? undefined : TARGET_POSITION}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
+          // During an animation the list is not at its end, so it would stop following a burst.
+          animateAutoScrollToBottom: false,
+        }}
+        onStartReached={hasOlder ? older.loadPage : undefined}
+        onStartReachedThreshold={1}
+        onEndReached={hasNewer ? newer.loadPage : undefined}
+        onViewableItemsChanged={handleViewableRows}
+        onScroll={handleScroll}
+        ListHeaderComponent={hasOlder ? <PagingIndicator paging={older} /> : null}
+        ListFooterComponent={hasNewer ? <PagingIndicator paging={newer} /> : null}
+        contentContainerStyle={styles.content}
+      />
+      {!isAtNewest && (
+        <IconButton
+          icon={ChevronDown}
+          label={t('conversation.showNewest')}
+          variant="raised"
+          badgeCount={channel.unreadCount}
+          style={styles.newestButton}
+          onPress={showNewest}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.sm },
+  newestButton: { position: 'absolute', end: spacing.lg, bottom: spacing.md, boxShadow: shadows.floating },
+});

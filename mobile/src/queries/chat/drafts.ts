@@ -1,0 +1,11 @@
+import type { MessageQuote } from '@homefolk/contract';
+import { useDraft } from '../../state/useDraft';
+
+export function useTextDraft(channelId: string) {
+  return useDraft(`conversation:${channelId}`, '');
+}
+
+/** Stored apart from the text, so that its subscribers do not re-render on each keystroke. */
+export function useReplyDraft(channelId: string) {
+  return useDraft<MessageQuote | undefined>(`conversation:${channelId}:reply`, undefined);
+}
