@@ -7,7 +7,10 @@ interface ChannelAvatarProps {
   size?: number;
 }
 
-export function ChannelAvatar({ channel: { group, peer }, size }: ChannelAvatarProps) {
+export function ChannelAvatar({
+  channel: { group, peer },
+  size,
+}: ChannelAvatarProps) {
   return group ? (
     <Avatar name={group.name} url={group.photoUrl} icon={Users} size={size} />
   ) : (

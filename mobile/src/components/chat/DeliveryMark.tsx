@@ -7,7 +7,12 @@ import { View } from 'react-native';
 import type { ColorName } from '../../theme';
 import { Icon } from '../ui';
 
-const STATUS_ICONS = { pending: Clock, failed: CircleAlert, sent: Check, read: CheckCheck };
+const STATUS_ICONS = {
+  pending: Clock,
+  failed: CircleAlert,
+  sent: Check,
+  read: CheckCheck,
+};
 
 export type DeliveryStatus = keyof typeof STATUS_ICONS;
 

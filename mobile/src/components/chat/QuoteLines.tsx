@@ -12,14 +12,29 @@ interface QuoteLinesProps {
 }
 
 /** A title over the start of a message. */
-export function QuoteLines({ title, message, titleColor = 'brand', textColor = 'ink' }: QuoteLinesProps) {
+export function QuoteLines({
+  title,
+  message,
+  titleColor = 'brand',
+  textColor = 'ink',
+}: QuoteLinesProps) {
   const { getSummary } = useChatLabels();
   return (
     <View style={styles.lines}>
-      <MemberText variant="secondaryStrong" color={titleColor} align="start" numberOfLines={1}>
+      <MemberText
+        variant="secondaryStrong"
+        color={titleColor}
+        align="start"
+        numberOfLines={1}
+      >
         {title}
       </MemberText>
-      <MemberText variant="secondary" color={textColor} align="start" numberOfLines={1}>
+      <MemberText
+        variant="secondary"
+        color={textColor}
+        align="start"
+        numberOfLines={1}
+      >
         {getSummary(message)}
       </MemberText>
     </View>

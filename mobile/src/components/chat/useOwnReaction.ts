@@ -8,11 +8,20 @@ import { useToast } from '../ui';
 export function useOwnReaction({ id, reactions }: Message) {
   const viewerId = useMe().id;
   const { showError } = useToast();
-  const { mutate } = useMessageMutation('PUT /messages/:id/reaction', showError);
-  const ownEmoji = reactions?.find(({ memberIds }) => memberIds.includes(viewerId))?.emoji;
+  const { mutate } = useMessageMutation(
+    'PUT /messages/:id/reaction',
+    showError,
+  );
+  const ownEmoji = reactions?.find(({ memberIds }) =>
+    memberIds.includes(viewerId),
+  )?.emoji;
 
   return {
     ownEmoji,
-    toggleReaction: (emoji: ReactionEmoji) => mutate({ params: { id }, body: { emoji: emoji === ownEmoji ? null : emoji } }),
+    toggleReaction: (emoji: ReactionEmoji) =>
+      mutate({
+        params: { id },
+        body: { emoji: emoji === ownEmoji ? null : emoji },
+      }),
   };
 }

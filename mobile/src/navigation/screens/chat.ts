@@ -4,13 +4,23 @@ import { ChatsScreen } from '../../screens/chat/ChatsScreen';
 import { ConversationScreen } from '../../screens/chat/ConversationScreen';
 import { MessageSearchScreen } from '../../screens/chat/MessageSearchScreen';
 import { SharedMediaScreen } from '../../screens/chat/SharedMediaScreen';
-import { defineScreen, type AreaNavigation, type TabDefinition } from '../areaNavigation';
+import {
+  defineScreen,
+  type AreaNavigation,
+  type TabDefinition,
+} from '../areaNavigation';
 
-export const chatsTab: TabDefinition = { component: ChatsScreen, useBadgeCount: useUnreadTotal };
+export const chatsTab: TabDefinition = {
+  component: ChatsScreen,
+  useBadgeCount: useUnreadTotal,
+};
 
 export const chatNavigation: AreaNavigation = {
   screens: [
-    defineScreen('Conversation', ConversationScreen, { hasTabBar: false, getId: ({ params }) => params.channelId }),
+    defineScreen('Conversation', ConversationScreen, {
+      hasTabBar: false,
+      getId: ({ params }) => params.channelId,
+    }),
     defineScreen('MessageSearch', MessageSearchScreen, { hasTabBar: false }),
     defineScreen('SharedMedia', SharedMediaScreen, { hasTabBar: false }),
   ],

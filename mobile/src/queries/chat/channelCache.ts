@@ -16,14 +16,21 @@ type ChannelPages = InfiniteData<Page<Channel>>;
 
 /** The key of the whole list. As a filter, it also matches searches. */
 export const CHANNEL_LIST_KEY = getRouteQueryKey('channels', 'GET /channels');
-export const UNREAD_TOTAL_KEY = getRouteQueryKey('channels', 'GET /channels/unread');
+export const UNREAD_TOTAL_KEY = getRouteQueryKey(
+  'channels',
+  'GET /channels/unread',
+);
 
 export function getChannelKey(channelId: string) {
-  return getRouteQueryKey('channels', 'GET /channels/:id', {params: { id: channelId }});
+  return getRouteQueryKey('channels', 'GET /channels/:id', {
+    params: { id: channelId },
+  });
 }
 
 function findChannel(list: ChannelPages | undefined, channelId: string) {
-  return list?.pages.flatMap(page => page.items).find(({ id }) => id === channelId);
+  return list?.pages
+    .flatMap(page => page.items)
+    .find(({ id }) => id === channelId);
 }
 
 export function findListedChannel(queryClient: QueryClient, channelId: string) {
@@ -38,10 +45,14 @@ export function updateChannel(
 ): void {
   updateCachedPages<Channel>(queryClient, CHANNEL_LIST_KEY, channels =>
     channels.map(channel =>
-      channel.id === channelId ? { ...channel, ...getChanges(channel) } : channel,
+      channel.id === channelId
+        ? { ...channel, ...getChanges(channel) }
+        : channel,
     ),
   );
-  updateCachedQueries<ChannelDetail>(queryClient, getChannelKey(channelId),
+  updateCachedQueries<ChannelDetail>(
+    queryClient,
+    getChannelKey(channelId),
     channel => ({ ...channel, ...getChanges(channel) }),
   );
 }
@@ -62,12 +73,17 @@ export function countsAsUnread(message: Message, viewerId: string): boolean {
   return message.senderId !== viewerId && message.type !== 'system';
 }
 
-export function cacheLastMessage(queryClient: QueryClient, message: Message, viewerId: string): void {
+export function cacheLastMessage(
+  queryClient: QueryClient,
+  message: Message,
+  viewerId: string,
+): void {
   updateChannel(queryClient, message.channelId, channel => {
     if (message.seq <= (channel.lastMessage?.seq ?? 0)) {
       return {};
     }
-    const isUnread = countsAsUnread(message, viewerId) && message.seq > channel.readSeq;
+    const isUnread =
+      countsAsUnread(message, viewerId) && message.seq > channel.readSeq;
     return {
       lastMessage: message,
       updatedAt: message.sentAt,
@@ -80,7 +96,10 @@ export function cacheLastMessage(queryClient: QueryClient, message: Message, vie
 }
 
 /** Updates the channel's preview if `message` is a later version of its last message. */
-export function cacheLastMessageChange(queryClient: QueryClient, message: Message): void {
+export function cacheLastMessageChange(
+  queryClient: QueryClient,
+  message: Message,
+): void {
   updateChannel(queryClient, message.channelId, ({ lastMessage }) =>
     lastMessage?.id === message.id && lastMessage.version < message.version
       ? { lastMessage: message }

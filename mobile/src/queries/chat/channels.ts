@@ -23,7 +23,15 @@ export function useChannel(channelId: string) {
 
   function getPlaceholder(): ChannelDetail | undefined {
     const channel = findListedChannel(queryClient, channelId);
-    return channel && { ...channel, members: [], pinnedMessage: null, isAdmin: false, canPin: false };
+    return (
+      channel && {
+        ...channel,
+        members: [],
+        pinnedMessage: null,
+        isAdmin: false,
+        canPin: false,
+      }
+    );
   }
 
   return useRouteQuery(

@@ -7,5 +7,8 @@ export function useTextDraft(channelId: string) {
 
 /** Stored apart from the text, so that its subscribers do not re-render on each keystroke. */
 export function useReplyDraft(channelId: string) {
-  return useDraft<MessageQuote | undefined>(`conversation:${channelId}:reply`, undefined);
+  return useDraft<MessageQuote | undefined>(
+    `conversation:${channelId}:reply`,
+    undefined,
+  );
 }

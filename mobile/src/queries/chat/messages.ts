@@ -10,7 +10,10 @@ type MessageRoute =
   | 'POST /messages/:id/close-poll';
 
 /** Calls a route that responds with the changed message, and caches that message. */
-export function useMessageMutation<Route extends MessageRoute>(route: Route, onError: (error: Error) => void) {
+export function useMessageMutation<Route extends MessageRoute>(
+  route: Route,
+  onError: (error: Error) => void,
+) {
   const queryClient = useQueryClient();
   return useRouteMutation(route, {
     // Quick successive reactions or votes must reach the server in order.
@@ -22,14 +25,22 @@ export function useMessageMutation<Route extends MessageRoute>(route: Route, onE
 
 export function useMessageSearch(channelId: string, q: string) {
   return usePagedRouteQuery(
-    { resource: 'messages', route: 'GET /channels/:id/search', input: { params: { id: channelId }, query: { q } } },
+    {
+      resource: 'messages',
+      route: 'GET /channels/:id/search',
+      input: { params: { id: channelId }, query: { q } },
+    },
     { enabled: q !== '', staleTime: 0 },
   );
 }
 
 export function useSharedMedia(channelId: string) {
   return usePagedRouteQuery(
-    { resource: 'messages', route: 'GET /channels/:id/media', input: { params: { id: channelId } } },
+    {
+      resource: 'messages',
+      route: 'GET /channels/:id/media',
+      input: { params: { id: channelId } },
+    },
     { staleTime: 0 },
   );
 }

@@ -27,7 +27,12 @@ const TIMED_OUT: ClientErrorBody = {
 function toSendInput(entry: UnsentMessage): SendMessageInput {
   const { body, replyTo, poll } = entry.payload;
   const [media] = entry.uploadedMedia;
-  const fields = { channelId: entry.queueKey, clientId: entry.clientId, replyToId: replyTo?.id, body };
+  const fields = {
+    channelId: entry.queueKey,
+    clientId: entry.clientId,
+    replyToId: replyTo?.id,
+    body,
+  };
   if (media) {
     return { ...fields, type: media.kind, mediaRef: { key: media.key } };
   }
@@ -35,11 +40,17 @@ function toSendInput(entry: UnsentMessage): SendMessageInput {
 }
 
 /** Resolves on the ack. The message itself arrives just before it, and `useChatSync` caches it. */
-function sendMessage(entry: UnsentMessage, { socket, signal }: SendContext): Promise<void> {
+function sendMessage(
+  entry: UnsentMessage,
+  { socket, signal }: SendContext,
+): Promise<void> {
   const cleanups: (() => void)[] = [];
   return new Promise<void>((resolve, reject) => {
     const handleDisconnect = () => reject(new ApiError(DISCONNECTED));
-    const timer = setTimeout(() => reject(new ApiError(TIMED_OUT)), REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => reject(new ApiError(TIMED_OUT)),
+      REQUEST_TIMEOUT_MS,
+    );
     signal.addEventListener('abort', handleDisconnect);
     cleanups.push(
       () => clearTimeout(timer),

@@ -1,5 +1,8 @@
 import type { Message, MessagePage } from '@homefolk/contract';
-import { mergeChanges, mergeMessages } from '@homefolk/contract/rules/messageMerge';
+import {
+  mergeChanges,
+  mergeMessages,
+} from '@homefolk/contract/rules/messageMerge';
 import { HOUR_MS } from '@homefolk/contract/rules/time';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../../services/apiClient';
@@ -10,7 +13,11 @@ import { createPersistenceOptions, fitsOfflineCache } from '../offlineCache';
 const MAX_PERSISTED_MESSAGE_COUNT = 100;
 /** Media URLs are signed and expire, and a catch-up does not renew them. */
 const MAX_CATCH_UP_AGE_MS = 12 * HOUR_MS;
-const MESSAGE_EVENTS = ['message:new', 'message:updated', 'message:deleted'] as const;
+const MESSAGE_EVENTS = [
+  'message:new',
+  'message:updated',
+  'message:deleted',
+] as const;
 
 /** A contiguous range of a channel's messages. */
 export interface Timeline extends MessagePage {
@@ -27,7 +34,11 @@ export function trimTimeline(timeline: Timeline): Timeline {
   let maxCount = MAX_PERSISTED_MESSAGE_COUNT;
   do {
     if (trimmed.items.length > maxCount) {
-      trimmed = { ...trimmed, items: trimmed.items.slice(-maxCount), hasOlder: true };
+      trimmed = {
+        ...trimmed,
+        items: trimmed.items.slice(-maxCount),
+        hasOlder: true,
+      };
     }
     maxCount = Math.floor(maxCount / 2);
   } while (maxCount > 0 && !fitsOfflineCache(trimmed));
@@ -35,14 +46,22 @@ export function trimTimeline(timeline: Timeline): Timeline {
 }
 
 /** The query fetches one page at first. A refetch catches up on changes to what is loaded. */
-export function getTimelineOptions(api: ApiClient, channelId: string, anchor: TimelineAnchor) {
+export function getTimelineOptions(
+  api: ApiClient,
+  channelId: string,
+  anchor: TimelineAnchor,
+) {
   const params = { id: channelId };
   return queryOptions({
     queryKey: ['messages', 'timeline', channelId, anchor],
     async queryFn({ client, queryKey, signal }): Promise<Timeline> {
       const loaded = client.getQueryData<Timeline>(queryKey);
       if (loaded && Date.now() - loaded.fetchedAt < MAX_CATCH_UP_AGE_MS) {
-        const changes = await api.request('GET /channels/:id/changes', {params, query: loaded.checkpoint, signal});
+        const changes = await api.request('GET /channels/:id/changes', {
+          params,
+          query: loaded.checkpoint,
+          signal,
+        });
         // Live events and paging may have extended the timeline during the request.
         const current = client.getQueryData<Timeline>(queryKey) ?? loaded;
         const merged = mergeChanges(current, changes);
@@ -50,7 +69,11 @@ export function getTimelineOptions(api: ApiClient, channelId: string, anchor: Ti
           return { ...current, ...merged };
         }
       }
-      const page = await api.request('GET /channels/:id/messages', {params, query: anchor ?? {}, signal});
+      const page = await api.request('GET /channels/:id/messages', {
+        params,
+        query: anchor ?? {},
+        signal,
+      });
       return { ...page, fetchedAt: Date.now() };
     },
     staleTime: 0,
@@ -70,7 +93,10 @@ export function cacheMessage(queryClient: QueryClient, message: Message): void {
 }
 
 /** Calls `listener` with each new, changed or deleted message. Returns the unsubscribe function. */
-export function subscribeToMessages(socket: SocketConnection, listener: (message: Message) => void) {
+export function subscribeToMessages(
+  socket: SocketConnection,
+  listener: (message: Message) => void,
+) {
   const unsubscribes = MESSAGE_EVENTS.map(name => socket.on(name, listener));
   return () => unsubscribes.forEach(unsubscribe => unsubscribe());
 }

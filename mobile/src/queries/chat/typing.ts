@@ -1,4 +1,7 @@
-import { TYPING_INTERVAL_MS, TYPING_TIMEOUT_MS } from '@homefolk/contract/rules/chat';
+import {
+  TYPING_INTERVAL_MS,
+  TYPING_TIMEOUT_MS,
+} from '@homefolk/contract/rules/chat';
 import { noop } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useIsSocketConnected, useSocket, useSocketEvent } from '..';
@@ -36,7 +39,10 @@ export function useTypist(channelId: string, isOpen: boolean): Typist | null {
     }
   });
   useSocketEvent('message:new', message => {
-    if (message.channelId === channelId && message.senderId === typist?.memberId) {
+    if (
+      message.channelId === channelId &&
+      message.senderId === typist?.memberId
+    ) {
       setTypist(null);
     }
   });

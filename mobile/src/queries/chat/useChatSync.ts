@@ -4,8 +4,15 @@ import { useEffect, useRef } from 'react';
 import { invalidateResources, useMe, useSocketEvent } from '..';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import {
-  cacheLastMessage, cacheLastMessageChange, cacheUnreadState, CHANNEL_LIST_KEY, countsAsUnread,
-  findListedChannel, getChannelKey, UNREAD_TOTAL_KEY, updateChannel,
+  cacheLastMessage,
+  cacheLastMessageChange,
+  cacheUnreadState,
+  CHANNEL_LIST_KEY,
+  countsAsUnread,
+  findListedChannel,
+  getChannelKey,
+  UNREAD_TOTAL_KEY,
+  updateChannel,
 } from './channelCache';
 import { cacheMessage, subscribeToMessages } from './timeline';
 
@@ -42,7 +49,10 @@ export function useChatSync(): void {
   }
 
   useEffect(
-    () => subscribeToMessages(socket, message => cacheMessage(queryClient, message)),
+    () =>
+      subscribeToMessages(socket, message =>
+        cacheMessage(queryClient, message),
+      ),
     [socket, queryClient],
   );
   useSocketEvent('message:new', message => {
@@ -60,12 +70,17 @@ export function useChatSync(): void {
   useSocketEvent('message:deleted', message => {
     handleMessageChange(message);
     const channel = findListedChannel(queryClient, message.channelId);
-    if (countsAsUnread(message, viewerId) && message.seq > (channel?.readSeq ?? 0)) {
+    if (
+      countsAsUnread(message, viewerId) &&
+      message.seq > (channel?.readSeq ?? 0)
+    ) {
       refetchList();
       refetchUnreadTotal();
     }
   });
-  useSocketEvent('channel:unread', state => cacheUnreadState(queryClient, state));
+  useSocketEvent('channel:unread', state =>
+    cacheUnreadState(queryClient, state),
+  );
   useSocketEvent('channel:read', ({ channelId, peerReadSeq }) =>
     updateChannel(queryClient, channelId, channel => ({
       peerReadSeq: Math.max(channel.peerReadSeq, peerReadSeq),

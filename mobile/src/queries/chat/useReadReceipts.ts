@@ -8,7 +8,9 @@ import { cacheUnreadState } from './channelCache';
 const MAX_RETRY_COUNT = 3;
 
 function useIsAppActive(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
 }
 
 /**
@@ -20,10 +22,14 @@ export function useReadReceipts({ id, readSeq }: Channel, isEnabled: boolean) {
   const isAppActive = useIsAppActive();
   const isConnected = useIsSocketConnected();
   const [displayedSeq, setDisplayedSeq] = useState(0);
-  const { mutate, reset, isPending, isError, variables } = useRouteMutation('PUT /channels/:id/read', {
-    retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isTransientError(error),
-    onSuccess: state => cacheUnreadState(queryClient, state),
-  });
+  const { mutate, reset, isPending, isError, variables } = useRouteMutation(
+    'PUT /channels/:id/read',
+    {
+      retry: (retryCount, error) =>
+        retryCount < MAX_RETRY_COUNT && isTransientError(error),
+      onSuccess: state => cacheUnreadState(queryClient, state),
+    },
+  );
   const canReport = isEnabled && isAppActive && isConnected && !isPending;
   const reportedSeq = Math.max(readSeq, variables?.body.seq ?? 0);
 
@@ -39,5 +45,8 @@ export function useReadReceipts({ id, readSeq }: Channel, isEnabled: boolean) {
     }
   });
 
-  return useCallback((seq: number) => setDisplayedSeq(current => Math.max(current, seq)), []);
+  return useCallback(
+    (seq: number) => setDisplayedSeq(current => Math.max(current, seq)),
+    [],
+  );
 }

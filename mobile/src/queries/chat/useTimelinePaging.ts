@@ -1,8 +1,16 @@
 import type { Message } from '@homefolk/contract';
-import { mergeAdjacentPage, mergeMessages } from '@homefolk/contract/rules/messageMerge';
+import {
+  mergeAdjacentPage,
+  mergeMessages,
+} from '@homefolk/contract/rules/messageMerge';
 import { useMutation } from '@tanstack/react-query';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { getTimelineOptions, subscribeToMessages, type Timeline, type TimelineAnchor } from './timeline';
+import {
+  getTimelineOptions,
+  subscribeToMessages,
+  type Timeline,
+  type TimelineAnchor,
+} from './timeline';
 
 type Direction = 'older' | 'newer';
 
@@ -11,18 +19,27 @@ function getEdgeSeq(timeline: Timeline | undefined, direction: Direction) {
 }
 
 /** Extends a timeline by one page at a time in `direction`. */
-export function useTimelinePaging(channelId: string, anchor: TimelineAnchor, direction: Direction) {
+export function useTimelinePaging(
+  channelId: string,
+  anchor: TimelineAnchor,
+  direction: Direction,
+) {
   const { api, socket, queryClient } = useRuntime();
   const { queryKey } = getTimelineOptions(api, channelId, anchor);
 
   async function extendTimeline() {
     const edgeSeq = getEdgeSeq(queryClient.getQueryData(queryKey), direction);
     const liveMessages: Message[] = [];
-    const unsubscribe = subscribeToMessages(socket, message => liveMessages.push(message));
+    const unsubscribe = subscribeToMessages(socket, message =>
+      liveMessages.push(message),
+    );
     const page = await api
       .request('GET /channels/:id/messages', {
         params: { id: channelId },
-        query: direction === 'older' ? { beforeSeq: edgeSeq } : { afterSeq: edgeSeq },
+        query:
+          direction === 'older'
+            ? { beforeSeq: edgeSeq }
+            : { afterSeq: edgeSeq },
       })
       .finally(unsubscribe);
 
@@ -36,7 +53,9 @@ export function useTimelinePaging(channelId: string, anchor: TimelineAnchor, dir
     });
   }
 
-  const { mutate, isPending, error } = useMutation({mutationFn: extendTimeline});
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: extendTimeline,
+  });
   return {
     error,
     loadPage() {

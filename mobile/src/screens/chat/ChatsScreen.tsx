@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../components/app/TabHeader';
 import { ChannelCard } from '../../components/chat/list/ChannelCard';
 import { ChannelList } from '../../components/chat/list/ChannelList';
-import { Button, EmptyState, FloatingButton, Screen, useSheets } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  FloatingButton,
+  Screen,
+  useSheets,
+} from '../../components/ui';
 import { useAppNavigation } from '../../navigation';
 
 function renderChannel(channel: Channel) {
@@ -20,8 +26,16 @@ export function ChatsScreen() {
   function openNewChatMenu() {
     void showActions({
       actions: [
-        { label: t('list.newChat'), icon: MessageCircle, onPress: () => navigation.navigate('Connections') },
-        { label: t('list.newGroup'), icon: Users, onPress: () => navigation.navigate('NewGroup') },
+        {
+          label: t('list.newChat'),
+          icon: MessageCircle,
+          onPress: () => navigation.navigate('Connections'),
+        },
+        {
+          label: t('list.newGroup'),
+          icon: Users,
+          onPress: () => navigation.navigate('NewGroup'),
+        },
       ],
     });
   }
@@ -32,8 +46,15 @@ export function ChatsScreen() {
         renderChannel={renderChannel}
         hasFloatingButton
         empty={
-          <EmptyState icon={MessageCircle} title={t('list.empty.title')} message={t('list.empty.message')}>
-            <Button label={t('connections:findPeople')} onPress={() => navigation.navigate('Discover')} />
+          <EmptyState
+            icon={MessageCircle}
+            title={t('list.empty.title')}
+            message={t('list.empty.message')}
+          >
+            <Button
+              label={t('connections:findPeople')}
+              onPress={() => navigation.navigate('Discover')}
+            />
           </EmptyState>
         }
       />

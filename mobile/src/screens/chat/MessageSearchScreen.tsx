@@ -5,12 +5,21 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchResultCard } from '../../components/chat/SearchResultCard';
-import { EmptyState, Header, PagedList, Screen, SearchField } from '../../components/ui';
+import {
+  EmptyState,
+  Header,
+  PagedList,
+  Screen,
+  SearchField,
+} from '../../components/ui';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../navigation';
 import { getMessageId, useMessageSearch } from '../../queries/chat/messages';
 
-export function MessageSearchScreen({ route, navigation }: ScreenProps<'MessageSearch'>) {
+export function MessageSearchScreen({
+  route,
+  navigation,
+}: ScreenProps<'MessageSearch'>) {
   const { t } = useTranslation('chat');
   const { channelId } = route.params;
   const [searchText, setSearchText] = useState('');
@@ -19,7 +28,12 @@ export function MessageSearchScreen({ route, navigation }: ScreenProps<'MessageS
 
   const renderResult = useCallback(
     (message: Message) => (
-      <SearchResultCard message={message} onPress={() => navigation.popTo('Conversation', { channelId, messageId: message.id })} />
+      <SearchResultCard
+        message={message}
+        onPress={() =>
+          navigation.popTo('Conversation', { channelId, messageId: message.id })
+        }
+      />
     ),
     [navigation, channelId],
   );
@@ -28,18 +42,34 @@ export function MessageSearchScreen({ route, navigation }: ScreenProps<'MessageS
     <Screen
       header={
         <Header hasDivider={false}>
-          <SearchField autoFocus label={t('search.title')} value={searchText} maxLength={CHAT_SEARCH_LIMITS.max} onChangeText={setSearchText} />
+          <SearchField
+            autoFocus
+            label={t('search.title')}
+            value={searchText}
+            maxLength={CHAT_SEARCH_LIMITS.max}
+            onChangeText={setSearchText}
+          />
         </Header>
       }
     >
       {debouncedText === '' ? (
-        <EmptyState icon={Search} title={t('search.title')} message={t('search.hint')} />
+        <EmptyState
+          icon={Search}
+          title={t('search.title')}
+          message={t('search.hint')}
+        />
       ) : (
         <PagedList
           query={results}
           getKey={getMessageId}
           renderItem={renderResult}
-          empty={<EmptyState icon={SearchX} title={t('search.noMatch.title')} message={t('search.noMatch.message')} />}
+          empty={
+            <EmptyState
+              icon={SearchX}
+              title={t('search.noMatch.title')}
+              message={t('search.noMatch.message')}
+            />
+          }
         />
       )}
     </Screen>

@@ -12,11 +12,20 @@ export function SharedMediaScreen({ route }: ScreenProps<'SharedMedia'>) {
   const { t } = useTranslation('chat');
   const openViewer = useMediaViewer();
   const messages = useSharedMedia(route.params.channelId);
-  const loadedMedia = messages.data?.items.flatMap(({ mediaRef }) => mediaRef ?? []) ?? [];
+  const loadedMedia =
+    messages.data?.items.flatMap(({ mediaRef }) => mediaRef ?? []) ?? [];
 
   function renderTile({ mediaRef }: Message) {
-    return mediaRef && (
-      <MediaTile media={mediaRef} size="thumbnail" aspectRatio={1} style={styles.tile} onPress={() => openViewer(loadedMedia, loadedMedia.indexOf(mediaRef))} />
+    return (
+      mediaRef && (
+        <MediaTile
+          media={mediaRef}
+          size="thumbnail"
+          aspectRatio={1}
+          style={styles.tile}
+          onPress={() => openViewer(loadedMedia, loadedMedia.indexOf(mediaRef))}
+        />
+      )
     );
   }
 
@@ -28,7 +37,13 @@ export function SharedMediaScreen({ route }: ScreenProps<'SharedMedia'>) {
         renderItem={renderTile}
         columnCount={3}
         gap={spacing.xs}
-        empty={<EmptyState icon={Images} title={t('media.empty.title')} message={t('media.empty.message')} />}
+        empty={
+          <EmptyState
+            icon={Images}
+            title={t('media.empty.title')}
+            message={t('media.empty.message')}
+          />
+        }
       />
     </Screen>
   );

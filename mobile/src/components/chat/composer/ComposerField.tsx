@@ -4,20 +4,34 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
-import { BareTextInput, CharacterCounter, Row, Text, type BareTextInputProps } from '../../ui';
+import {
+  BareTextInput,
+  CharacterCounter,
+  Row,
+  Text,
+  type BareTextInputProps,
+} from '../../ui';
 
 const COUNTER_MIN_LENGTH = MESSAGE_BODY_LIMITS.max * 0.9;
 /** Far above the limit of a message. It bounds the stored draft. */
 const MAX_DRAFT_LENGTH = 100_000;
 
-interface ComposerFieldProps extends Pick<BareTextInputProps, 'ref' | 'value' | 'autoFocus' | 'onChangeText'> {
+interface ComposerFieldProps extends Pick<
+  BareTextInputProps,
+  'ref' | 'value' | 'autoFocus' | 'onChangeText'
+> {
   leadingButton?: ReactNode;
   /** Sits inside the field, at its end. */
   innerButton?: ReactNode;
   submitButton: ReactNode;
 }
 
-export function ComposerField({ leadingButton, innerButton, submitButton, ...input }: ComposerFieldProps) {
+export function ComposerField({
+  leadingButton,
+  innerButton,
+  submitButton,
+  ...input
+}: ComposerFieldProps) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const { max } = MESSAGE_BODY_LIMITS;
@@ -26,8 +40,14 @@ export function ComposerField({ leadingButton, innerButton, submitButton, ...inp
     <>
       {input.value.length >= COUNTER_MIN_LENGTH && (
         <Row style={styles.notes}>
-          {getTextLengthError(input.value, MESSAGE_BODY_LIMITS) === 'too_long' && (
-            <Text role="alert" variant="secondary" color="alert" style={styles.error}>
+          {getTextLengthError(input.value, MESSAGE_BODY_LIMITS) ===
+            'too_long' && (
+            <Text
+              role="alert"
+              variant="secondary"
+              color="alert"
+              style={styles.error}
+            >
               {t('fieldErrors.too_long', { max })}
             </Text>
           )}
@@ -36,8 +56,20 @@ export function ComposerField({ leadingButton, innerButton, submitButton, ...inp
       )}
       <View style={styles.controls}>
         {leadingButton}
-        <View style={[styles.field, { backgroundColor: colors.canvas, borderColor: colors.line }]}>
-          <BareTextInput {...input} multiline aria-label={t('composer.message')} placeholder={t('composer.message')} maxLength={MAX_DRAFT_LENGTH} style={styles.input} />
+        <View
+          style={[
+            styles.field,
+            { backgroundColor: colors.canvas, borderColor: colors.line },
+          ]}
+        >
+          <BareTextInput
+            {...input}
+            multiline
+            aria-label={t('composer.message')}
+            placeholder={t('composer.message')}
+            maxLength={MAX_DRAFT_LENGTH}
+            style={styles.input}
+          />
           {innerButton}
         </View>
         {submitButton}
@@ -49,10 +81,25 @@ export function ComposerField({ leadingButton, innerButton, submitButton, ...inp
 const styles = StyleSheet.create({
   notes: { justifyContent: 'flex-end', paddingHorizontal: spacing.sm },
   error: { flex: 1 },
-  controls: { flexDirection: 'row', alignItems: 'flex-end', paddingEnd: spacing.xs },
-  field: {
-    flex: 1, flexDirection: 'row', alignItems: 'flex-end', marginStart: spacing.xs, marginEnd: spacing.sm,
-    borderWidth: 1, borderRadius: radii.card,
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingEnd: spacing.xs,
   },
-  input: { flex: 1, minHeight: sizes.touchTarget, maxHeight: 132, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    marginStart: spacing.xs,
+    marginEnd: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: 132,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });

@@ -15,7 +15,13 @@ interface ComposerPlateProps {
 }
 
 /** Shows, above the text field, the message that is being answered or edited. */
-export function ComposerPlate({ icon, title, message, cancelLabel, onCancel }: ComposerPlateProps) {
+export function ComposerPlate({
+  icon,
+  title,
+  message,
+  cancelLabel,
+  onCancel,
+}: ComposerPlateProps) {
   const { colors } = useTheme();
   return (
     <Row gap="lg" style={styles.plate}>
@@ -23,7 +29,12 @@ export function ComposerPlate({ icon, title, message, cancelLabel, onCancel }: C
       <View style={[styles.quote, { borderColor: colors.brand }]}>
         <QuoteLines title={title} message={message} />
       </View>
-      <IconButton icon={X} label={cancelLabel} color="inkSoft" onPress={onCancel} />
+      <IconButton
+        icon={X}
+        label={cancelLabel}
+        color="inkSoft"
+        onPress={onCancel}
+      />
     </Row>
   );
 }

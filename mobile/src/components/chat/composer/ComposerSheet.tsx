@@ -13,7 +13,13 @@ interface ComposerSheetProps {
 }
 
 /** A sheet with a Send button, which asks before typed text is lost. */
-export function ComposerSheet({ title, hasTypedText, onSend, onClose, children }: ComposerSheetProps) {
+export function ComposerSheet({
+  title,
+  hasTypedText,
+  onSend,
+  onClose,
+  children,
+}: ComposerSheetProps) {
   const { t } = useTranslation();
   const { confirmDiscard } = useSheets();
   const [isSending, setIsSending] = useState(false);
@@ -34,7 +40,18 @@ export function ComposerSheet({ title, hasTypedText, onSend, onClose, children }
   }
 
   return (
-    <Sheet title={title} onRequestClose={handleCloseRequest} footer={<Button label={t('send')} icon={SendHorizontal} isLoading={isSending} onPress={handleSend} />}>
+    <Sheet
+      title={title}
+      onRequestClose={handleCloseRequest}
+      footer={
+        <Button
+          label={t('send')}
+          icon={SendHorizontal}
+          isLoading={isSending}
+          onPress={handleSend}
+        />
+      }
+    >
       {children}
     </Sheet>
   );

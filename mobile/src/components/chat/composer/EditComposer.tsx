@@ -1,5 +1,8 @@
 import type { Message } from '@homefolk/contract';
-import { MESSAGE_BODY_LIMITS, MESSAGE_CAPTION_LIMITS } from '@homefolk/contract/rules/chat';
+import {
+  MESSAGE_BODY_LIMITS,
+  MESSAGE_CAPTION_LIMITS,
+} from '@homefolk/contract/rules/chat';
 import { getTextLengthError } from '@homefolk/contract/rules/text';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,21 +24,40 @@ export function EditComposer({ message, onClose }: EditComposerProps) {
   const { showError } = useToast();
   const [text, setText] = useState(message.body);
   const edit = useMessageMutation('PATCH /messages/:id', showError);
-  const limits = message.mediaRef ? MESSAGE_CAPTION_LIMITS : MESSAGE_BODY_LIMITS;
+  const limits = message.mediaRef
+    ? MESSAGE_CAPTION_LIMITS
+    : MESSAGE_BODY_LIMITS;
 
   function saveEdit() {
-    edit.mutate({ params: { id: message.id }, body: { body: text } }, { onSuccess: onClose });
+    edit.mutate(
+      { params: { id: message.id }, body: { body: text } },
+      { onSuccess: onClose },
+    );
   }
 
   return (
     <>
-      <ComposerPlate icon={Pencil} title={t('composer.editing')} message={message} cancelLabel={t('common:cancel')} onCancel={onClose} />
+      <ComposerPlate
+        icon={Pencil}
+        title={t('composer.editing')}
+        message={message}
+        cancelLabel={t('common:cancel')}
+        onCancel={onClose}
+      />
       <ComposerField
         autoFocus
         value={text}
         onChangeText={setText}
         submitButton={
-          <IconButton icon={Check} label={t('common:save')} variant="primary" isDisabled={edit.isPending || getTextLengthError(text, limits) !== null} onPress={saveEdit} />
+          <IconButton
+            icon={Check}
+            label={t('common:save')}
+            variant="primary"
+            isDisabled={
+              edit.isPending || getTextLengthError(text, limits) !== null
+            }
+            onPress={saveEdit}
+          />
         }
       />
     </>

@@ -32,7 +32,11 @@ export function MediaSheet({ media, queueMessage, onClose }: MediaSheetProps) {
       <TextField
         label={t('composer.caption')}
         value={caption}
-        error={isValid ? undefined : t('fieldErrors.too_long', { max: MESSAGE_CAPTION_LIMITS.max })}
+        error={
+          isValid
+            ? undefined
+            : t('fieldErrors.too_long', { max: MESSAGE_CAPTION_LIMITS.max })
+        }
         onChangeText={setCaption}
       />
     </ComposerSheet>

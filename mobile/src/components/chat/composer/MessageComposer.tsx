@@ -67,29 +67,64 @@ export function MessageComposer({ channelId, onSend }: MessageComposerProps) {
   }
 
   async function attachMedia() {
-    const media = await pickMedia({ kind: 'mixed', maxCount: MAX_ATTACHMENT_COUNT });
+    const media = await pickMedia({
+      kind: 'mixed',
+      maxCount: MAX_ATTACHMENT_COUNT,
+    });
     if (media.length > 0) {
-      await showSheet(close => <MediaSheet media={media} queueMessage={queueMessage} onClose={close} />);
+      await showSheet(close => (
+        <MediaSheet media={media} queueMessage={queueMessage} onClose={close} />
+      ));
     }
   }
 
   function openPollSheet() {
-    void showSheet(close => <PollSheet queueMessage={queueMessage} onClose={close} />);
+    void showSheet(close => (
+      <PollSheet queueMessage={queueMessage} onClose={close} />
+    ));
   }
 
   return (
     <>
       {replyTo && (
-        <ComposerPlate icon={Reply} title={t('composer.replyTo', { name: replyTo.senderName })} message={replyTo} cancelLabel={t('composer.cancelReply')} onCancel={clearReplyTo} />
+        <ComposerPlate
+          icon={Reply}
+          title={t('composer.replyTo', { name: replyTo.senderName })}
+          message={replyTo}
+          cancelLabel={t('composer.cancelReply')}
+          onCancel={clearReplyTo}
+        />
       )}
       <ComposerField
         ref={inputRef}
         value={text}
         onChangeText={handleTextChange}
-        leadingButton={<IconButton icon={Paperclip} label={t('media:picker.title.mixed')} color="inkSoft" onPress={attachMedia} />}
-        innerButton={text === '' && <IconButton icon={ChartColumn} label={t('poll.create')} color="inkSoft" onPress={openPollSheet} />}
+        leadingButton={
+          <IconButton
+            icon={Paperclip}
+            label={t('media:picker.title.mixed')}
+            color="inkSoft"
+            onPress={attachMedia}
+          />
+        }
+        innerButton={
+          text === '' && (
+            <IconButton
+              icon={ChartColumn}
+              label={t('poll.create')}
+              color="inkSoft"
+              onPress={openPollSheet}
+            />
+          )
+        }
         submitButton={
-          <IconButton icon={SendHorizontal} label={t('common:send')} variant="primary" isDisabled={getTextLengthError(text, MESSAGE_BODY_LIMITS) !== null} onPress={sendText} />
+          <IconButton
+            icon={SendHorizontal}
+            label={t('common:send')}
+            variant="primary"
+            isDisabled={getTextLengthError(text, MESSAGE_BODY_LIMITS) !== null}
+            onPress={sendText}
+          />
         }
       />
     </>

@@ -10,7 +10,10 @@ import { Screen, useSheets } from '../../ui';
 import { EditComposer } from '../composer/EditComposer';
 import { MessageComposer } from '../composer/MessageComposer';
 import { MessageMenu } from '../menu/MessageMenu';
-import { ConversationContext, type ConversationActions } from './ConversationContext';
+import {
+  ConversationContext,
+  type ConversationActions,
+} from './ConversationContext';
 import { ConversationHeader } from './ConversationHeader';
 import type { MessageListHandle } from './MessageList';
 import { MessageTimeline } from './MessageTimeline';
@@ -24,11 +27,27 @@ interface ConversationProps {
   jumpRequest: { messageId?: string };
 }
 
-function toQuote({ id, senderId, senderName, type, body }: Message): MessageQuote {
-  return { id, senderId, senderName, type, body: truncateText(body, MAX_QUOTE_CHARACTERS) };
+function toQuote({
+  id,
+  senderId,
+  senderName,
+  type,
+  body,
+}: Message): MessageQuote {
+  return {
+    id,
+    senderId,
+    senderName,
+    type,
+    body: truncateText(body, MAX_QUOTE_CHARACTERS),
+  };
 }
 
-export function Conversation({ channel, isChannelSettled, jumpRequest }: ConversationProps) {
+export function Conversation({
+  channel,
+  isChannelSettled,
+  jumpRequest,
+}: ConversationProps) {
   const { colors } = useTheme();
   const { haptics } = useDevice();
   const { showSheet } = useSheets();
@@ -45,16 +64,22 @@ export function Conversation({ channel, isChannelSettled, jumpRequest }: Convers
   }, [jumpRequest, jumpTo]);
 
   const actions = useMemo<ConversationActions>(() => {
-    function startReply(message: Message) {
+    function selectReplyTarget(message: Message) {
       setEditedMessage(null);
       setReplyTo(toQuote(message));
     }
     return {
-      startReply,
+      selectReplyTarget,
       jumpToMessage: messageId => jumpTo({ kind: 'message', messageId }),
       openMessageMenu(message) {
         haptics.playEffect('impact');
-        void showSheet(() => <MessageMenu message={message} onReply={startReply} onEdit={setEditedMessage} />);
+        void showSheet(() => (
+          <MessageMenu
+            message={message}
+            onReply={selectReplyTarget}
+            onEdit={setEditedMessage}
+          />
+        ));
       },
     };
   }, [haptics, jumpTo, setReplyTo, showSheet]);
@@ -67,19 +92,36 @@ export function Conversation({ channel, isChannelSettled, jumpRequest }: Convers
         footerStyle={[styles.footer, { borderColor: colors.line }]}
         footer={
           editedMessage ? (
-            <EditComposer key={editedMessage.id} message={editedMessage} onClose={() => setEditedMessage(null)} />
+            <EditComposer
+              key={editedMessage.id}
+              message={editedMessage}
+              onClose={() => setEditedMessage(null)}
+            />
           ) : (
-            <MessageComposer channelId={channel.id} onSend={() => listRef.current?.showNewest()} />
+            <MessageComposer
+              channelId={channel.id}
+              onSend={() => listRef.current?.showNewest()}
+            />
           )
         }
       >
         {channel.pinnedMessage && <PinnedBar message={channel.pinnedMessage} />}
-        <MessageTimeline listRef={listRef} channel={channel} isChannelSettled={isChannelSettled} timelineView={timelineView} />
+        <MessageTimeline
+          listRef={listRef}
+          channel={channel}
+          isChannelSettled={isChannelSettled}
+          timelineView={timelineView}
+        />
       </Screen>
     </ConversationContext>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.sm, borderTopWidth: 1 },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+  },
 });

@@ -10,7 +10,15 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../navigation';
 import { useTypist } from '../../../queries/chat/typing';
 import { sizes, spacing } from '../../../theme';
-import { Header, IconButton, MemberName, Text, Touchable, useSheets, type SheetAction } from '../../ui';
+import {
+  Header,
+  IconButton,
+  MemberName,
+  Text,
+  Touchable,
+  useSheets,
+  type SheetAction,
+} from '../../ui';
 import { ChannelAvatar } from '../ChannelAvatar';
 import { useChatLabels } from '../useChatLabels';
 import { useMuteAction } from '../useMuteAction';
@@ -24,9 +32,19 @@ function useDetailsAction({ group, peer }: ChannelDetail): SheetAction | null {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   if (group) {
-    return { label: t('conversation.groupInfo'), icon: Users, onPress: () => navigation.navigate('GroupInfo', { groupId: group.id }) };
+    return {
+      label: t('conversation.groupInfo'),
+      icon: Users,
+      onPress: () => navigation.navigate('GroupInfo', { groupId: group.id }),
+    };
   }
-  return peer && { label: t('conversation.viewProfile'), icon: UserRound, onPress: () => navigation.navigate('Profile', { memberId: peer.id }) };
+  return (
+    peer && {
+      label: t('conversation.viewProfile'),
+      icon: UserRound,
+      onPress: () => navigation.navigate('Profile', { memberId: peer.id }),
+    }
+  );
 }
 
 function ChannelStatus({ channel }: ChannelProps) {
@@ -36,7 +54,9 @@ function ChannelStatus({ channel }: ChannelProps) {
 
   function getStatusText() {
     if (typist) {
-      return channel.group ? t('conversation.memberTyping', { name: typist.firstName }) : t('conversation.typing');
+      return channel.group
+        ? t('conversation.memberTyping', { name: typist.firstName })
+        : t('conversation.typing');
     }
     if (channel.group && memberCount > 0) {
       return t('conversation.memberCount', { count: memberCount });
@@ -46,7 +66,11 @@ function ChannelStatus({ channel }: ChannelProps) {
 
   const text = getStatusText();
   return text === null ? null : (
-    <Text variant="secondary" color={typist ? 'brand' : 'inkSoft'} numberOfLines={1}>
+    <Text
+      variant="secondary"
+      color={typist ? 'brand' : 'inkSoft'}
+      numberOfLines={1}
+    >
       {text}
     </Text>
   );
@@ -62,7 +86,11 @@ export function ConversationHeader({ channel }: ChannelProps) {
   const channelId = channel.id;
   const actions: SheetAction[] = [
     ...(detailsAction ? [detailsAction] : []),
-    { label: t('media.title'), icon: Images, onPress: () => navigation.navigate('SharedMedia', { channelId }) },
+    {
+      label: t('media.title'),
+      icon: Images,
+      onPress: () => navigation.navigate('SharedMedia', { channelId }),
+    },
     muteAction,
   ];
   const identity = (
@@ -79,13 +107,23 @@ export function ConversationHeader({ channel }: ChannelProps) {
     <Header
       actions={
         <>
-          <IconButton icon={Search} label={t('search.title')} onPress={() => navigation.navigate('MessageSearch', { channelId })} />
-          <IconButton icon={EllipsisVertical} label={t('common:more')} onPress={() => showActions({ actions })} />
+          <IconButton
+            icon={Search}
+            label={t('search.title')}
+            onPress={() => navigation.navigate('MessageSearch', { channelId })}
+          />
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('common:more')}
+            onPress={() => showActions({ actions })}
+          />
         </>
       }
     >
       {detailsAction ? (
-        <Touchable style={styles.identity} onPress={detailsAction.onPress}>{identity}</Touchable>
+        <Touchable style={styles.identity} onPress={detailsAction.onPress}>
+          {identity}
+        </Touchable>
       ) : (
         <View style={styles.identity}>{identity}</View>
       )}
@@ -94,6 +132,11 @@ export function ConversationHeader({ channel }: ChannelProps) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
   lines: { flex: 1 },
 });

@@ -1,9 +1,24 @@
 import type { Channel } from '@homefolk/contract';
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ViewToken,
+} from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useCallback, useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  StyleSheet,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { useTimelinePaging } from '../../../queries/chat/useTimelinePaging';
 import { shadows, spacing } from '../../../theme';
 import { IconButton } from '../../ui';
@@ -35,7 +50,9 @@ interface MessageListProps {
 
 function findTargetIndex(rows: TimelineRow[], target: JumpTarget | null) {
   const index = rows.findIndex(({ item, isFirstUnread }) =>
-    target?.kind === 'message' ? isSentMessage(item) && item.id === target.messageId : isFirstUnread,
+    target?.kind === 'message'
+      ? isSentMessage(item) && item.id === target.messageId
+      : isFirstUnread,
   );
   return index === -1 || target?.kind === 'newest' ? undefined : index;
 }
@@ -45,7 +62,17 @@ function getRowKey(row: TimelineRow) {
 }
 
 /** Opens at the target of `view`, so each jump needs a new instance. */
-export function MessageList({ ref, channel, view, rows, hasOlder, hasNewer, highlightedId, onJump, onMessageDisplayed }: MessageListProps) {
+export function MessageList({
+  ref,
+  channel,
+  view,
+  rows,
+  hasOlder,
+  hasNewer,
+  highlightedId,
+  onJump,
+  onMessageDisplayed,
+}: MessageListProps) {
   const { t } = useTranslation('chat');
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [isNearEnd, setIsNearEnd] = useState(true);
@@ -67,15 +94,20 @@ export function MessageList({ ref, channel, view, rows, hasOlder, hasNewer, high
 
   const handleViewableRows = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) => {
-      const messages = viewableItems.map(token => token.item.item).filter(isSentMessage);
+      const messages = viewableItems
+        .map(token => token.item.item)
+        .filter(isSentMessage);
       onMessageDisplayed(Math.max(0, ...messages.map(({ seq }) => seq)));
     },
     [onMessageDisplayed],
   );
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+  function handleScroll({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    const distanceToEnd =
+      contentSize.height - contentOffset.y - layoutMeasurement.height;
     setIsNearEnd(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
   }
 
@@ -107,7 +139,9 @@ export function MessageList({ ref, channel, view, rows, hasOlder, hasNewer, high
         keyExtractor={getRowKey}
         renderItem={renderRow}
         initialScrollIndex={targetIndex}
-        initialScrollIndexParams={targetIndex === undefined ? undefined : TARGET_POSITION}
+        initialScrollIndexParams={
+          targetIndex === undefined ? undefined : TARGET_POSITION
+        }
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
@@ -119,8 +153,12 @@ export function MessageList({ ref, channel, view, rows, hasOlder, hasNewer, high
         onEndReached={hasNewer ? newer.loadPage : undefined}
         onViewableItemsChanged={handleViewableRows}
         onScroll={handleScroll}
-        ListHeaderComponent={hasOlder ? <PagingIndicator paging={older} /> : null}
-        ListFooterComponent={hasNewer ? <PagingIndicator paging={newer} /> : null}
+        ListHeaderComponent={
+          hasOlder ? <PagingIndicator paging={older} /> : null
+        }
+        ListFooterComponent={
+          hasNewer ? <PagingIndicator paging={newer} /> : null
+        }
         contentContainerStyle={styles.content}
       />
       {!isAtNewest && (
@@ -139,5 +177,10 @@ export function MessageList({ ref, channel, view, rows, hasOlder, hasNewer, high
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.sm },
-  newestButton: { position: 'absolute', end: spacing.lg, bottom: spacing.md, boxShadow: shadows.floating },
+  newestButton: {
+    position: 'absolute',
+    end: spacing.lg,
+    bottom: spacing.md,
+    boxShadow: shadows.floating,
+  },
 });

@@ -24,7 +24,12 @@ interface MessageTimelineProps {
 }
 
 /** The sent and unsent messages of a conversation, or its loading, error or empty state. */
-export function MessageTimeline({ listRef, channel, isChannelSettled, timelineView }: MessageTimelineProps) {
+export function MessageTimeline({
+  listRef,
+  channel,
+  isChannelSettled,
+  timelineView,
+}: MessageTimelineProps) {
   const { t } = useTranslation(['chat', 'common']);
   const { colors } = useTheme();
   const { query, view, highlightedId, isJumping, jumpTo } = timelineView;
@@ -35,9 +40,13 @@ export function MessageTimeline({ listRef, channel, isChannelSettled, timelineVi
   const isSettled = isChannelSettled && !query.isFetching;
   const unsentMessages = useOutboxEntries(messageSender, channel.id);
   const unreadRange = useUnreadRange(channel, isChannelSettled);
-  const recordDisplayedSeq = useReadReceipts(channel, isFocused && isSettled && query.isSuccess);
+  const recordDisplayedSeq = useReadReceipts(
+    channel,
+    isFocused && isSettled && query.isSuccess,
+  );
   const rows = useMemo(
-    () => createTimelineRows({ timeline, unsentMessages, unreadRange, viewerId }),
+    () =>
+      createTimelineRows({ timeline, unsentMessages, unreadRange, viewerId }),
     [timeline, unsentMessages, unreadRange, viewerId],
   );
 
@@ -50,14 +59,24 @@ export function MessageTimeline({ listRef, channel, isChannelSettled, timelineVi
     hasOpenedRef.current = true;
     const hasJumped = isJumping || view.target !== null;
     const oldestSeq = timeline.items[0]?.seq ?? 0;
-    if (isOnline && !hasJumped && unreadRange && timeline.hasOlder && oldestSeq > unreadRange.readSeq) {
+    if (
+      isOnline &&
+      !hasJumped &&
+      unreadRange &&
+      timeline.hasOlder &&
+      oldestSeq > unreadRange.readSeq
+    ) {
       jumpTo({ kind: 'unread', readSeq: unreadRange.readSeq });
     }
   }, [isSettled, timeline, isOnline, isJumping, view, unreadRange, jumpTo]);
 
   if (rows.length === 0) {
     return timeline ? (
-      <EmptyState icon={MessageCircle} title={t('conversation.empty.title')} message={t('conversation.empty.message')} />
+      <EmptyState
+        icon={MessageCircle}
+        title={t('conversation.empty.title')}
+        message={t('conversation.empty.message')}
+      />
     ) : (
       <QueryPlaceholder query={query} skeleton={<ConversationSkeleton />} />
     );
@@ -93,7 +112,11 @@ export function MessageTimeline({ listRef, channel, isChannelSettled, timelineVi
 const styles = StyleSheet.create({
   timeline: { flex: 1 },
   jumpIndicator: {
-    position: 'absolute', top: spacing.md, alignSelf: 'center', padding: spacing.sm,
-    borderRadius: radii.pill, boxShadow: shadows.floating,
+    position: 'absolute',
+    top: spacing.md,
+    alignSelf: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    boxShadow: shadows.floating,
   },
 });

@@ -13,7 +13,10 @@ export function PinnedBar({ message }: { message: MessageQuote }) {
   const { jumpToMessage } = useConversationActions();
 
   return (
-    <Touchable style={[styles.bar, { backgroundColor: colors.brandWash }]} onPress={() => jumpToMessage(message.id)}>
+    <Touchable
+      style={[styles.bar, { backgroundColor: colors.brandWash }]}
+      onPress={() => jumpToMessage(message.id)}
+    >
       <Icon icon={Pin} size={16} color="brand" />
       <QuoteLines title={t('conversation.pinned')} message={message} />
     </Touchable>
@@ -21,5 +24,11 @@ export function PinnedBar({ message }: { message: MessageQuote }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

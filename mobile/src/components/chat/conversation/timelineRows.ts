@@ -48,20 +48,32 @@ function describeItem(item: Message | UnsentMessage, viewerId: string) {
 }
 
 /** Returns the loaded messages, followed by the unsent ones if the timeline reaches the newest. */
-export function createTimelineRows({ timeline, unsentMessages, unreadRange, viewerId }: RowSources): TimelineRow[] {
+export function createTimelineRows({
+  timeline,
+  unsentMessages,
+  unreadRange,
+  viewerId,
+}: RowSources): TimelineRow[] {
   const { items = [], hasOlder = false, hasNewer = false } = timeline ?? {};
   const sent = items.map(item => describeItem(item, viewerId));
   const sentKeys = new Set(sent.map(({ key }) => key));
   const unsent = unsentMessages
     .map(item => describeItem(item, viewerId))
     .filter(({ key }) => !hasNewer && !sentKeys.has(key));
-  const firstUnread = unreadRange && items.find(
-    message => message.seq > unreadRange.readSeq && message.seq <= unreadRange.lastSeq && countsAsUnread(message, viewerId),
-  );
+  const firstUnread =
+    unreadRange &&
+    items.find(
+      message =>
+        message.seq > unreadRange.readSeq &&
+        message.seq <= unreadRange.lastSeq &&
+        countsAsUnread(message, viewerId),
+    );
 
   return [...sent, ...unsent].map(({ runId, ...row }, index, all) => {
     const previous = all[index - 1];
-    const isFirstOfDay = previous ? countCalendarDays(previous.sentAt, row.sentAt) > 0 : !hasOlder;
+    const isFirstOfDay = previous
+      ? countCalendarDays(previous.sentAt, row.sentAt) > 0
+      : !hasOlder;
     const isFirstUnread = row.item === firstUnread;
     return {
       ...row,

@@ -1,7 +1,10 @@
 import { SECOND_MS } from '@homefolk/contract/rules/time';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
-import { getTimelineOptions, type TimelineAnchor } from '../../../queries/chat/timeline';
+import {
+  getTimelineOptions,
+  type TimelineAnchor,
+} from '../../../queries/chat/timeline';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { ApiError } from '../../../services/apiError';
 import { useToast } from '../../ui';
@@ -24,9 +27,14 @@ export interface TimelineView {
 export function useTimelineView(channelId: string) {
   const { api, queryClient } = useRuntime();
   const { showError } = useToast();
-  const [view, setView] = useState<TimelineView>({ anchor: null, target: null, jumpCount: 0 });
+  const [view, setView] = useState<TimelineView>({
+    anchor: null,
+    target: null,
+    jumpCount: 0,
+  });
   const [highlightedId, setHighlightedId] = useState<string>();
-  const getOptions = (anchor: TimelineAnchor) => getTimelineOptions(api, channelId, anchor);
+  const getOptions = (anchor: TimelineAnchor) =>
+    getTimelineOptions(api, channelId, anchor);
   const query = useQuery(getOptions(view.anchor));
 
   function findMessage(anchor: TimelineAnchor, messageId: string) {
@@ -36,7 +44,10 @@ export function useTimelineView(channelId: string) {
 
   async function loadTimeline(anchor: TimelineAnchor) {
     // Offline, a jump fails at once rather than happening after a later reconnect.
-    await queryClient.fetchQuery({ ...getOptions(anchor), networkMode: 'always' });
+    await queryClient.fetchQuery({
+      ...getOptions(anchor),
+      networkMode: 'always',
+    });
     return anchor;
   }
 
@@ -48,22 +59,35 @@ export function useTimelineView(channelId: string) {
       return loadTimeline({ afterSeq: target.readSeq });
     }
     const { messageId } = target;
-    const anchor = findMessage(view.anchor, messageId) ? view.anchor : await loadTimeline({ around: messageId });
+    const anchor = findMessage(view.anchor, messageId)
+      ? view.anchor
+      : await loadTimeline({ around: messageId });
     if (findMessage(anchor, messageId)?.deleted) {
-      throw new ApiError({ code: 'not_found', message: `Message ${messageId} is deleted` });
+      throw new ApiError({
+        code: 'not_found',
+        message: `Message ${messageId} is deleted`,
+      });
     }
     return anchor;
   }
 
-  const { mutate, isPending: isJumping } = useMutation({ mutationFn: resolveAnchor });
+  const { mutate, isPending: isJumping } = useMutation({
+    mutationFn: resolveAnchor,
+  });
 
   // Callbacks passed to `mutate` run only for the latest call, so a slow jump cannot undo a later one.
   const jumpTo = useCallback(
     (target: JumpTarget) =>
       mutate(target, {
         onSuccess(anchor) {
-          setView(({ jumpCount }) => ({ anchor, target, jumpCount: jumpCount + 1 }));
-          setHighlightedId(target.kind === 'message' ? target.messageId : undefined);
+          setView(({ jumpCount }) => ({
+            anchor,
+            target,
+            jumpCount: jumpCount + 1,
+          }));
+          setHighlightedId(
+            target.kind === 'message' ? target.messageId : undefined,
+          );
         },
         onError: showError,
       }),
@@ -74,7 +98,10 @@ export function useTimelineView(channelId: string) {
     if (!highlightedId) {
       return;
     }
-    const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS);
+    const timer = setTimeout(
+      () => setHighlightedId(undefined),
+      HIGHLIGHT_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [highlightedId, view]);
 

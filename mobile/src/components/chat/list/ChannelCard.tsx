@@ -6,9 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useMe, useOutboxEntries } from '../../../queries';
-import { messageSender, type UnsentMessage } from '../../../queries/chat/outboxSenders';
+import {
+  messageSender,
+  type UnsentMessage,
+} from '../../../queries/chat/outboxSenders';
 import { spacing } from '../../../theme';
-import { Card, CountBadge, Icon, MemberName, Row, Text, useSheets } from '../../ui';
+import {
+  Card,
+  CountBadge,
+  Icon,
+  MemberName,
+  Row,
+  Text,
+  useSheets,
+} from '../../ui';
 import { ChannelAvatar } from '../ChannelAvatar';
 import { DeliveryMark, type DeliveryStatus } from '../DeliveryMark';
 import { useChatLabels } from '../useChatLabels';
@@ -23,7 +34,11 @@ function getDeliveryStatus(
   if (unsentMessage) {
     return unsentMessage.status === 'failed' ? 'failed' : 'pending';
   }
-  if (lastMessage?.senderId !== viewerId || lastMessage.system || lastMessage.deleted) {
+  if (
+    lastMessage?.senderId !== viewerId ||
+    lastMessage.system ||
+    lastMessage.deleted
+  ) {
     return null;
   }
   return lastMessage.seq <= peerReadSeq ? 'read' : 'sent';
@@ -43,7 +58,9 @@ export const ChannelCard = memo(({ channel }: { channel: Channel }) => {
   return (
     <Card
       style={styles.card}
-      onPress={() => navigation.navigate('Conversation', { channelId: channel.id })}
+      onPress={() =>
+        navigation.navigate('Conversation', { channelId: channel.id })
+      }
       onLongPress={() => showActions({ title: name, actions: [muteAction] })}
     >
       <ChannelAvatar channel={channel} />
@@ -56,14 +73,24 @@ export const ChannelCard = memo(({ channel }: { channel: Channel }) => {
             </View>
           )}
           <Row gap="xs" style={styles.time}>
-            {status && <DeliveryMark status={status} color={status === 'failed' ? 'alert' : 'brand'} />}
-            <Text variant="secondary">{formatTimeOrDay(unsentMessage?.createdAt ?? channel.updatedAt)}</Text>
+            {status && (
+              <DeliveryMark
+                status={status}
+                color={status === 'failed' ? 'alert' : 'brand'}
+              />
+            )}
+            <Text variant="secondary">
+              {formatTimeOrDay(unsentMessage?.createdAt ?? channel.updatedAt)}
+            </Text>
           </Row>
         </Row>
         <Row>
           <ChannelPreview channel={channel} unsentMessage={unsentMessage} />
           {unreadCount > 0 && (
-            <View role="img" aria-label={t('list.unread', { total: unreadCount })}>
+            <View
+              role="img"
+              aria-label={t('list.unread', { total: unreadCount })}
+            >
               <CountBadge count={unreadCount} isMuted={isMuted} />
             </View>
           )}

@@ -22,7 +22,12 @@ function getChannelId(channel: Channel) {
 }
 
 /** The member's chats under a search field. It fills its parent. */
-export function ChannelList({ renderChannel, empty, gap, hasFloatingButton }: ChannelListProps) {
+export function ChannelList({
+  renderChannel,
+  empty,
+  gap,
+  hasFloatingButton,
+}: ChannelListProps) {
   const { t } = useTranslation('chat');
   const [searchText, setSearchText] = useState('');
   const debouncedText = useDebouncedValue(searchText);
@@ -43,7 +48,17 @@ export function ChannelList({ renderChannel, empty, gap, hasFloatingButton }: Ch
         renderItem={renderChannel}
         gap={gap}
         hasFloatingButton={hasFloatingButton}
-        empty={debouncedText ? <EmptyState icon={SearchX} title={t('search.noMatch.title')} message={t('search.noMatch.message')} /> : empty}
+        empty={
+          debouncedText ? (
+            <EmptyState
+              icon={SearchX}
+              title={t('search.noMatch.title')}
+              message={t('search.noMatch.message')}
+            />
+          ) : (
+            empty
+          )
+        }
       />
     </>
   );

@@ -12,7 +12,11 @@ import type { UnsentMessage } from '../../../queries/chat/outboxSenders';
 import { Icon, MemberText, Row, Text } from '../../ui';
 import { useChatLabels } from '../useChatLabels';
 
-const TYPE_ICONS: Partial<Record<MessageType, LucideIcon>> = { image: Camera, video: Video, poll: ChartColumn };
+const TYPE_ICONS: Partial<Record<MessageType, LucideIcon>> = {
+  image: Camera,
+  video: Video,
+  poll: ChartColumn,
+};
 
 interface Preview {
   prefix?: string;
@@ -26,7 +30,10 @@ interface ChannelPreviewProps {
 }
 
 /** One line with the draft, or else the last unsent or sent message. */
-export function ChannelPreview({ channel, unsentMessage }: ChannelPreviewProps) {
+export function ChannelPreview({
+  channel,
+  unsentMessage,
+}: ChannelPreviewProps) {
   const { t } = useTranslation('chat');
   const { getSummary, getSystemText } = useChatLabels();
   const viewerId = useMe().id;
@@ -37,10 +44,16 @@ export function ChannelPreview({ channel, unsentMessage }: ChannelPreviewProps) 
     if (senderId === viewerId) {
       return t('list.ownPrefix');
     }
-    return channel.group ? t('list.senderPrefix', { name: senderName }) : undefined;
+    return channel.group
+      ? t('list.senderPrefix', { name: senderName })
+      : undefined;
   }
 
-  function createPreview(prefix: string | undefined, type: MessageType, body: string): Preview {
+  function createPreview(
+    prefix: string | undefined,
+    type: MessageType,
+    body: string,
+  ): Preview {
     return { prefix, icon: TYPE_ICONS[type], text: getSummary({ type, body }) };
   }
 
@@ -51,7 +64,11 @@ export function ChannelPreview({ channel, unsentMessage }: ChannelPreviewProps) 
     }
     if (unsentMessage) {
       const { media, payload } = unsentMessage;
-      return createPreview(t('list.ownPrefix'), media[0]?.kind ?? 'text', payload.body);
+      return createPreview(
+        t('list.ownPrefix'),
+        media[0]?.kind ?? 'text',
+        payload.body,
+      );
     }
     if (!message) {
       return { text: t('conversation.empty.title') };
@@ -68,12 +85,22 @@ export function ChannelPreview({ channel, unsentMessage }: ChannelPreviewProps) 
   return (
     <Row gap="xs" style={styles.fill}>
       {prefix !== undefined && (
-        <Text variant="secondary" color={hasDraft ? 'alert' : 'ink'} numberOfLines={1} style={styles.prefix}>
+        <Text
+          variant="secondary"
+          color={hasDraft ? 'alert' : 'ink'}
+          numberOfLines={1}
+          style={styles.prefix}
+        >
           {prefix}
         </Text>
       )}
       {icon && <Icon icon={icon} size={14} color="inkSoft" />}
-      <MemberText variant="secondary" align="start" numberOfLines={1} style={styles.fill}>
+      <MemberText
+        variant="secondary"
+        align="start"
+        numberOfLines={1}
+        style={styles.fill}
+      >
         {text}
       </MemberText>
     </Row>

@@ -31,7 +31,10 @@ export function ForwardSheet({ messageId, onClose }: ForwardSheetProps) {
   const forward = useMutation({
     async mutationFn() {
       for (const body of destinations) {
-        await api.request('POST /messages/:id/forward', { params: { id: messageId }, body });
+        await api.request('POST /messages/:id/forward', {
+          params: { id: messageId },
+          body,
+        });
       }
     },
     onSuccess() {
@@ -42,7 +45,9 @@ export function ForwardSheet({ messageId, onClose }: ForwardSheetProps) {
   });
 
   function renderChoice(channel: Channel) {
-    const others = destinations.filter(({ channelId }) => channelId !== channel.id);
+    const others = destinations.filter(
+      ({ channelId }) => channelId !== channel.id,
+    );
     const isSelected = others.length < destinations.length;
     return (
       <ChoiceRow
@@ -51,7 +56,16 @@ export function ForwardSheet({ messageId, onClose }: ForwardSheetProps) {
         leading={<ChannelAvatar channel={channel} size={44} />}
         isSelected={isSelected}
         isDisabled={!channel.group && !channel.peer}
-        onPress={() => setDestinations(isSelected ? others : [...others, { channelId: channel.id, clientId: device.generateUuid() }])}
+        onPress={() =>
+          setDestinations(
+            isSelected
+              ? others
+              : [
+                  ...others,
+                  { channelId: channel.id, clientId: device.generateUuid() },
+                ],
+          )
+        }
       />
     );
   }
@@ -60,7 +74,15 @@ export function ForwardSheet({ messageId, onClose }: ForwardSheetProps) {
     <Sheet
       title={t('menu.forward')}
       isFullHeight
-      footer={<Button label={t('common:send')} icon={SendHorizontal} isDisabled={destinations.length === 0} isLoading={forward.isPending} onPress={() => forward.mutate()} />}
+      footer={
+        <Button
+          label={t('common:send')}
+          icon={SendHorizontal}
+          isDisabled={destinations.length === 0}
+          isLoading={forward.isPending}
+          onPress={() => forward.mutate()}
+        />
+      }
     >
       <ChannelList renderChannel={renderChoice} gap={0} />
     </Sheet>

@@ -33,11 +33,22 @@ export function MessageMenu({ message, onReply, onEdit }: MessageMenuProps) {
   const actions: SheetAction[] = [
     { label: t('menu.reply'), icon: Reply, onPress: () => onReply(message) },
     ...copyActions,
-    ...(canEdit ? [{ label: t('common:edit'), icon: Pencil, onPress: () => onEdit(message) }] : []),
+    ...(canEdit
+      ? [
+          {
+            label: t('common:edit'),
+            icon: Pencil,
+            onPress: () => onEdit(message),
+          },
+        ]
+      : []),
     {
       label: t('menu.forward'),
       icon: Forward,
-      onPress: () => showSheet(close => <ForwardSheet messageId={message.id} onClose={close} />),
+      onPress: () =>
+        showSheet(close => (
+          <ForwardSheet messageId={message.id} onClose={close} />
+        )),
     },
     ...managementActions,
     ...safetyActions,

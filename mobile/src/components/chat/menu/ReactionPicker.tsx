@@ -13,8 +13,14 @@ interface ReactionPickerProps {
 export function ReactionPicker({ message, onPick }: ReactionPickerProps) {
   const { colors } = useTheme();
   const { ownEmoji, toggleReaction } = useOwnReaction(message);
-  const chosenStyle = { backgroundColor: colors.brandWash, borderColor: colors.brand };
-  const idleStyle = { backgroundColor: colors.canvas, borderColor: colors.line };
+  const chosenStyle = {
+    backgroundColor: colors.brandWash,
+    borderColor: colors.brand,
+  };
+  const idleStyle = {
+    backgroundColor: colors.canvas,
+    borderColor: colors.line,
+  };
 
   return (
     <View style={styles.picker}>
@@ -29,7 +35,9 @@ export function ReactionPicker({ message, onPick }: ReactionPickerProps) {
             onPick();
           }}
         >
-          <Text allowFontScaling={false} style={styles.emoji}>{emoji}</Text>
+          <Text allowFontScaling={false} style={styles.emoji}>
+            {emoji}
+          </Text>
         </SelectionTouchable>
       ))}
     </View>
@@ -38,6 +46,13 @@ export function ReactionPicker({ message, onPick }: ReactionPickerProps) {
 
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row', justifyContent: 'space-between' },
-  choice: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: radii.pill },
+  choice: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radii.pill,
+  },
   emoji: { fontSize: 22, lineHeight: 30 },
 });

@@ -14,7 +14,13 @@ interface BubbleProps {
   children: ReactNode;
 }
 
-export function Bubble({ isOwn, isHighlighted, hasFixedWidth, onLongPress, children }: BubbleProps) {
+export function Bubble({
+  isOwn,
+  isHighlighted,
+  hasFixedWidth,
+  onLongPress,
+  children,
+}: BubbleProps) {
   const { colors } = useTheme();
   const side = isOwn ? 'own' : 'received';
   const palette = BUBBLE_PALETTES[isHighlighted ? 'highlighted' : side];
@@ -28,7 +34,12 @@ export function Bubble({ isOwn, isHighlighted, hasFixedWidth, onLongPress, child
       testID={isHighlighted ? 'highlighted-message' : undefined}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={onLongPress}
-      style={[styles.bubble, styles[side], hasFixedWidth && styles.fixedWidth, { backgroundColor: colors[palette.background] }]}
+      style={[
+        styles.bubble,
+        styles[side],
+        hasFixedWidth && styles.fixedWidth,
+        { backgroundColor: colors[palette.background] },
+      ]}
     >
       <BubblePaletteContext value={palette}>{children}</BubblePaletteContext>
     </Pressable>
@@ -37,10 +48,18 @@ export function Bubble({ isOwn, isHighlighted, hasFixedWidth, onLongPress, child
 
 const styles = StyleSheet.create({
   bubble: {
-    maxWidth: '80%', gap: spacing.xxs, paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 6,
+    maxWidth: '80%',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: 6,
     borderRadius: radii.bubble,
   },
   own: { alignSelf: 'flex-end', borderBottomEndRadius: radii.small },
-  received: { alignSelf: 'flex-start', borderBottomStartRadius: radii.small, boxShadow: shadows.card },
+  received: {
+    alignSelf: 'flex-start',
+    borderBottomStartRadius: radii.small,
+    boxShadow: shadows.card,
+  },
   fixedWidth: { width: 272 },
 });

@@ -18,7 +18,14 @@ interface BubbleFooterProps {
 }
 
 /** The time is also a button for the long-press menu, for screen readers and switch access. */
-export function BubbleFooter({ sentAt, senderName, isEdited, status, onOpenMenu, children }: BubbleFooterProps) {
+export function BubbleFooter({
+  sentAt,
+  senderName,
+  isEdited,
+  status,
+  onOpenMenu,
+  children,
+}: BubbleFooterProps) {
   const { t } = useTranslation('chat');
   const { formatTime } = useFormatters();
   const { softText } = useBubblePalette();
@@ -28,13 +35,24 @@ export function BubbleFooter({ sentAt, senderName, isEdited, status, onOpenMenu,
       <Row gap="xs" canWrap style={styles.footer}>
         {children}
         <Row gap="xs" style={styles.details}>
-          {isEdited && <Text variant="caption" color={softText}>{t('message.edited')}</Text>}
-          <Text variant="caption" color={softText}>{formatTime(sentAt)}</Text>
+          {isEdited && (
+            <Text variant="caption" color={softText}>
+              {t('message.edited')}
+            </Text>
+          )}
+          <Text variant="caption" color={softText}>
+            {formatTime(sentAt)}
+          </Text>
           {status && <DeliveryMark status={status} color={softText} />}
         </Row>
       </Row>
       {onOpenMenu && (
-        <Touchable aria-label={t('message.options', { name: senderName })} style={styles.menuButton} onPress={onOpenMenu} onLongPress={onOpenMenu} />
+        <Touchable
+          aria-label={t('message.options', { name: senderName })}
+          style={styles.menuButton}
+          onPress={onOpenMenu}
+          onLongPress={onOpenMenu}
+        />
       )}
     </>
   );
@@ -42,7 +60,19 @@ export function BubbleFooter({ sentAt, senderName, isEdited, status, onOpenMenu,
 
 const styles = StyleSheet.create({
   footer: { pointerEvents: 'box-none' },
-  details: { flexGrow: 1, justifyContent: 'flex-end', paddingStart: spacing.sm, pointerEvents: 'none' },
+  details: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingStart: spacing.sm,
+    pointerEvents: 'none',
+  },
   // It lies under the bubble's content, so that it takes no tap from a link or a photo.
-  menuButton: { position: 'absolute', zIndex: -1, end: 0, bottom: 0, width: sizes.touchTarget, height: sizes.touchTarget },
+  menuButton: {
+    position: 'absolute',
+    zIndex: -1,
+    end: 0,
+    bottom: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+  },
 });

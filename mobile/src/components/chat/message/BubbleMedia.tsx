@@ -11,7 +11,12 @@ interface BubbleMediaProps {
   onLongPress: () => void;
 }
 
-export function BubbleMedia({ media, isFirstChild, overlay, onLongPress }: BubbleMediaProps) {
+export function BubbleMedia({
+  media,
+  isFirstChild,
+  overlay,
+  onLongPress,
+}: BubbleMediaProps) {
   return (
     <View style={[styles.frame, isFirstChild && styles.first]}>
       <MediaGrid items={[media]} onLongPress={onLongPress} />

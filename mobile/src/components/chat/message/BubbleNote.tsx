@@ -9,7 +9,9 @@ export function BubbleNote({ icon, text }: { icon: LucideIcon; text: string }) {
   return (
     <Row gap="xs">
       <Icon icon={icon} size={14} color={softText} />
-      <Text variant="secondary" color={softText} style={styles.text}>{text}</Text>
+      <Text variant="secondary" color={softText} style={styles.text}>
+        {text}
+      </Text>
     </Row>
   );
 }

@@ -18,22 +18,41 @@ export function BubbleQuote({ quote, onLongPress }: BubbleQuoteProps) {
   const { colors } = useTheme();
   const { inset, accent, text, softText } = useBubblePalette();
   const { jumpToMessage } = useConversationActions();
-  const style = [styles.quote, { backgroundColor: colors[inset], borderColor: colors[accent] }];
+  const style = [
+    styles.quote,
+    { backgroundColor: colors[inset], borderColor: colors[accent] },
+  ];
 
   return quote ? (
-    <Touchable style={style} onPress={() => jumpToMessage(quote.id)} onLongPress={onLongPress}>
-      <QuoteLines title={quote.senderName} message={quote} titleColor={accent} textColor={text} />
+    <Touchable
+      style={style}
+      onPress={() => jumpToMessage(quote.id)}
+      onLongPress={onLongPress}
+    >
+      <QuoteLines
+        title={quote.senderName}
+        message={quote}
+        titleColor={accent}
+        textColor={text}
+      />
     </Touchable>
   ) : (
     <View style={style}>
-      <Text variant="secondary" color={softText}>{t('not_found')}</Text>
+      <Text variant="secondary" color={softText}>
+        {t('not_found')}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   quote: {
-    justifyContent: 'center', minHeight: sizes.touchTarget, marginVertical: spacing.xxs,
-    paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderStartWidth: 3, borderRadius: radii.small,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginVertical: spacing.xxs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderStartWidth: 3,
+    borderRadius: radii.small,
   },
 });

@@ -9,7 +9,11 @@ interface BubbleTextProps {
 export function BubbleText({ body, isPollQuestion }: BubbleTextProps) {
   const palette = useBubblePalette();
   return body === '' ? null : (
-    <MemberText hasLinks variant={isPollQuestion ? 'bodyStrong' : 'body'} color={palette.text}>
+    <MemberText
+      hasLinks
+      variant={isPollQuestion ? 'bodyStrong' : 'body'}
+      color={palette.text}
+    >
       {body}
     </MemberText>
   );

@@ -21,18 +21,32 @@ export function Reactions({ message }: { message: Message }) {
       role="checkbox"
       aria-checked={emoji === ownEmoji}
       hitSlop={{ top: VERTICAL_SLOP, bottom: VERTICAL_SLOP }}
-      style={[styles.chip, { backgroundColor: colors[inset], borderColor: colors[emoji === ownEmoji ? accent : inset] }]}
+      style={[
+        styles.chip,
+        {
+          backgroundColor: colors[inset],
+          borderColor: colors[emoji === ownEmoji ? accent : inset],
+        },
+      ]}
       onPress={() => toggleReaction(emoji)}
     >
       <Text variant="chip">{emoji}</Text>
-      <Text variant="secondaryStrong" color={accent}>{formatNumber(memberIds.length)}</Text>
+      <Text variant="secondaryStrong" color={accent}>
+        {formatNumber(memberIds.length)}
+      </Text>
     </SelectionTouchable>
   ));
 }
 
 const styles = StyleSheet.create({
   chip: {
-    flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: CHIP_HEIGHT, marginVertical: spacing.xxs,
-    paddingHorizontal: spacing.sm, borderWidth: 1, borderRadius: radii.pill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: CHIP_HEIGHT,
+    marginVertical: spacing.xxs,
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.pill,
   },
 });

@@ -23,15 +23,26 @@ interface SentBubbleProps {
   hasSenderName: boolean;
 }
 
-export function SentBubble({ message, isOwn, isRead, isHighlighted, hasSenderName }: SentBubbleProps) {
+export function SentBubble({
+  message,
+  isOwn,
+  isRead,
+  isHighlighted,
+  hasSenderName,
+}: SentBubbleProps) {
   const { t } = useTranslation('chat');
   const { scheme } = useTheme();
-  const { openMessageMenu, startReply } = useConversationActions();
+  const { openMessageMenu, selectReplyTarget } = useConversationActions();
   const { mediaRef, poll, replyToId, isForwarded } = message;
   const ownStatus = isRead ? 'read' : 'sent';
   const openMenu = () => openMessageMenu(message);
   const senderName = hasSenderName && (
-    <MemberText variant="secondaryStrong" align="start" numberOfLines={1} style={{ color: getMemberColor(message.senderName)[scheme] }}>
+    <MemberText
+      variant="secondaryStrong"
+      align="start"
+      numberOfLines={1}
+      style={{ color: getMemberColor(message.senderName)[scheme] }}
+    >
       {message.senderName}
     </MemberText>
   );
@@ -43,19 +54,45 @@ export function SentBubble({ message, isOwn, isRead, isHighlighted, hasSenderNam
       <Bubble isOwn={isOwn} onLongPress={openReportMenu}>
         {senderName}
         <BubbleNote icon={Ban} text={t('message.deleted')} />
-        <BubbleFooter sentAt={message.sentAt} senderName={message.senderName} onOpenMenu={openReportMenu} />
+        <BubbleFooter
+          sentAt={message.sentAt}
+          senderName={message.senderName}
+          onOpenMenu={openReportMenu}
+        />
       </Bubble>
     );
   }
   return (
-    <SwipeToReply onReply={() => startReply(message)}>
-      <Bubble isOwn={isOwn} isHighlighted={isHighlighted} hasFixedWidth={Boolean(mediaRef ?? poll)} onLongPress={openMenu}>
+    <SwipeToReply onReply={() => selectReplyTarget(message)}>
+      <Bubble
+        isOwn={isOwn}
+        isHighlighted={isHighlighted}
+        hasFixedWidth={Boolean(mediaRef ?? poll)}
+        onLongPress={openMenu}
+      >
         {senderName}
-        {isForwarded && <BubbleNote icon={Forward} text={t('message.forwarded')} />}
-        {replyToId !== undefined && <BubbleQuote quote={message.replyTo} onLongPress={openMenu} />}
-        {mediaRef && <BubbleMedia media={mediaRef} isFirstChild={!hasSenderName && !isForwarded && !replyToId} onLongPress={openMenu} />}
+        {isForwarded && (
+          <BubbleNote icon={Forward} text={t('message.forwarded')} />
+        )}
+        {replyToId !== undefined && (
+          <BubbleQuote quote={message.replyTo} onLongPress={openMenu} />
+        )}
+        {mediaRef && (
+          <BubbleMedia
+            media={mediaRef}
+            isFirstChild={!hasSenderName && !isForwarded && !replyToId}
+            onLongPress={openMenu}
+          />
+        )}
         <BubbleText body={message.body} isPollQuestion={poll !== undefined} />
-        {poll && <PollOptions key={message.id} message={message} poll={poll} onLongPress={openMenu} />}
+        {poll && (
+          <PollOptions
+            key={message.id}
+            message={message}
+            poll={poll}
+            onLongPress={openMenu}
+          />
+        )}
         <BubbleFooter
           sentAt={message.sentAt}
           senderName={message.senderName}

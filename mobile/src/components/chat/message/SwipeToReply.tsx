@@ -2,7 +2,12 @@ import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useDevice } from '../../../device';
 import { useDirection } from '../../../i18n';
@@ -44,8 +49,14 @@ export function SwipeToReply({ onReply, children }: SwipeToReplyProps) {
       distance.set(withTiming(0, { duration: MOTION_DURATION_MS }));
     },
   });
-  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: sign * distance.get() }] }), [distance, sign]);
-  const hintStyle = useAnimatedStyle(() => ({ opacity: distance.get() / MAX_DISTANCE }), [distance]);
+  const contentStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateX: sign * distance.get() }] }),
+    [distance, sign],
+  );
+  const hintStyle = useAnimatedStyle(
+    () => ({ opacity: distance.get() / MAX_DISTANCE }),
+    [distance],
+  );
 
   return (
     <View>
@@ -60,5 +71,11 @@ export function SwipeToReply({ onReply, children }: SwipeToReplyProps) {
 }
 
 const styles = StyleSheet.create({
-  hint: { position: 'absolute', top: 0, bottom: 0, end: 0, justifyContent: 'center' },
+  hint: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    end: 0,
+    justifyContent: 'center',
+  },
 });

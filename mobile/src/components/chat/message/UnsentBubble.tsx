@@ -3,7 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe, useOutbox } from '../../../queries';
-import { messageSender, type UnsentMessage } from '../../../queries/chat/outboxSenders';
+import {
+  messageSender,
+  type UnsentMessage,
+} from '../../../queries/chat/outboxSenders';
 import { spacing } from '../../../theme';
 import { useCopyActions } from '../../feed/useCopyActions';
 import { UploadOverlay } from '../../media';
@@ -28,25 +31,49 @@ export function UnsentBubble({ entry }: { entry: UnsentMessage }) {
 
   function openMenu() {
     void showActions({
-      actions: [...copyActions, { label: t('common:discard'), icon: Trash, isDestructive: true, onPress: discardEntry }],
+      actions: [
+        ...copyActions,
+        {
+          label: t('common:discard'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: discardEntry,
+        },
+      ],
     });
   }
 
   return (
     <>
-      <Bubble isOwn hasFixedWidth={Boolean(media ?? poll)} onLongPress={openMenu}>
+      <Bubble
+        isOwn
+        hasFixedWidth={Boolean(media ?? poll)}
+        onLongPress={openMenu}
+      >
         {replyTo && <BubbleQuote quote={replyTo} onLongPress={openMenu} />}
         {media && (
           <BubbleMedia
             media={media}
             isFirstChild={!replyTo}
-            overlay={!hasFailed && <UploadOverlay progress={entry.uploadProgress} onCancel={discardEntry} />}
+            overlay={
+              !hasFailed && (
+                <UploadOverlay
+                  progress={entry.uploadProgress}
+                  onCancel={discardEntry}
+                />
+              )
+            }
             onLongPress={openMenu}
           />
         )}
         <BubbleText body={body} isPollQuestion={poll !== undefined} />
         {poll && <BubbleNote icon={ChartColumn} text={t('poll.kind.public')} />}
-        <BubbleFooter sentAt={entry.createdAt} senderName={firstName} status={hasFailed ? 'failed' : 'pending'} onOpenMenu={openMenu} />
+        <BubbleFooter
+          sentAt={entry.createdAt}
+          senderName={firstName}
+          status={hasFailed ? 'failed' : 'pending'}
+          onOpenMenu={openMenu}
+        />
       </Bubble>
       {hasFailed && (
         <View style={styles.failure}>
@@ -54,8 +81,18 @@ export function UnsentBubble({ entry }: { entry: UnsentMessage }) {
             {t(`errors:${entry.errorCode ?? 'unknown'}`)}
           </Text>
           <Row canWrap>
-            <Button label={t('common:discard')} variant="plain" size="small" onPress={discardEntry} />
-            <Button label={t('common:retry')} variant="tonal" size="small" onPress={() => retry(entry.clientId)} />
+            <Button
+              label={t('common:discard')}
+              variant="plain"
+              size="small"
+              onPress={discardEntry}
+            />
+            <Button
+              label={t('common:retry')}
+              variant="tonal"
+              size="small"
+              onPress={() => retry(entry.clientId)}
+            />
           </Row>
         </View>
       )}
@@ -64,5 +101,9 @@ export function UnsentBubble({ entry }: { entry: UnsentMessage }) {
 }
 
 const styles = StyleSheet.create({
-  failure: { alignItems: 'flex-end', gap: spacing.xs, paddingVertical: spacing.xs },
+  failure: {
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -22,7 +22,12 @@ interface PollOptionProps {
   onLongPress: () => void;
 }
 
-export function PollOption({ poll, option, isChosen, ...pressHandlers }: PollOptionProps) {
+export function PollOption({
+  poll,
+  option,
+  isChosen,
+  ...pressHandlers
+}: PollOptionProps) {
   const { colors } = useTheme();
   const { formatPercent } = useFormatters();
   const { text, accent, inset } = useBubblePalette();
@@ -32,15 +37,36 @@ export function PollOption({ poll, option, isChosen, ...pressHandlers }: PollOpt
   const Container = poll.isClosed ? Pressable : SelectionTouchable;
 
   return (
-    <Container {...pressHandlers} role={role} aria-checked={isChosen} disabled={poll.isClosed} style={styles.option}>
-      <Icon icon={INDICATORS[role][isChosen ? 'chosen' : 'empty']} size={22} color={accent} />
+    <Container
+      {...pressHandlers}
+      role={role}
+      aria-checked={isChosen}
+      disabled={poll.isClosed}
+      style={styles.option}
+    >
+      <Icon
+        icon={INDICATORS[role][isChosen ? 'chosen' : 'empty']}
+        size={22}
+        color={accent}
+      />
       <View style={styles.result}>
         <Row>
-          <MemberText color={text} align="start" style={styles.label}>{option.text}</MemberText>
-          {poll.voterCount > 0 && <Text variant="secondaryStrong" color={text}>{formatPercent(share)}</Text>}
+          <MemberText color={text} align="start" style={styles.label}>
+            {option.text}
+          </MemberText>
+          {poll.voterCount > 0 && (
+            <Text variant="secondaryStrong" color={text}>
+              {formatPercent(share)}
+            </Text>
+          )}
         </Row>
         <View style={[styles.bar, { backgroundColor: colors[inset] }]}>
-          <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: colors[accent] }]} />
+          <View
+            style={[
+              styles.bar,
+              { width: `${share * 100}%`, backgroundColor: colors[accent] },
+            ]}
+          />
         </View>
       </View>
     </Container>
@@ -48,7 +74,13 @@ export function PollOption({ poll, option, isChosen, ...pressHandlers }: PollOpt
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   result: { flex: 1, gap: spacing.xs },
   label: { flex: 1 },
   bar: { height: 5, borderRadius: radii.pill },

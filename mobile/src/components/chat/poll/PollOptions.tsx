@@ -36,13 +36,22 @@ export function PollOptions({ message, poll, onLongPress }: PollOptionsProps) {
     : poll.options.flatMap(({ isChosen }, index) => (isChosen ? [index] : []));
 
   function toggleOption(optionIndex: number) {
-    const optionIndexes = toggleValue(chosenIndexes, optionIndex).filter(index => poll.allowsMultiple || index === optionIndex);
+    const optionIndexes = toggleValue(chosenIndexes, optionIndex).filter(
+      index => poll.allowsMultiple || index === optionIndex,
+    );
     vote.mutate({ params: { id: message.id }, body: { optionIndexes } });
   }
 
+  function openVotersSheet() {
+ void showSheet(() => <PollVotersSheet channelId={message.channelId} poll={poll} />);
+ }
+
   return (
     <>
-      <BubbleNote icon={ChartColumn} text={t(`poll.kind.${getPollKind(poll)}`)} />
+      <BubbleNote
+        icon={ChartColumn}
+        text={t(`poll.kind.${getPollKind(poll)}`)}
+      />
       {poll.options.map((option, index) => (
         <PollOption
           key={option.text}
@@ -54,10 +63,17 @@ export function PollOptions({ message, poll, onLongPress }: PollOptionsProps) {
         />
       ))}
       <Row canWrap style={styles.summary}>
-        <Text variant="secondary" color={softText}>{t('poll.voteCount', { count: poll.voterCount })}</Text>
+        <Text variant="secondary" color={softText}>
+          {t('poll.voteCount', { count: poll.voterCount })}
+        </Text>
         {!poll.isAnonymous && (
-          <Touchable style={styles.votersButton} onPress={() => showSheet(() => <PollVotersSheet channelId={message.channelId} poll={poll} />)}>
-            <Text variant="secondaryStrong" color={accent}>{t('poll.viewVotes')}</Text>
+          <Touchable
+            style={styles.votersButton}
+            onPress={openVotersSheet}
+          >
+            <Text variant="secondaryStrong" color={accent}>
+              {t('poll.viewVotes')}
+            </Text>
           </Touchable>
         )}
       </Row>

@@ -18,12 +18,22 @@ export function PollVotersSheet({ channelId, poll }: PollVotersSheetProps) {
       {poll.options.map(({ text, voteCount, voterIds }) => (
         <Card key={text}>
           <Row>
-            <MemberText variant="bodyStrong" align="start" style={styles.option}>{text}</MemberText>
-            <Text variant="secondary">{t('poll.voteCount', { count: voteCount })}</Text>
+            <MemberText
+              variant="bodyStrong"
+              align="start"
+              style={styles.option}
+            >
+              {text}
+            </MemberText>
+            <Text variant="secondary">
+              {t('poll.voteCount', { count: voteCount })}
+            </Text>
           </Row>
-          {members.filter(({ id }) => voterIds.includes(id)).map(member => (
-            <MemberRow key={member.id} member={member} avatarSize={36} />
-          ))}
+          {members
+            .filter(({ id }) => voterIds.includes(id))
+            .map(member => (
+              <MemberRow key={member.id} member={member} avatarSize={36} />
+            ))}
         </Card>
       ))}
     </Sheet>

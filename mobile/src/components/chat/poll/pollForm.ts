@@ -1,5 +1,13 @@
-import { POLL_OPTION_COUNT_LIMITS, POLL_OPTION_LIMITS, POLL_QUESTION_LIMITS } from '@homefolk/contract/rules/chat';
-import { getTextLengthError, normalizeName, type TextLengthError } from '@homefolk/contract/rules/text';
+import {
+  POLL_OPTION_COUNT_LIMITS,
+  POLL_OPTION_LIMITS,
+  POLL_QUESTION_LIMITS,
+} from '@homefolk/contract/rules/chat';
+import {
+  getTextLengthError,
+  normalizeName,
+  type TextLengthError,
+} from '@homefolk/contract/rules/text';
 
 export type PollFieldError = TextLengthError | 'duplicate';
 
@@ -13,7 +21,9 @@ export function validatePollForm(question: string, optionFields: string[]) {
     if (text === '') {
       return options.length < min && index < min ? 'too_short' : null;
     }
-    return texts.indexOf(text) < index ? 'duplicate' : getTextLengthError(text, POLL_OPTION_LIMITS);
+    return texts.indexOf(text) < index
+      ? 'duplicate'
+      : getTextLengthError(text, POLL_OPTION_LIMITS);
   }
 
   const questionError = getTextLengthError(question, POLL_QUESTION_LIMITS);
@@ -27,8 +37,15 @@ export function validatePollForm(question: string, optionFields: string[]) {
 }
 
 /** Sets one field, and appends a blank one when the last is filled and the limit allows it. */
-export function setOptionField(optionFields: string[], fieldIndex: number, text: string): string[] {
-  const fields = optionFields.map((field, index) => (index === fieldIndex ? text : field));
-  const needsBlankField = fields.at(-1) !== '' && fields.length < POLL_OPTION_COUNT_LIMITS.max;
+export function setOptionField(
+  optionFields: string[],
+  fieldIndex: number,
+  text: string,
+): string[] {
+  const fields = optionFields.map((field, index) =>
+    index === fieldIndex ? text : field,
+  );
+  const needsBlankField =
+    fields.at(-1) !== '' && fields.length < POLL_OPTION_COUNT_LIMITS.max;
   return needsBlankField ? [...fields, ''] : fields;
 }
