@@ -13,7 +13,9 @@ export function getComposer(page: Page) {
 
 /** The bubble that has exactly `text` as its body or its quote. */
 export function getBubble(page: Page, text: string) {
-  return page.getByRole('article').filter({ has: page.getByText(text, { exact: true }) });
+  return page
+    .getByRole('article')
+    .filter({ has: page.getByText(text, { exact: true }) });
 }
 
 export function getDeliveryMark(page: Page, text: string) {
@@ -38,7 +40,11 @@ export async function longPressMessage(page: Page, text: string) {
   await page.mouse.up();
 }
 
-export async function chooseMessageAction(page: Page, text: string, action: string) {
+export async function chooseMessageAction(
+  page: Page,
+  text: string,
+  action: string,
+) {
   await longPressMessage(page, text);
   await chooseSheetAction(page, action);
 }

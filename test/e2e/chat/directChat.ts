@@ -1,6 +1,10 @@
 import type { MessageAck } from '@homefolk/contract';
 import type { Page } from '@playwright/test';
-import { insertBulkMessages, sendMessage, type MessageContent } from '../../support/chat';
+import {
+  insertBulkMessages,
+  sendMessage,
+  type MessageContent,
+} from '../../support/chat';
 import { connectMembers } from '../../support/connections';
 import type { TestMember } from '../../support/testServer';
 import { test as baseTest } from '../support/fixtures';
@@ -42,10 +46,20 @@ export const test = baseTest.extend<{ chat: DirectChat }>({
       openAsAmara: () => openAs(amara, 'Tunde'),
       openAsTunde: () => openAs(tunde, 'Amara'),
       sendAsTunde: content => sendMessage(socket, channelId, content),
-      insertHistory: messageCount => insertBulkMessages(server.context, { channelId, senderIds: [tunde.id], messageCount }),
+      insertHistory: messageCount =>
+        insertBulkMessages(server.context, {
+          channelId,
+          senderIds: [tunde.id],
+          messageCount,
+        }),
       async markReadByAmara() {
-        const { lastMessage } = await amara.api.request('GET /channels/:id', { params });
-        await amara.api.request('PUT /channels/:id/read', { params, body: { seq: lastMessage?.seq ?? 0 } });
+        const { lastMessage } = await amara.api.request('GET /channels/:id', {
+          params,
+        });
+        await amara.api.request('PUT /channels/:id/read', {
+          params,
+          body: { seq: lastMessage?.seq ?? 0 },
+        });
       },
     });
   },

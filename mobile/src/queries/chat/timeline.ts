@@ -3,7 +3,7 @@ import {
   mergeChanges,
   mergeMessages,
 } from '@homefolk/contract/rules/messageMerge';
-import { HOUR_MS } from '@homefolk/contract/rules/time';
+import { DAY_MS } from '@homefolk/contract/rules/time';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../../services/apiClient';
 import type { SocketConnection } from '../../services/socketConnection';
@@ -12,7 +12,7 @@ import { createPersistenceOptions, fitsOfflineCache } from '../offlineCache';
 
 const MAX_PERSISTED_MESSAGE_COUNT = 100;
 /** Media URLs are signed and expire, and a catch-up does not renew them. */
-const MAX_CATCH_UP_AGE_MS = 12 * HOUR_MS;
+const MAX_CATCH_UP_AGE_MS = DAY_MS;
 const MESSAGE_EVENTS = [
   'message:new',
   'message:updated',

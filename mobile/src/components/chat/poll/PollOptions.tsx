@@ -43,8 +43,10 @@ export function PollOptions({ message, poll, onLongPress }: PollOptionsProps) {
   }
 
   function openVotersSheet() {
- void showSheet(() => <PollVotersSheet channelId={message.channelId} poll={poll} />);
- }
+    void showSheet(() => (
+      <PollVotersSheet channelId={message.channelId} poll={poll} />
+    ));
+  }
 
   return (
     <>
@@ -67,10 +69,7 @@ export function PollOptions({ message, poll, onLongPress }: PollOptionsProps) {
           {t('poll.voteCount', { count: poll.voterCount })}
         </Text>
         {!poll.isAnonymous && (
-          <Touchable
-            style={styles.votersButton}
-            onPress={openVotersSheet}
-          >
+          <Touchable style={styles.votersButton} onPress={openVotersSheet}>
             <Text variant="secondaryStrong" color={accent}>
               {t('poll.viewVotes')}
             </Text>
