@@ -25,6 +25,9 @@ export function findMatchingIndexes(
   maxCount = searchKeys.length,
 ): number[] {
   const foldedQuery = foldName(query);
+  if (foldedQuery === '') {
+    return [];
+  }
   const nameStart = NAME_SEPARATOR + foldedQuery;
   const wholeName = nameStart + NAME_SEPARATOR;
   const wordStart = ` ${foldedQuery}`;

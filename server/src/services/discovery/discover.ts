@@ -3,6 +3,7 @@ import { calculateAge } from '@homefolk/contract/rules/age';
 import {
   BAND_MAX_DISTANCES,
   type MaxDistance,
+  type Point,
 } from '@homefolk/contract/rules/distance';
 import {
   DEFAULT_FILTERS,
@@ -37,10 +38,8 @@ interface DiscoverPosition extends Pick<
   firstPageTime: number;
 }
 
-interface ViewerRow extends Pick<
-  DiscoverSearch,
-  'origin' | 'homeCountry' | 'cultureTags'
-> {
+interface ViewerRow {
+  origin: Point;
   paused: boolean;
   savedFilters: FilterChanges;
 }
@@ -52,9 +51,9 @@ async function loadSearch(
   viewer: DiscoverViewer,
   now: Date,
 ): Promise<DiscoverSearch> {
-  const { paused, savedFilters, ...profile } = await context.db
+  const { paused, savedFilters, origin } = await context.db
     .queryOne<ViewerRow>(sql`
-    SELECT paused, home_country, culture_tags, ${savedFiltersColumn} AS saved_filters,
+    SELECT paused, ${savedFiltersColumn} AS saved_filters,
       json_build_object('lat', last_lat, 'lng', last_lng) AS origin
     FROM users
     WHERE id = ${viewer.id}`);
@@ -73,7 +72,7 @@ async function loadSearch(
     filters.advanced.cultureTags,
   );
   return {
-    ...profile,
+    origin,
     viewerId: viewer.id,
     filters: mergeFilters(filters, { advanced: { cultureTags } }),
     now,

@@ -15,8 +15,6 @@ const ROW_LIMIT = raw(String(DISCOVER_PAGE_SIZE + 1));
 export interface DiscoverSearch {
   viewerId: string;
   origin: Point;
-  homeCountry: string;
-  cultureTags: string[];
   filters: FilterPrefs;
   now: Date;
 }
@@ -83,11 +81,13 @@ export function findNearestMembers(
   search: DiscoverSearch,
   starts: ScanStarts,
 ): Promise<NearestMemberRow[]> {
-  const { viewerId, homeCountry, filters, now } = search;
-  const cultureTags = filters.homeCountryOnly ? [] : search.cultureTags;
+  const { viewerId, filters, now } = search;
   return db.query<NearestMemberRow>(sql`
     WITH communities AS (
-      SELECT id FROM community_ids(${homeCountry}, ${cultureTags}) AS id
+      SELECT community_id AS id
+      FROM users,
+        community_ids(home_country, CASE WHEN NOT ${filters.homeCountryOnly} THEN culture_tags END) AS community_id
+      WHERE users.id = ${viewerId}
     ),
     -- member_visibility decides who is listed. The scans skip these members as well, because a page
     -- that came up short would show a blocked viewer where the blocker is.
