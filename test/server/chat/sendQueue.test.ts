@@ -1,0 +1,269 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@homefolk/contract/rules/time';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { connectClient } from '../../../server/src/db/pool';
+import { sql } from '../../../server/src/db/sql';
+import { storeMessages } from '../../../server/src/services/chat/storeMessages';
+import { INTRODUCTION_NOTE } from '../../support/connections';
+import { startTestServer, type TestServer } from '../../support/testServer';
+import { waitUntil } from '../../support/waitUntil';
+import { setUpServer } from '../setUpServer';
+import { createDirectChat, createGroupChat, type Device } from './chatFixtures';
+
+const server = await setUpServer({ settings: { MESSAGES_PER_MINUTE: '50' } });
+
+function createTexts(...bodies: string[]) {
+  return bodies.map(
+    body => ({ type: 'text', body, clientId: randomUUID() }) as const,
+  );
+}
+
+/** Resolves to `sent` or the refusal's code. */
+function getOutcome(send: Promise<unknown>): Promise<string> {
+  return send.then(
+    () => 'sent',
+    error => error.code,
+  );
+}
+
+/** Holds the channel's lock, so that the statement for `device`'s next message waits and later sends queue. */
+async function stallQueue(
+  { context }: TestServer,
+  device: Device,
+  channelId: string,
+) {
+  const lockHolder = await connectClient(context.settings.DATABASE_URL);
+  await lockHolder.query('BEGIN');
+  await lockHolder.query(
+    'SELECT FROM channels WHERE id = $1 FOR NO KEY UPDATE',
+    [channelId],
+  );
+  const stalledText = {
+    type: 'text',
+    body: 'stalled',
+    clientId: randomUUID(),
+  } as const;
+  const stalledOutcome = getOutcome(device.sendMessage(stalledText));
+  const { pid } = await waitUntil('the statement waits for the lock', () =>
+    context.db.queryOptional<{ pid: number }>(sql`
+      SELECT pid FROM pg_stat_activity
+      WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%store_messages%'`),
+  );
+  return {
+    lockHolder,
+    stalledText,
+    stalledOutcome,
+    terminateConnection: () =>
+      context.db.execute(sql`SELECT pg_terminate_backend(${pid})`),
+    async releaseLock() {
+      await lockHolder.query('COMMIT');
+      await lockHolder.end();
+    },
+  };
+}
+
+describe('group commit', () => {
+  test('sends that arrive during a statement share the next transaction', async () => {
+    const { channelId, amara, tunde } = await createDirectChat(server);
+    const { releaseLock } = await stallQueue(server, amara, channelId);
+    const sends = Array.from({ length: 40 }, () => tunde.sendMessage('queued'));
+    await tunde.flushEvents();
+    await releaseLock();
+    await Promise.all(sends);
+    expect(
+      await server.context.db.query(
+        sql`SELECT DISTINCT xmin::text FROM messages WHERE sender_id = ${tunde.id}`,
+      ),
+    ).toHaveLength(1);
+  });
+
+  test('a message is neither acknowledged nor delivered before its commit', async () => {
+    const { channelId, amara, tunde } = await createDirectChat(server);
+    const { releaseLock } = await stallQueue(server, amara, channelId);
+    await Promise.all([amara.flushEvents(), tunde.flushEvents()]);
+    const earlyEvents = [
+      ...amara.client.getEvents('message:ack'),
+      ...tunde.client.getEvents('message:new'),
+    ];
+    await releaseLock();
+    expect(earlyEvents).toEqual([]);
+  });
+
+  test('a member who is removed while a send waits for the lock does not receive it', async () => {
+    const { channelId, amara, tunde } = await createGroupChat(server);
+    const { lockHolder, releaseLock, stalledOutcome } = await stallQueue(
+      server,
+      amara,
+      channelId,
+    );
+    await lockHolder.query(
+      'DELETE FROM channel_members WHERE channel_id = $1 AND user_id = $2',
+      [channelId, tunde.id],
+    );
+    await releaseLock();
+    expect(await stalledOutcome).toBe('sent');
+    await tunde.flushEvents();
+    expect(tunde.client.getEvents('message:new')).toEqual([]);
+  });
+
+  test("a message that makes the statement fail does not fail other members' messages", async () => {
+    await server.context.db.execute(
+      sql`ALTER TABLE messages ADD CHECK (body <> 'unstorable')`,
+    );
+    const { channelId, amara, tunde, ngozi } = await createGroupChat(server);
+    const { releaseLock } = await stallQueue(server, amara, channelId);
+    const outcomes = [
+      amara.sendMessage('fine'),
+      tunde.sendMessage('unstorable'),
+      ngozi.sendMessage('fine'),
+    ].map(getOutcome);
+    await Promise.all(
+      [amara, tunde, ngozi].map(device => device.flushEvents()),
+    );
+    await releaseLock();
+    expect(await Promise.all(outcomes)).toEqual([
+      'sent',
+      'internal_error',
+      'sent',
+    ]);
+  });
+
+  test('concurrent batches, as from two processes, store each message once in either channel order', async () => {
+    const chats = [
+      await createDirectChat(server),
+      await createDirectChat(server),
+    ];
+    const batches = Array.from({ length: 10 }, () =>
+      chats.map(
+        ({ channelId, amara }) =>
+          ({
+            channelId,
+            senderId: amara.id,
+            clientId: randomUUID(),
+            type: 'text',
+            body: 'hi',
+          }) as const,
+      ),
+    ).flatMap(drafts => [drafts, drafts.toReversed()]);
+    await Promise.all(
+      batches.map(drafts => storeMessages(server.context, drafts)),
+    );
+    for (const { amara } of chats) {
+      expect((await amara.getMessages()).map(({ seq }) => seq)).toEqual(
+        Array.from({ length: 11 }, (_, index) => index + 1),
+      );
+    }
+  });
+});
+
+describe('after a lost database connection', () => {
+  async function failStalledSend() {
+    const { channelId, amara, tunde } = await createDirectChat(server);
+    const stall = await stallQueue(server, amara, channelId);
+    const laterTexts = createTexts('second', 'third');
+    const laterOutcomes = laterTexts.map(text =>
+      getOutcome(amara.sendMessage(text)),
+    );
+    await amara.flushEvents();
+    await stall.terminateConnection();
+    const outcomes = await Promise.all([
+      stall.stalledOutcome,
+      ...laterOutcomes,
+    ]);
+    await stall.releaseLock();
+    return {
+      amara,
+      tunde,
+      outcomes,
+      texts: [stall.stalledText, ...laterTexts],
+    };
+  }
+
+  test("the sender's later messages are refused too, so that none overtakes the failed one", async () => {
+    const { amara, outcomes } = await failStalledSend();
+    expect(outcomes).toEqual(['unavailable', 'unavailable', 'unavailable']);
+    expect(await getOutcome(amara.sendMessage('in transit'))).toBe(
+      'unavailable',
+    );
+  });
+
+  test('resending in order stores every message in order', async () => {
+    const { amara, tunde, texts } = await failStalledSend();
+    await Promise.all(texts.map(text => amara.sendMessage(text)));
+    expect(await tunde.getBodies()).toEqual([
+      INTRODUCTION_NOTE,
+      'stalled',
+      'second',
+      'third',
+    ]);
+  });
+
+  test('a sender who discards the failed message can send again later', async () => {
+    const { amara } = await failStalledSend();
+    server.clock.advanceBy(MINUTE_MS);
+    expect(await getOutcome(amara.sendMessage('new'))).toBe('sent');
+  });
+});
+
+describe('limits', () => {
+  test('sends past MESSAGES_PER_MINUTE are refused with a retry time, for that member only', async () => {
+    const { amara, tunde } = await createDirectChat(server);
+    await Promise.all(
+      Array.from({ length: 50 }, () => amara.sendMessage('hi')),
+    );
+    await expect(amara.sendMessage('one more')).rejects.toMatchObject({
+      code: 'rate_limited',
+      retryAfterSec: expect.any(Number),
+    });
+    expect(await getOutcome(tunde.sendMessage('hi'))).toBe('sent');
+  });
+
+  test('a socket with 2,000 unanswered sends is refused without waiting for the database', async () => {
+    const { channelId, amara, tunde } = await createDirectChat(server);
+    const { releaseLock } = await stallQueue(server, amara, channelId);
+    for (const text of createTexts(
+      ...Array.from({ length: 2000 }, () => 'hi'),
+    )) {
+      tunde.client.socket.emit('message:send', { ...text, channelId });
+    }
+    const outcome = await getOutcome(tunde.sendMessage('one more'));
+    await releaseLock();
+    expect(outcome).toBe('rate_limited');
+  });
+
+  test('a full queue refuses sends without waiting for the database', async () => {
+    const { channelId, amara, tunde } = await createDirectChat(server);
+    const { releaseLock } = await stallQueue(server, amara, channelId);
+    const longestBody = '👨‍👩‍👧‍👦'.repeat(4000);
+    for (const text of createTexts(
+      ...Array.from({ length: 400 }, () => longestBody),
+    )) {
+      tunde.client.socket.emit('message:send', { ...text, channelId });
+    }
+    const { error } = await tunde.client.waitForEvent('message:refused');
+    await releaseLock();
+    expect(error.code).toBe('unavailable');
+  });
+});
+
+test('shutdown acknowledges queued sends and refuses new ones', async () => {
+  const stoppingServer = await startTestServer();
+  const { channelId, amara, tunde } = await createDirectChat(stoppingServer);
+  const { releaseLock, stalledOutcome } = await stallQueue(
+    stoppingServer,
+    amara,
+    channelId,
+  );
+  const queuedOutcome = getOutcome(amara.sendMessage('queued'));
+  await amara.flushEvents();
+
+  const stop = stoppingServer.stop();
+  onTestFinished(() => stop);
+  const lateOutcome = await getOutcome(tunde.sendMessage('late'));
+  await releaseLock();
+  expect([await stalledOutcome, await queuedOutcome, lateOutcome]).toEqual([
+    'sent',
+    'sent',
+    'unavailable',
+  ]);
+});
