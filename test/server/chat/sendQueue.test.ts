@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@homefolk/contract/rules/time';
+import { pino } from 'pino';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { connectClient } from '../../../server/src/db/pool';
 import { sql } from '../../../server/src/db/sql';
@@ -10,7 +11,10 @@ import { waitUntil } from '../../support/waitUntil';
 import { setUpServer } from '../setUpServer';
 import { createDirectChat, createGroupChat, type Device } from './chatFixtures';
 
-const server = await setUpServer({ settings: { MESSAGES_PER_MINUTE: '50' } });
+const server = await setUpServer({
+  settings: { MESSAGES_PER_MINUTE: '50' },
+  logger: pino({ level: 'silent' }),
+});
 
 function createTexts(...bodies: string[]) {
   return bodies.map(
