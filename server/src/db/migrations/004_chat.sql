@@ -112,3 +112,36 @@ $$;
 CREATE TRIGGER delete_empty_channels AFTER DELETE ON channel_members
 REFERENCING OLD TABLE AS removed_members
 FOR EACH STATEMENT EXECUTE FUNCTION delete_empty_channels();
+
+-- The search index of long conversations. A job fills it in seq order, so sending never writes to it.
+CREATE TABLE message_search_index (
+  channel_id uuid NOT NULL,
+  seq bigint NOT NULL,
+  bigrams integer[] NOT NULL,
+  PRIMARY KEY (channel_id, seq),
+  FOREIGN KEY (channel_id, seq) REFERENCES messages (channel_id, seq) ON DELETE CASCADE
+);
+
+CREATE INDEX ON message_search_index USING gin (bigrams) WITH (fastupdate = off);
+
+-- Hashes each pair of adjacent characters within a word. Every channel gets its own values.
+CREATE FUNCTION search_bigrams(channel uuid, search_text text) RETURNS integer[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN ARRAY(
+  SELECT DISTINCT uuid_hash(channel) # hashtext(first || second)
+  FROM string_to_array(search_text, NULL) AS characters, unnest(characters, characters[2:]) AS pair (first, second)
+  WHERE first <> ' ' AND second <> ' '
+);
+
+CREATE FUNCTION reindex_message() RETURNS trigger
+LANGUAGE plpgsql
+AS $$
+BEGIN
+  UPDATE message_search_index SET bigrams = search_bigrams(NEW.channel_id, NEW.search_text)
+  WHERE channel_id = NEW.channel_id AND seq = NEW.seq;
+  RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER reindex_message AFTER UPDATE OF search_text ON messages
+FOR EACH ROW EXECUTE FUNCTION reindex_message();

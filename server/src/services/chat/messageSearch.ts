@@ -6,6 +6,7 @@ import { createPaginator } from '../pagination';
 import { requireMembership } from './channelAccess';
 import { loadMessages, visibleMessages } from './loadMessages';
 import { limitRows } from './messageSql';
+import { DIRECT_SCAN_LENGTH, prepareSearchIndex } from './searchIndex';
 
 const PAGE_SIZE = 30;
 const paginator = createPaginator<number>('messages');
@@ -16,20 +17,16 @@ interface ListRequest {
   cursor?: string;
 }
 
-async function listNewestFirst(
+function selectNewestMatches(condition: Sql): Sql {
+  return sql`(${visibleMessages} AND ${condition} ORDER BY seq DESC ${limitRows(PAGE_SIZE + 1)})`;
+}
+
+async function loadPage(
   context: Context,
-  { viewerId, channelId, cursor }: ListRequest,
-  condition: Sql,
+  { viewerId, channelId }: ListRequest,
+  selection: Sql,
 ): Promise<Page<Message>> {
-  await requireMembership(context, viewerId, channelId);
-  const beforeSeq =
-    paginator.decodeCursor(context, cursor) ?? Number.MAX_SAFE_INTEGER;
-  const messages = await loadMessages(
-    context,
-    viewerId,
-    channelId,
-    sql`${visibleMessages} AND seq < ${beforeSeq} AND ${condition} ORDER BY seq DESC ${limitRows(PAGE_SIZE + 1)}`,
-  );
+  const messages = await loadMessages(context, viewerId, channelId, selection);
   return paginator.createPage(context, {
     rows: messages.toReversed(),
     pageSize: PAGE_SIZE,
@@ -38,25 +35,57 @@ async function listNewestFirst(
   });
 }
 
+function toSubstringPattern(word: string): string {
+  return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
 /** Matches substrings rather than whole words, because Chinese has no spaces and Arabic joins prefixes. */
-export function searchMessages(
+export async function searchMessages(
   context: Context,
-  { q, ...request }: ListRequest & { q: string },
+  request: ListRequest & { q: string },
 ): Promise<Page<Message>> {
-  const patterns = foldForSearch(q)
-    .split(' ')
-    .filter(word => word !== '')
-    .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return listNewestFirst(
+  const { viewerId, channelId, cursor } = request;
+  const { counter, indexedSeq } = await prepareSearchIndex(
+    context,
+    viewerId,
+    channelId,
+  );
+  const searchText = foldForSearch(request.q);
+  if (searchText === '') {
+    return { items: [], nextCursor: null };
+  }
+  const isMatch = sql`search_text LIKE ALL (${searchText.split(' ').map(toSubstringPattern)})`;
+  const beforeSeq = paginator.decodeCursor(context, cursor) ?? counter + 1;
+  const hasBigram = /\S\S/u.test(searchText);
+  const boundarySeq = hasBigram
+    ? Math.min(indexedSeq, beforeSeq - DIRECT_SCAN_LENGTH)
+    : 0;
+  const candidateSeqs = sql`ARRAY(
+    SELECT seq FROM message_search_index
+    WHERE ${boundarySeq > 0} AND bigrams @> (SELECT search_bigrams(${channelId}, ${searchText})) AND seq <= ${boundarySeq}
+  )`;
+  // A common word fills the page from the direct scan, and the index is then not read.
+  return loadPage(
     context,
     request,
-    patterns.length > 0 ? sql`search_text LIKE ALL (${patterns})` : sql`false`,
+    sql`
+    ${selectNewestMatches(sql`${isMatch} AND seq > ${boundarySeq} AND seq < ${beforeSeq}`)}
+    UNION ALL
+    ${selectNewestMatches(sql`${isMatch} AND seq = ANY (${candidateSeqs})`)}
+    ${limitRows(PAGE_SIZE + 1)}`,
   );
 }
 
-export function listSharedMedia(
+export async function listSharedMedia(
   context: Context,
   request: ListRequest,
 ): Promise<Page<Message>> {
-  return listNewestFirst(context, request, sql`media_key IS NOT NULL`);
+  await requireMembership(context, request.viewerId, request.channelId);
+  const beforeSeq =
+    paginator.decodeCursor(context, request.cursor) ?? Number.MAX_SAFE_INTEGER;
+  return loadPage(
+    context,
+    request,
+    selectNewestMatches(sql`media_key IS NOT NULL AND seq < ${beforeSeq}`),
+  );
 }
