@@ -1,13 +1,15 @@
 import { createThreadRows } from '../../../mobile/src/queries/feed/threadRows';
 
 const COMMENTS = [
-  { id: 'first', clientId: null, threadSeq: 1 },
-  { id: 'reply', clientId: 'reply-client', threadSeq: 1 },
-  { id: 'second', clientId: null, threadSeq: 2 },
+  { id: 'first', clientId: null, threadSeq: 1, seq: 1 },
+  { id: 'reply', clientId: 'reply-client', threadSeq: 1, seq: 3 },
+  { id: 'second', clientId: null, threadSeq: 2, seq: 2 },
 ];
 
-function listRowKeys(entries, pinnedId) {
-  return createThreadRows(COMMENTS, entries, pinnedId).map(row => row.key);
+function listRowKeys(entries, helpfulComment = null) {
+  return createThreadRows(COMMENTS, entries, helpfulComment).map(
+    row => row.key,
+  );
 }
 
 test('an unsent reply ends its thread, and an unsent comment ends the list', () => {
@@ -31,10 +33,23 @@ test('an entry that the server already has shows once', () => {
   ).toHaveLength(3);
 });
 
-test('a pinned comment without replies is not repeated', () => {
-  expect(listRowKeys([], 'second')).not.toContain('second');
+test('a helpful comment comes first, with its replies', () => {
+  const entries = [
+    { clientId: 'thanks', payload: { replyTarget: { threadSeq: 2 } } },
+  ];
+
+  expect(listRowKeys(entries, COMMENTS[2])).toEqual([
+    'second',
+    'thanks',
+    'first',
+    'reply-client',
+  ]);
 });
 
-test('a pinned comment with a reply stays above that reply', () => {
-  expect(listRowKeys([], 'first')).toContain('first');
+test('a helpful reply comes first, without its thread', () => {
+  expect(listRowKeys([], COMMENTS[1])).toEqual([
+    'reply-client',
+    'first',
+    'second',
+  ]);
 });

@@ -154,6 +154,27 @@ describe('jumping', () => {
     expect(pages.flatMap(getIds)).toEqual(expectedIds);
   });
 
+  test('an earlier page whose comments were all deleted still leads to the rest', async () => {
+    const [firstId, ...laterIds] = await insertComments(server.context, {
+      postId: post.id,
+      authorId: commenter.id,
+      count: 17,
+    });
+    const { previousCursor } = await listComments(author, post.id, {
+      around: laterIds.at(-1),
+    });
+    await deleteComment(commenter, firstId);
+
+    const emptyPage = await listComments(author, post.id, {
+      cursor: previousCursor,
+    });
+    const nextPage = await listComments(author, post.id, {
+      cursor: emptyPage.nextCursor,
+    });
+
+    expect(getIds(nextPage)).toEqual(laterIds);
+  });
+
   test('a jump to a deleted comment is not found', async () => {
     const { id } = await createComment(commenter, post.id);
     await deleteComment(commenter, id);

@@ -1,9 +1,10 @@
 import { FEED_SCOPES, FEED_SEARCH_LIMITS } from '@homefolk/contract/rules/feed';
+import { useQueryClient } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMe } from '../../queries';
+import { invalidateResources, useMe } from '../../queries';
 import { useUpdateFilters } from '../../queries/discovery/useFilters';
 import type { FeedFilters } from '../../queries/feed/usePosts';
 import {
@@ -25,11 +26,19 @@ interface FeedControlsProps {
 
 export function FeedControls({ filters, onChange }: FeedControlsProps) {
   const { t } = useTranslation(['feed', 'common']);
+  const queryClient = useQueryClient();
   const { showError } = useToast();
   const { showVerifiedOnly } = useMe();
   const updateSavedFilters = useUpdateFilters(showError);
   const { scope, topic, kind, q } = filters;
   const isSearchOpen = q !== undefined;
+
+  function toggleVerifiedOnly() {
+    updateSavedFilters.mutate(
+      { body: { verifiedOnly: !showVerifiedOnly } },
+      { onSuccess: () => invalidateResources(queryClient, ['me', 'posts']) },
+    );
+  }
 
   return (
     <>
@@ -64,11 +73,8 @@ export function FeedControls({ filters, onChange }: FeedControlsProps) {
         <Chip
           label={t('common:verified')}
           isSelected={showVerifiedOnly}
-          onPress={() =>
-            updateSavedFilters.mutate({
-              body: { verifiedOnly: !showVerifiedOnly },
-            })
-          }
+          isDisabled={updateSavedFilters.isPending}
+          onPress={toggleVerifiedOnly}
         />
         <Chip
           label={t('questions')}

@@ -8,36 +8,40 @@ export type ThreadRow = { key: string; threadSeq: number } & (
   | { type: 'unsent'; entry: OutboxEntry<CommentPayload> }
 );
 
-/**
- * Merges sorted `comments` with the member's unsent ones. The comment `pinnedId` is shown above the
- * thread, so it is left out unless it has or is a reply.
- */
+function toSentRow(comment: PostComment): ThreadRow {
+  const key = comment.clientId ?? comment.id;
+  return { type: 'sent', key, threadSeq: comment.threadSeq, comment };
+}
+
+function toUnsentRow(entry: OutboxEntry<CommentPayload>): ThreadRow {
+  const threadSeq =
+    entry.payload.replyTarget?.threadSeq ?? Number.MAX_SAFE_INTEGER;
+  return { type: 'unsent', key: entry.clientId, threadSeq, entry };
+}
+
+/** Puts `comment` first, whether or not `rows` holds it. A top-level comment takes its replies along. */
+function moveToTop(rows: ThreadRow[], comment: PostComment): ThreadRow[] {
+  const firstRow = toSentRow({ ...comment, isNested: false });
+  const otherRows = rows.filter(row => row.key !== firstRow.key);
+  return [
+    firstRow,
+    ...otherRows.filter(row => row.threadSeq === comment.seq),
+    ...otherRows.filter(row => row.threadSeq !== comment.seq),
+  ];
+}
+
+/** Merges sorted `comments` with the member's unsent ones. The helpful comment comes first. */
 export function createThreadRows(
   comments: readonly PostComment[],
   entries: readonly OutboxEntry<CommentPayload>[],
-  pinnedId: string | undefined,
+  helpfulComment: PostComment | null,
 ): ThreadRow[] {
-  const sentRows = comments.map<ThreadRow>(comment => ({
-    type: 'sent',
-    key: comment.clientId ?? comment.id,
-    threadSeq: comment.threadSeq,
-    comment,
-  }));
-  const unsentRows = entries
-    .filter(entry => !sentRows.some(row => row.key === entry.clientId))
-    .map<ThreadRow>(entry => ({
-      type: 'unsent',
-      key: entry.clientId,
-      threadSeq:
-        entry.payload.replyTarget?.threadSeq ?? Number.MAX_SAFE_INTEGER,
-      entry,
-    }));
-  const rows = [...sentRows, ...unsentRows].sort(
-    (first, second) => first.threadSeq - second.threadSeq,
+  const unsentEntries = entries.filter(
+    entry => !comments.some(comment => comment.clientId === entry.clientId),
   );
-  const isPinned = (row: ThreadRow) =>
-    row.type === 'sent' && row.comment.id === pinnedId;
-  const sharesThread = (row: ThreadRow) =>
-    rows.some(other => other !== row && other.threadSeq === row.threadSeq);
-  return rows.filter(row => !isPinned(row) || sharesThread(row));
+  const rows = [
+    ...comments.map(toSentRow),
+    ...unsentEntries.map(toUnsentRow),
+  ].sort((first, second) => first.threadSeq - second.threadSeq);
+  return helpfulComment ? moveToTop(rows, helpfulComment) : rows;
 }

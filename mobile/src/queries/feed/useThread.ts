@@ -35,11 +35,9 @@ export function useThread(
     setAnchorId(lastComment.id);
   }
 
-  const helpfulId = post.helpfulComment?.id;
-  const pinnedId = helpfulId === targetCommentId ? undefined : helpfulId;
   const rows = useMemo(
-    () => createThreadRows(query.data ?? [], entries, pinnedId),
-    [query.data, entries, pinnedId],
+    () => createThreadRows(query.data ?? [], entries, post.helpfulComment),
+    [query.data, entries, post.helpfulComment],
   );
   const focusIndex = rows.findIndex(row =>
     sentClientId

@@ -66,6 +66,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
               />
             }
             onReply={replyToComment}
+            onRefreshPost={postQuery.refetch}
           />
         )}
       </QueryView>

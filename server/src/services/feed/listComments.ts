@@ -57,7 +57,7 @@ async function readRange(
   const items = comments.slice(0, count);
   const hasMore = comments.length > count;
   return range.side === 'after'
-    ? { items, hasPrevious: range !== WHOLE_THREAD, hasNext: hasMore }
+    ? { items, hasPrevious: range.seq > WHOLE_THREAD.seq, hasNext: hasMore }
     : { items: items.reverse(), hasPrevious: hasMore, hasNext: true };
 }
 
@@ -98,13 +98,16 @@ export async function listComments(
       ? await readAround(context, viewerId, postId, around)
       : await readRange(context, viewerId, postId, range, COMMENT_PAGE_SIZE);
 
-  const encodeCursor = (side: CommentRange['side'], comment?: PostComment) =>
-    comment
-      ? paginator.encodeCursor(context, createRange(side, comment))
-      : null;
+  const firstItem = items.at(0);
+  const lastItem = items.at(-1);
+  // A page before a key is empty once its comments are deleted. The whole thread then follows it.
+  const nextRange = lastItem ? createRange('after', lastItem) : WHOLE_THREAD;
   return {
     items,
-    previousCursor: hasPrevious ? encodeCursor('before', items[0]) : null,
-    nextCursor: hasNext ? encodeCursor('after', items.at(-1)) : null,
+    previousCursor:
+      hasPrevious && firstItem
+        ? paginator.encodeCursor(context, createRange('before', firstItem))
+        : null,
+    nextCursor: hasNext ? paginator.encodeCursor(context, nextRange) : null,
   };
 }

@@ -1,5 +1,6 @@
 import type { MemberSummary } from '@homefolk/contract';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../../../theme';
 import { Avatar, MemberName, MemberText, Row, Text, Touchable } from '../../ui';
@@ -32,6 +33,7 @@ export function CommentBubble({
   onPressAuthor,
   children,
 }: CommentBubbleProps) {
+  const { t } = useTranslation('feed');
   const { colors } = useTheme();
   const identity = (
     <Row style={styles.identity}>
@@ -65,6 +67,11 @@ export function CommentBubble({
         },
       ]}
     >
+      {isHelpful && (
+        <Text variant="label" color="brand">
+          {t('comment.helpful')}
+        </Text>
+      )}
       <Row>
         {onPressAuthor ? (
           <Touchable

@@ -27,8 +27,6 @@ interface CommentItemProps {
   /** The viewer asked the question that this comment answers. */
   canMarkHelpful: boolean;
   isHighlighted?: boolean;
-  /** Shown above the thread, so never indented. */
-  isPinned?: boolean;
   onReply: (comment: PostComment) => void;
 }
 
@@ -69,7 +67,6 @@ export const CommentItem = memo(function SentComment({
   isHelpful,
   canMarkHelpful,
   isHighlighted,
-  isPinned,
   onReply,
 }: CommentItemProps) {
   const { t } = useTranslation(['feed', 'common']);
@@ -91,7 +88,7 @@ export const CommentItem = memo(function SentComment({
       text={comment.text}
       details={details.filter(Boolean).join(' · ')}
       replyLabel={isReply ? replyLabel : undefined}
-      isNested={comment.isNested && !isPinned}
+      isNested={comment.isNested}
       isHighlighted={isHighlighted}
       isHelpful={isHelpful}
       onPressAuthor={openProfile}

@@ -25,6 +25,7 @@ interface ThreadListProps extends ThreadFocus {
   /** Scrolls above the comments. */
   postCard: ReactNode;
   onReply: (comment: PostComment) => void;
+  onRefreshPost: () => Promise<unknown>;
 }
 
 const getRowKey = (row: ThreadRow) => row.key;
@@ -34,6 +35,7 @@ export function ThreadList({
   post,
   postCard,
   onReply,
+  onRefreshPost,
   ...focus
 }: ThreadListProps) {
   const { t } = useTranslation(['feed', 'errors']);
@@ -42,9 +44,10 @@ export function ThreadList({
     post,
     focus,
   );
-  const canMarkHelpful = useMe().id === post.authorId && post.isQuestion;
+  const isOwnQuestion = useMe().id === post.authorId && post.isQuestion;
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const scrolledFocusKeyRef = useRef<string>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const [isListMeasured, setIsListMeasured] = useState(false);
 
   useEffect(() => {
@@ -71,12 +74,20 @@ export function ThreadList({
             comment={row.comment}
             isHelpful={row.comment.id === post.helpfulComment?.id}
             isHighlighted={row.comment.id === focus.targetCommentId}
-            canMarkHelpful={canMarkHelpful}
+            canMarkHelpful={
+              isOwnQuestion && row.comment.authorId !== post.authorId
+            }
             onReply={onReply}
           />
         )}
       </View>
     );
+  }
+
+  async function refreshThread() {
+    setIsRefreshing(true);
+    await Promise.all([onRefreshPost(), query.refetch()]);
+    setIsRefreshing(false);
   }
 
   function loadNextPage() {
@@ -95,18 +106,6 @@ export function ThreadList({
         <Notice tone="gold" message={t('errors:not_found')} />
       )}
       {postCard}
-      {post.helpfulComment && (
-        <>
-          <SectionLabel>{t('comment.helpful')}</SectionLabel>
-          <CommentItem
-            comment={post.helpfulComment}
-            isHelpful
-            isPinned
-            canMarkHelpful={canMarkHelpful}
-            onReply={onReply}
-          />
-        </>
-      )}
       {rows.length > 0 && (
         <SectionLabel>{t('comment.sectionTitle')}</SectionLabel>
       )}
@@ -124,12 +123,14 @@ export function ThreadList({
     </View>
   );
 
-  const emptyState = post.helpfulComment ? null : (
-    <EmptyState
-      icon={MessageCircle}
-      title={t('comment.emptyTitle')}
-      message={t('comment.emptyMessage')}
+  const footer = query.data ? (
+    <PagedListFooter
+      isLoading={query.isFetchingNextPage}
+      error={query.isFetchNextPageError ? query.error : null}
+      onRetry={query.fetchNextPage}
     />
+  ) : (
+    <QueryPlaceholder query={query} />
   );
 
   return (
@@ -143,17 +144,19 @@ export function ThreadList({
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
+      refreshing={isRefreshing && query.isFetching}
+      onRefresh={refreshThread}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        query.data ? emptyState : <QueryPlaceholder query={query} />
+        query.data && (
+          <EmptyState
+            icon={MessageCircle}
+            title={t('comment.emptyTitle')}
+            message={t('comment.emptyMessage')}
+          />
+        )
       }
-      ListFooterComponent={
-        <PagedListFooter
-          isLoading={query.isFetchingNextPage}
-          error={query.isFetchNextPageError ? query.error : null}
-          onRetry={query.fetchNextPage}
-        />
-      }
+      ListFooterComponent={footer}
       contentContainerStyle={styles.content}
     />
   );
