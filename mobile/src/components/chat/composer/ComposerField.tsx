@@ -1,5 +1,7 @@
-import { MESSAGE_BODY_LIMITS } from '@homefolk/contract/rules/chat';
-import { getTextLengthError } from '@homefolk/contract/rules/text';
+import {
+  getTextLengthError,
+  type TextLimits,
+} from '@homefolk/contract/rules/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +14,8 @@ import {
   type BareTextInputProps,
 } from '../../ui';
 
-const COUNTER_MIN_LENGTH = MESSAGE_BODY_LIMITS.max * 0.9;
+/** The counter appears at this fraction of the limit. */
+const COUNTER_THRESHOLD = 0.9;
 /** Far above the limit of a message. It bounds the stored draft. */
 const MAX_DRAFT_LENGTH = 100_000;
 
@@ -20,6 +23,9 @@ interface ComposerFieldProps extends Pick<
   BareTextInputProps,
   'ref' | 'value' | 'autoFocus' | 'onChangeText'
 > {
+  /** The placeholder and the accessible name. */
+  label: string;
+  limits: TextLimits;
   leadingButton?: ReactNode;
   /** Sits inside the field, at its end. */
   innerButton?: ReactNode;
@@ -27,6 +33,8 @@ interface ComposerFieldProps extends Pick<
 }
 
 export function ComposerField({
+  label,
+  limits,
   leadingButton,
   innerButton,
   submitButton,
@@ -34,14 +42,13 @@ export function ComposerField({
 }: ComposerFieldProps) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
-  const { max } = MESSAGE_BODY_LIMITS;
+  const { max } = limits;
 
   return (
     <>
-      {input.value.length >= COUNTER_MIN_LENGTH && (
+      {input.value.length >= max * COUNTER_THRESHOLD && (
         <Row style={styles.notes}>
-          {getTextLengthError(input.value, MESSAGE_BODY_LIMITS) ===
-            'too_long' && (
+          {getTextLengthError(input.value, limits) === 'too_long' && (
             <Text
               role="alert"
               variant="secondary"
@@ -65,8 +72,8 @@ export function ComposerField({
           <BareTextInput
             {...input}
             multiline
-            aria-label={t('composer.message')}
-            placeholder={t('composer.message')}
+            aria-label={label}
+            placeholder={label}
             maxLength={MAX_DRAFT_LENGTH}
             style={styles.input}
           />

@@ -9,7 +9,7 @@ import { QuoteLines } from '../QuoteLines';
 interface ComposerPlateProps {
   icon: LucideIcon;
   title: string;
-  message: MessageQuote;
+  message: Pick<MessageQuote, 'type' | 'body'>;
   cancelLabel: string;
   onCancel: () => void;
 }

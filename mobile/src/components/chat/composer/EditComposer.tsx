@@ -46,6 +46,8 @@ export function EditComposer({ message, onClose }: EditComposerProps) {
       />
       <ComposerField
         autoFocus
+        label={t('composer.message')}
+        limits={limits}
         value={text}
         onChangeText={setText}
         submitButton={

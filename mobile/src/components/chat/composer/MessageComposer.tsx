@@ -97,6 +97,8 @@ export function MessageComposer({ channelId, onSend }: MessageComposerProps) {
       )}
       <ComposerField
         ref={inputRef}
+        label={t('composer.message')}
+        limits={MESSAGE_BODY_LIMITS}
         value={text}
         onChangeText={handleTextChange}
         leadingButton={
