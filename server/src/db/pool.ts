@@ -7,6 +7,10 @@ import { StartupError } from '../runtime/startupError';
 const CONNECT_TIMEOUT_MS = 5 * SECOND_MS;
 const STATEMENT_TIMEOUT_MS = 10 * SECOND_MS;
 
+/** The server's queries are short index lookups: JIT and parallel workers take longer to start. */
+const PLANNER_OPTIONS =
+  '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
+
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 // A calendar date stays a string, because a Date would shift it by the time zone.
@@ -24,8 +28,7 @@ export function createPool(
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    // JIT compilation takes longer than any of the server's queries.
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS,
   });
   // Without these listeners a dropped connection would be an uncaught exception.
   const logError = (error: Error) =>
