@@ -1,3 +1,11 @@
-import { defineRoutes } from '../../routeDefinition';
+import { blockRoutes, hiddenMemberRoutes } from './blocks';
+import { reportRoutes } from './reports';
 
-export const safetyRoutes = defineRoutes({});
+export * from './blocks';
+export * from './reports';
+
+export const safetyRoutes = {
+  ...blockRoutes,
+  ...hiddenMemberRoutes,
+  ...reportRoutes,
+};
