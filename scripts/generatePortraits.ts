@@ -30,6 +30,8 @@ await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 for (const { head, skin, clothing, background } of PORTRAITS) {
   const avatar = createAvatar(openPeeps, {
     size: EDGE_PX,
+    scale: 88,
+    translateY: 7,
     head: [head],
     face: ['smile'],
     skinColor: [skin],

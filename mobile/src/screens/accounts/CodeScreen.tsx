@@ -12,6 +12,7 @@ import {
   useCodeProof,
   useCodeRequest,
 } from '../../queries/accounts/useIdentityProof';
+import { isApiError } from '../../services/apiError';
 
 export function CodeScreen({ route, navigation }: ScreenProps<'Code'>) {
   const { purpose, request, challengeId } = route.params;
@@ -29,6 +30,12 @@ export function CodeScreen({ route, navigation }: ScreenProps<'Code'>) {
         onSuccess() {
           if (purpose === 'addIdentity') {
             navigation.popTo('SignInMethods');
+          }
+        },
+        onError(error) {
+          // A full field has no room for the next paste or autofill.
+          if (isApiError(error, 'invalid_code', 'code_expired')) {
+            setCode('');
           }
         },
       },
@@ -50,7 +57,8 @@ export function CodeScreen({ route, navigation }: ScreenProps<'Code'>) {
     codeRequest.mutate(request, {
       onSuccess(challenge) {
         navigation.setParams(challenge);
-        changeCode('');
+        setCode('');
+        codeProof.reset();
         showToast(t('code.resent'), { kind: 'success' });
       },
       onError: showError,

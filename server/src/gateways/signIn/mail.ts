@@ -13,6 +13,7 @@ export function createSmtpMailGateway(
 ): MailGateway {
   const transport = createTransport({
     url: smtpUrl,
+    dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

@@ -54,19 +54,23 @@ export function PersonStep() {
 export function HomeStep() {
   const { t } = useTranslation('accounts');
   const { fields, submitStep } = useFormStep('home');
+  // Under the tags, the checkbox and its error would be out of view on a small phone.
+  const footer = (
+    <>
+      <ConsentCheckbox
+        label={t('onboarding.consentToShowHome')}
+        isChecked={fields.form.hasConsentedToShowHome}
+        error={fields.errors.hasConsentedToShowHome}
+        onChange={hasConsentedToShowHome =>
+          fields.onChange({ hasConsentedToShowHome })
+        }
+      />
+      <ContinueButton onPress={submitStep} />
+    </>
+  );
   return (
-    <StepLayout step="home" footer={<ContinueButton onPress={submitStep} />}>
+    <StepLayout step="home" footer={footer}>
       <HomeFields {...fields} />
-      <Card style={styles.consent}>
-        <ConsentCheckbox
-          label={t('onboarding.consentToShowHome')}
-          isChecked={fields.form.hasConsentedToShowHome}
-          error={fields.errors.hasConsentedToShowHome}
-          onChange={hasConsentedToShowHome =>
-            fields.onChange({ hasConsentedToShowHome })
-          }
-        />
-      </Card>
     </StepLayout>
   );
 }

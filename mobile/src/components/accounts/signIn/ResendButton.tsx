@@ -1,8 +1,10 @@
 import { SECOND_MS } from '@homefolk/contract/rules/time';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../../i18n';
-import { Button, type ButtonProps } from '../../ui';
+import { spacing } from '../../../theme';
+import { Button, Text, type ButtonProps } from '../../ui';
 
 const RESEND_DELAY_SEC = 30;
 
@@ -20,25 +22,23 @@ function useRemainingSeconds(durationSec: number): number {
   return remainingSec;
 }
 
-/** Stays disabled for a delay after it mounts. */
+/** Shows a countdown from mount, and the button once it ends. */
 export function ResendButton(
   props: Pick<ButtonProps, 'isLoading' | 'onPress'>,
 ) {
   const { t } = useTranslation('accounts');
   const { formatDuration } = useFormatters();
   const remainingSec = useRemainingSeconds(RESEND_DELAY_SEC);
-  const isWaiting = remainingSec > 0;
 
-  return (
-    <Button
-      {...props}
-      variant="plain"
-      label={
-        isWaiting
-          ? t('code.resendIn', { duration: formatDuration(remainingSec) })
-          : t('code.resend')
-      }
-      isDisabled={isWaiting}
-    />
+  return remainingSec > 0 ? (
+    <Text color="inkSoft" align="center" style={styles.countdown}>
+      {t('code.resendIn', { duration: formatDuration(remainingSec) })}
+    </Text>
+  ) : (
+    <Button {...props} variant="plain" label={t('code.resend')} />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.lg },
+});
