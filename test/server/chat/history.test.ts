@@ -2,7 +2,9 @@ import {
   mergeAdjacentPage,
   mergeChanges,
 } from '@homefolk/contract/rules/messageMerge';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { sql } from '../../../server/src/db/sql';
 import { insertBulkMessages } from '../../support/chat';
 import { setUpServer } from '../setUpServer';
 import { blockMember, createDirectChat, createGroupChat } from './chatFixtures';
@@ -190,6 +192,63 @@ describe('search', () => {
       [...firstPage.items, ...secondPage.items].map(({ id }) => id),
     ).toEqual(messageIds.toReversed());
     expect(secondPage.nextCursor).toBeNull();
+  });
+});
+
+describe('search in an indexed conversation', () => {
+  async function createIndexedChat(oldBodies: string[]) {
+    const { channelId, amara } = await createDirectChat(server);
+    const acks = await Promise.all(
+      oldBodies.map(body => amara.sendMessage(body)),
+    );
+    await insertBulkMessages(server.context, {
+      channelId,
+      senderIds: [amara.id],
+      messageCount: 1100,
+    });
+    await amara.searchBodies('starts the indexing');
+    await server.waitForJobs();
+    return { channelId, amara, oldIds: acks.map(({ id }) => id) };
+  }
+
+  test('the first search indexes every message', async () => {
+    const { channelId } = await createIndexedChat([]);
+    expect(
+      await server.context.db.query(
+        sql`SELECT FROM message_search_index WHERE channel_id = ${channelId}`,
+      ),
+    ).toHaveLength(1101);
+  });
+
+  test('the results equal those of a scan', async () => {
+    const createTextArbitrary = (maxLength: number) =>
+      fc
+        .string({
+          unit: fc.constantFrom(...'xz饺子سق🙏% '),
+          minLength: 1,
+          maxLength,
+        })
+        .map(text => text.trim())
+        .filter(text => text !== '');
+    const bodies = fc.sample(createTextArbitrary(12), 200);
+    const { amara } = await createIndexedChat(bodies);
+    await fc.assert(
+      fc.asyncProperty(createTextArbitrary(4), async searchText => {
+        const matches = bodies.filter(body =>
+          searchText.split(' ').every(word => body.includes(word)),
+        );
+        expect(await amara.searchBodies(searchText)).toEqual(
+          matches.toReversed().slice(0, 30),
+        );
+      }),
+      { numRuns: 60 },
+    );
+  });
+
+  test('an edit of an indexed message is found', async () => {
+    const { amara, oldIds } = await createIndexedChat(['plantain']);
+    await Promise.all(oldIds.map(id => amara.editMessage(id, 'cassava')));
+    expect(await amara.searchBodies('cassava')).toEqual(['cassava']);
   });
 });
 

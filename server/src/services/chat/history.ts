@@ -129,16 +129,15 @@ export async function getMessageChanges(
   ) {
     return { items: [], isComplete: false, checkpoint };
   }
+  const missedRange = sql`${since.counter + 1} AND ${checkpoint.counter}`;
   const items = await loadMessages(
     context,
     viewerId,
     channelId,
     sql`
-    ${visibleMessages} AND id = ANY (ARRAY(
-      SELECT id FROM messages WHERE channel_id = ${channelId} AND seq > ${since.counter}
-      UNION ALL
-      SELECT id FROM messages WHERE channel_id = ${channelId} AND changed_seq > ${since.counter}
-    ))`,
+    ${visibleMessages} AND seq BETWEEN ${missedRange}
+    UNION ALL
+    ${visibleMessages} AND changed_seq BETWEEN ${missedRange} AND seq <= ${since.counter}`,
   );
   return { items, isComplete: true, checkpoint };
 }

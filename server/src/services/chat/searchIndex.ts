@@ -9,6 +9,12 @@ import { limitRows } from './messageSql';
 export const DIRECT_SCAN_LENGTH = 1000;
 const INDEX_BATCH_SIZE = 200;
 
+interface IndexCoverage {
+  counter: number;
+  /** Every message up to this seq is in the index. */
+  indexedSeq: number;
+}
+
 function selectIndexedSeq(channelId: string): Sql {
   return sql`(SELECT coalesce(max(seq), 0) FROM message_search_index WHERE channel_id = ${channelId})`;
 }
@@ -42,18 +48,15 @@ export const indexMessagesJob: Job<{ channelId: string }> = {
 };
 
 /**
- * Returns the seq up to which the channel is indexed, and extends the index in the background if
- * it is far behind. Throws `not_found` unless the channel is one of the viewer's.
+ * Returns how much of the channel is indexed, and extends the index in the background if it is
+ * far behind. Throws `not_found` unless the channel is one of the viewer's.
  */
 export async function prepareSearchIndex(
   context: Context,
   viewerId: string,
   channelId: string,
-): Promise<{ counter: number; indexedSeq: number }> {
-  const row = await context.db.queryOptional<{
-    counter: number;
-    indexedSeq: number;
-  }>(sql`
+): Promise<IndexCoverage> {
+  const row = await context.db.queryOptional<IndexCoverage>(sql`
     SELECT channel.counter, ${selectIndexedSeq(channelId)} AS indexed_seq
     FROM ${joinViewerChannels(viewerId)}
     WHERE channel.id = ${channelId}`);
