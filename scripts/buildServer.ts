@@ -8,6 +8,7 @@ await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
   entryPoints: {
     index: 'server/src/index.ts',
+    moderator: 'server/src/moderator.ts',
     videoWorker: 'server/src/services/media/videoWorker.ts',
   },
   outdir: OUTPUT_DIRECTORY,

@@ -13,7 +13,10 @@ const userParamsSchema = z.object({ userId: idSchema });
 export const excludedMemberSchema = z
   .object({
     id: idSchema,
-    firstName: z.string(),
+    firstName: z
+      .string()
+      .nullable()
+      .describe('Null if the member is unavailable'),
     createdAt: timestampSchema,
   })
   .meta({ id: 'ExcludedMember' });

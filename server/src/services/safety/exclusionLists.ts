@@ -1,0 +1,47 @@
+import type { ExcludedMember, Page } from '@homefolk/contract';
+import type { Context } from '../../context';
+import { sql, type Sql } from '../../db/sql';
+import {
+  getTimePosition,
+  isOlderThan,
+  type TimePosition,
+} from '../connections/newestFirst';
+import { createPaginator } from '../pagination';
+
+const PAGE_SIZE = 30;
+
+const paginator = createPaginator<TimePosition>('excludedMembers');
+
+type ExcludedMemberRow = Omit<ExcludedMember, 'createdAt'> & {
+  createdAt: Date;
+};
+
+/**
+ * Pages through `exclusions`, a query of (id, created_at). A member who is suspended, deleted or
+ * has blocked the viewer has no name, so that the three look the same here too.
+ */
+export async function listExcludedMembers(
+  context: Context,
+  viewerId: string,
+  exclusions: Sql,
+  cursor: string | undefined,
+): Promise<Page<ExcludedMember>> {
+  const position = paginator.decodeCursor(context, cursor);
+  const rows = await context.db.query<ExcludedMemberRow>(sql`
+    SELECT id, created_at,
+      (
+        SELECT first_name FROM users
+        WHERE users.id = exclusion.id AND status = 'active'
+          AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = exclusion.id AND blocked_id = ${viewerId})
+      ) AS first_name
+    FROM (${exclusions}) AS exclusion (id, created_at)
+    WHERE ${isOlderThan(sql`created_at, id`, position)}
+    ORDER BY created_at DESC, id DESC
+    LIMIT ${PAGE_SIZE + 1}`);
+  return paginator.createPage(context, {
+    rows,
+    pageSize: PAGE_SIZE,
+    getPosition: row => getTimePosition(row),
+    toItem: row => ({ ...row, createdAt: row.createdAt.toISOString() }),
+  });
+}
