@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { StartupError } from './runtime/startupError';
 
@@ -52,6 +53,13 @@ export const settingsSchema = z.object({
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
   APPLE_PRIVATE_KEY_FILE: z.string().optional(),
+
+  APP_STORE_BUNDLE_ID: z.string().optional(),
+  APP_STORE_APP_ID: positiveInteger.optional(),
+  APP_STORE_ROOT_CERTIFICATE_FILE: z.string().optional(),
+  GOOGLE_PLAY_PACKAGE_NAME: z.string().optional(),
+  GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: z.string().optional(),
+  ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
 });
 
 export type Settings = z.output<typeof settingsSchema>;
@@ -60,6 +68,12 @@ type SettingName = keyof Settings;
 /** Each group configures one optional feature, and is given either whole or not at all. */
 const SETTING_GROUPS: SettingName[][] = [
   ['S3_URL', 'S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'],
+  [
+    'APP_STORE_BUNDLE_ID',
+    'APP_STORE_APP_ID',
+    'APP_STORE_ROOT_CERTIFICATE_FILE',
+  ],
+  ['GOOGLE_PLAY_PACKAGE_NAME', 'GOOGLE_PLAY_SERVICE_ACCOUNT_FILE'],
   [
     'APPLE_CLIENT_IDS',
     'APPLE_TEAM_ID',
@@ -99,4 +113,20 @@ export function parseSettings(
     throw new StartupError(`Invalid settings: ${problems.join('; ')}.`);
   }
   return result.data;
+}
+
+/** Returns what `parseContent` makes of the file that the setting `name` points to, or undefined if it is unset. */
+export function loadSettingFile<Result>(
+  settings: Settings,
+  name: Extract<SettingName, `${string}_FILE`>,
+  parseContent: (content: Buffer) => Result,
+): Result | undefined {
+  const path = settings[name];
+  try {
+    return path ? parseContent(readFileSync(path)) : undefined;
+  } catch {
+    throw new StartupError(
+      `Invalid settings: ${name} names a file that is unreadable or malformed.`,
+    );
+  }
 }

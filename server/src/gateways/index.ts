@@ -1,8 +1,9 @@
 import type { Settings } from '../settings';
 import { createMediaStore, type MediaStore } from './mediaStore';
+import { createReceiptGateways, type ReceiptGateways } from './receipts';
 import { createSignInGateways, type SignInGateways } from './signIn';
 
-export interface Gateways extends SignInGateways {
+export interface Gateways extends SignInGateways, ReceiptGateways {
   mediaStore: MediaStore;
 }
 
@@ -10,6 +11,7 @@ export interface Gateways extends SignInGateways {
 export function createGateways(settings: Settings): Gateways {
   return {
     ...createSignInGateways(settings),
+    ...createReceiptGateways(settings),
     mediaStore: createMediaStore(settings),
   };
 }
