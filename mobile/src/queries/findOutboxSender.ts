@@ -1,8 +1,13 @@
 import { chatOutboxSenders } from './chat/outboxSenders';
 import { feedOutboxSenders } from './feed/outboxSenders';
 import type { OutboxSender } from './outboxSender';
+import { receiptSender } from './premium/receiptSender';
 
-const senders = [...chatOutboxSenders, ...feedOutboxSenders];
+const senders: OutboxSender[] = [
+  ...chatOutboxSenders,
+  ...feedOutboxSenders,
+  receiptSender,
+];
 
 export function findOutboxSender(kind: string): OutboxSender {
   const sender = senders.find(candidate => candidate.kind === kind);

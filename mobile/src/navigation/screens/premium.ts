@@ -1,3 +1,10 @@
-import type { AreaNavigation } from '../areaNavigation';
+import { BoostScreen } from '../../screens/premium/BoostScreen';
+import { UpgradeScreen } from '../../screens/premium/UpgradeScreen';
+import { defineScreen, type AreaNavigation } from '../areaNavigation';
 
-export const premiumNavigation: AreaNavigation = { screens: [] };
+export const premiumNavigation: AreaNavigation = {
+  screens: [
+    defineScreen('Upgrade', UpgradeScreen, { hasTabBar: false }),
+    defineScreen('Boost', BoostScreen),
+  ],
+};

@@ -1,0 +1,85 @@
+import type { PremiumStatus } from '@homefolk/contract';
+import Crown from 'lucide-react-native/icons/crown';
+import { useTranslation } from 'react-i18next';
+import { BenefitsCard } from '../../components/premium/BenefitsCard';
+import { ManageSubscriptionButton } from '../../components/premium/ManageSubscriptionButton';
+import { UpgradeOffer } from '../../components/premium/UpgradeOffer';
+import { Header, Notice, QueryView, Screen } from '../../components/ui';
+import { useDevice } from '../../device';
+import { useFormatters } from '../../i18n';
+import type { ScreenProps } from '../../navigation';
+import { useMe } from '../../queries';
+import { usePremiumStatus } from '../../queries/premium/usePremiumStatus';
+
+function SubscriptionNotice({
+  premiumUntil,
+  entitlement,
+}: {
+  premiumUntil: string;
+  entitlement: PremiumStatus['entitlement'];
+}) {
+  const { t } = useTranslation('premium');
+  const date = useFormatters().formatDate(premiumUntil);
+  return entitlement?.state === 'grace' ? (
+    <Notice
+      tone="gold"
+      title={t('grace.title')}
+      message={t('grace.message', { date })}
+    />
+  ) : (
+    <Notice
+      icon={Crown}
+      title={t('active.title')}
+      message={t('active.message', { date })}
+    />
+  );
+}
+
+export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
+  const { t } = useTranslation('premium');
+  const { isPremium, premiumUntil } = useMe();
+  const { billing, info } = useDevice();
+  const status = usePremiumStatus();
+  const deviceStore = info.platform === 'ios' ? 'apple' : 'google';
+  const reason = route.params?.reason;
+  const reasonNotice = reason && (
+    <Notice tone="gold" message={t(`reasons.${reason}`)} />
+  );
+
+  // A member must not pay for a receipt that this server cannot check.
+  if (!isPremium && billing && status.data?.stores.includes(deviceStore)) {
+    return <UpgradeOffer billing={billing} introduction={reasonNotice} />;
+  }
+  return (
+    <Screen
+      isScrollable
+      header={
+        <Header title={isPremium ? t('premiumTitle') : t('upgradeTitle')} />
+      }
+      footer={
+        isPremium && (
+          <ManageSubscriptionButton
+            store={status.data?.entitlement?.store ?? deviceStore}
+          />
+        )
+      }
+    >
+      {!isPremium && reasonNotice}
+      <QueryView query={status}>
+        {({ entitlement }) => (
+          <>
+            {isPremium && premiumUntil ? (
+              <SubscriptionNotice
+                premiumUntil={premiumUntil}
+                entitlement={entitlement}
+              />
+            ) : (
+              <Notice message={t('unavailable')} />
+            )}
+            <BenefitsCard />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
