@@ -53,3 +53,20 @@ export async function chooseChatAction(page: Page, action: string) {
   await getButton(page, 'More options').click();
   await chooseSheetAction(page, action);
 }
+
+/** The N of each rendered `Message N`, from top to bottom. The list recycles its elements out of order. */
+export function listMessageNumbers(page: Page): Promise<number[]> {
+  return page
+    .getByRole('article')
+    .getByText(/^Message \d+$/)
+    .evaluateAll(elements =>
+      elements
+        .filter(element => !element.closest('button'))
+        .sort(
+          (first, second) =>
+            first.getBoundingClientRect().top -
+            second.getBoundingClientRect().top,
+        )
+        .map(element => Number(element.textContent?.split(' ')[1])),
+    );
+}

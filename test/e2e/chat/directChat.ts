@@ -21,6 +21,7 @@ export interface DirectChat {
   /** Appends `Message 1` to `Message N` from Tunde, and returns their ids. */
   insertHistory(messageCount: number): Promise<string[]>;
   markReadByAmara(): Promise<void>;
+  removeConnection(): Promise<unknown>;
 }
 
 /** Adds `chat`: two connected members, whose chat holds only Amara's introduction. */
@@ -28,7 +29,10 @@ export const test = baseTest.extend<{ chat: DirectChat }>({
   async chat({ server, openApp }, use) {
     const amara = await server.createMember({ firstName: 'Amara' });
     const tunde = await server.createMember({ firstName: 'Tunde' });
-    const { chatChannelId: channelId } = await connectMembers(amara, tunde);
+    const { id: connectionId, chatChannelId: channelId } = await connectMembers(
+      amara,
+      tunde,
+    );
     const socket = await tunde.connectSocket();
     const params = { id: channelId };
 
@@ -51,6 +55,10 @@ export const test = baseTest.extend<{ chat: DirectChat }>({
           channelId,
           senderIds: [tunde.id],
           messageCount,
+        }),
+      removeConnection: () =>
+        tunde.api.request('DELETE /connections/:id', {
+          params: { id: connectionId },
         }),
       async markReadByAmara() {
         const { lastMessage } = await amara.api.request('GET /channels/:id', {
