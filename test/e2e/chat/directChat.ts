@@ -29,10 +29,7 @@ export const test = baseTest.extend<{ chat: DirectChat }>({
   async chat({ server, openApp }, use) {
     const amara = await server.createMember({ firstName: 'Amara' });
     const tunde = await server.createMember({ firstName: 'Tunde' });
-    const { id: connectionId, chatChannelId: channelId } = await connectMembers(
-      amara,
-      tunde,
-    );
+    const { chatChannelId: channelId } = await connectMembers(amara, tunde);
     const socket = await tunde.connectSocket();
     const params = { id: channelId };
 
@@ -57,8 +54,8 @@ export const test = baseTest.extend<{ chat: DirectChat }>({
           messageCount,
         }),
       removeConnection: () =>
-        tunde.api.request('DELETE /connections/:id', {
-          params: { id: connectionId },
+        tunde.api.request('DELETE /connections/:userId', {
+          params: { userId: amara.id },
         }),
       async markReadByAmara() {
         const { lastMessage } = await amara.api.request('GET /channels/:id', {

@@ -101,6 +101,17 @@ test('a chat with several pages of unread messages opens at the divider', async 
   ).toBeInViewport();
 });
 
+test('a chat that opens at its first row offers the button to the newest message', async ({
+  chat,
+}) => {
+  await chat.insertHistory(40);
+  const page = await chat.openAsTunde();
+
+  await getButton(page, 'Go to the newest message').click();
+
+  await expect(getBubble(page, 'Message 40')).toBeInViewport();
+});
+
 test("a message sent on one device appears on the member's other device", async ({
   chat,
 }) => {
@@ -147,8 +158,8 @@ test('a group conversation names each sender and says who left', async ({
   await openChat(page, group.name);
 
   await sendMessage(await ngozi.connectSocket(), group.id, 'Goodbye, all');
-  await ngozi.api.request('POST /groups/:id/leave', {
-    params: { id: group.id },
+  await ngozi.api.request('DELETE /groups/:id/members/:userId', {
+    params: { id: group.id, userId: ngozi.id },
   });
 
   await expect(getBubble(page, 'Goodbye, all')).toContainText('Ngozi');

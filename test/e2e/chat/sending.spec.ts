@@ -14,6 +14,7 @@ import {
   restartApp,
 } from '../support/fixtures';
 import {
+  chooseMessageAction,
   getBubble,
   getComposer,
   getDeliveryMark,
@@ -137,6 +138,21 @@ test('Retry sends a refused message once it is allowed', async ({ chat }) => {
   await getButton(page, 'Retry').click();
 
   await expect.poll(() => listSentBodies(chat)).toEqual(['Are you there?']);
+});
+
+test('a queued reply is still sent after its target is deleted', async ({
+  chat,
+}) => {
+  const { id } = await chat.sendAsTunde('Which day?');
+  const page = await chat.openAsAmara();
+  await goOffline(page);
+  await chooseMessageAction(page, 'Which day?', 'Reply');
+  await sendText(page, 'Sunday');
+  await chat.tunde.api.request('DELETE /messages/:id', { params: { id } });
+
+  await goOnline(page);
+
+  await expect(getDeliveryMark(page, 'Sunday')).toHaveAccessibleName('Sent');
 });
 
 test('an over-long message is refused, and the draft is kept', async ({

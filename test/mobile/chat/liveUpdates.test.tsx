@@ -2,23 +2,43 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as sentBubbleModule from '../../../mobile/src/components/chat/message/SentBubble';
 import { renderApp } from '../support/renderApp';
 import { createSignedInPhone } from '../support/testPhone';
-import { buildChannel, buildMessage, buildTimeline, CHANNEL_ID, PEER } from './chatData';
+import {
+  buildChannel,
+  buildMessage,
+  buildTimeline,
+  CHANNEL_ID,
+  PEER,
+} from './chatData';
 
 const bubbleSpy = jest.spyOn(sentBubbleModule, 'SentBubble');
 
 function listRenderedBodies() {
-  return [...new Set(bubbleSpy.mock.calls.map(([props]) => props.message.body))];
+  return [
+    ...new Set(bubbleSpy.mock.calls.map(([props]) => props.message.body)),
+  ];
 }
 
 async function openChatsList() {
   const phone = await createSignedInPhone();
   const lastMessage = buildMessage(3);
-  const timeline = buildTimeline([buildMessage(1), buildMessage(2), lastMessage]);
+  const timeline = buildTimeline([
+    buildMessage(1),
+    buildMessage(2),
+    lastMessage,
+  ]);
   const channel = buildChannel(lastMessage);
-  phone.api.handleRoute('GET /channels', () => ({ items: [channel], nextCursor: null }));
+  phone.api.handleRoute('GET /channels', () => ({
+    items: [channel],
+    nextCursor: null,
+  }));
   phone.api.handleRoute('GET /channels/:id', () => channel);
   phone.api.handleRoute('GET /channels/:id/messages', () => timeline);
-  phone.api.handleRoute('PUT /channels/:id/read', ({ body }) => ({ channelId: CHANNEL_ID, readSeq: body.seq, unreadCount: 0, totalUnreadCount: 0 }));
+  phone.api.handleRoute('PUT /channels/:id/read', ({ body }) => ({
+    channelId: CHANNEL_ID,
+    readSeq: body.seq,
+    unreadCount: 0,
+    totalUnreadCount: 0,
+  }));
   await renderApp(phone);
   fireEvent.press(await screen.findByRole('tab', { name: 'Chats' }));
   await screen.findByText('Message 3');
@@ -37,9 +57,13 @@ async function openConversation() {
 test('an incoming message updates the chats list without refetching it', async () => {
   const phone = await openChatsList();
   const requestCount = phone.api.listRequests('GET /channels').length;
-  phone.api.handleRoute('GET /channels/unread', () => ({ totalUnreadCount: 1 }));
+  phone.api.handleRoute('GET /channels/unread', () => ({
+    totalUnreadCount: 1,
+  }));
 
-  await act(async () => phone.socketServer.emit('message:new', buildMessage(4)));
+  await act(async () =>
+    phone.socketServer.emit('message:new', buildMessage(4)),
+  );
   await screen.findByRole('tab', { name: 'Chats, new: 1' });
 
   expect(screen.getByText('Message 4')).toBeOnTheScreen();
@@ -58,7 +82,13 @@ test('typing in the composer re-renders no row', async () => {
 test("the other member's typing re-renders no row", async () => {
   const phone = await openConversation();
 
-  await act(async () => phone.socketServer.emit('channel:typing', { channelId: CHANNEL_ID, memberId: PEER.id, firstName: PEER.firstName }));
+  await act(async () =>
+    phone.socketServer.emit('channel:typing', {
+      channelId: CHANNEL_ID,
+      memberId: PEER.id,
+      firstName: PEER.firstName,
+    }),
+  );
   await screen.findByText('Typing…');
 
   expect(listRenderedBodies()).toEqual([]);
@@ -67,8 +97,12 @@ test("the other member's typing re-renders no row", async () => {
 test('an incoming message renders its own row and no other', async () => {
   const phone = await openConversation();
 
-  await act(async () => phone.socketServer.emit('message:new', buildMessage(4)));
-  await waitFor(() => expect(phone.api.listRequests('PUT /channels/:id/read')).toHaveLength(1));
+  await act(async () =>
+    phone.socketServer.emit('message:new', buildMessage(4)),
+  );
+  await waitFor(() =>
+    expect(phone.api.listRequests('PUT /channels/:id/read')).toHaveLength(1),
+  );
 
   expect(listRenderedBodies()).toEqual(['Message 4']);
 });

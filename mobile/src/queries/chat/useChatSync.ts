@@ -78,9 +78,13 @@ export function useChatSync(): void {
       refetchUnreadTotal();
     }
   });
-  useSocketEvent('channel:unread', state =>
-    cacheUnreadState(queryClient, state),
-  );
+  useSocketEvent('channel:unread', state => {
+    cacheUnreadState(queryClient, state);
+    // A response in flight may predate this read position.
+    if (queryClient.isFetching({ queryKey: UNREAD_TOTAL_KEY }) > 0) {
+      refetchUnreadTotal();
+    }
+  });
   useSocketEvent('channel:read', ({ channelId, peerReadSeq }) =>
     updateChannel(queryClient, channelId, channel => ({
       peerReadSeq: Math.max(channel.peerReadSeq, peerReadSeq),

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../navigation';
 import { useTypist } from '../../../queries/chat/typing';
 import { sizes, spacing } from '../../../theme';
+import { useSafetyActions } from '../../safety/useSafetyActions';
 import {
   Header,
   IconButton,
@@ -45,6 +46,26 @@ function useDetailsAction({ group, peer }: ChannelDetail): SheetAction | null {
       onPress: () => navigation.navigate('Profile', { memberId: peer.id }),
     }
   );
+}
+
+/** An unavailable member can be reported only through their messages. */
+function useChannelSafetyActions({
+  id,
+  group,
+  peer,
+}: ChannelDetail): SheetAction[] {
+  const navigation = useAppNavigation();
+  const actions = useSafetyActions(
+    peer
+      ? {
+          targetType: 'user',
+          targetId: peer.id,
+          member: peer,
+          onHidden: navigation.goBack,
+        }
+      : { targetType: 'group', targetId: id },
+  );
+  return group || peer ? actions : [];
 }
 
 function ChannelStatus({ channel }: ChannelProps) {
@@ -83,6 +104,7 @@ export function ConversationHeader({ channel }: ChannelProps) {
   const name = useChatLabels().getChannelName(channel);
   const detailsAction = useDetailsAction(channel);
   const muteAction = useMuteAction(channel);
+  const safetyActions = useChannelSafetyActions(channel);
   const channelId = channel.id;
   const actions: SheetAction[] = [
     ...(detailsAction ? [detailsAction] : []),
@@ -92,6 +114,7 @@ export function ConversationHeader({ channel }: ChannelProps) {
       onPress: () => navigation.navigate('SharedMedia', { channelId }),
     },
     muteAction,
+    ...safetyActions,
   ];
   const identity = (
     <>

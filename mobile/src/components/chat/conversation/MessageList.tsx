@@ -102,13 +102,30 @@ export function MessageList({
     [onMessageDisplayed],
   );
 
+  function updateIsNearEnd(heightBelowOffset: number, listHeight: number) {
+    setIsNearEnd(heightBelowOffset <= listHeight * (1 + FOLLOW_THRESHOLD));
+  }
+
+  // A list that opens at its first row emits no scroll event.
+  function handleLoad() {
+    const list = listRef.current;
+    if (list && targetIndex !== undefined) {
+      updateIsNearEnd(
+        list.getChildContainerDimensions().height -
+          list.getAbsoluteLastScrollOffset(),
+        list.getWindowSize().height,
+      );
+    }
+  }
+
   function handleScroll({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    const distanceToEnd =
-      contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsNearEnd(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
+    updateIsNearEnd(
+      contentSize.height - contentOffset.y,
+      layoutMeasurement.height,
+    );
   }
 
   const renderRow = useCallback(
@@ -152,7 +169,9 @@ export function MessageList({
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? newer.loadPage : undefined}
         onViewableItemsChanged={handleViewableRows}
+        onLoad={handleLoad}
         onScroll={handleScroll}
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           hasOlder ? <PagingIndicator paging={older} /> : null
         }

@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import {
   getTimelineOptions,
+  trimTimeline,
   type TimelineAnchor,
 } from '../../../queries/chat/timeline';
 import { useRuntime } from '../../../runtime/RuntimeContext';
@@ -104,6 +105,18 @@ export function useTimelineView(channelId: string) {
     );
     return () => clearTimeout(timer);
   }, [highlightedId, view]);
+
+  // The newest timeline stays cached, so its older pages are released when the conversation closes.
+  useEffect(
+    () => () => {
+      const { queryKey } = getTimelineOptions(api, channelId, null);
+      queryClient.setQueryData(
+        queryKey,
+        timeline => timeline && trimTimeline(timeline),
+      );
+    },
+    [api, queryClient, channelId],
+  );
 
   return { query, view, highlightedId, isJumping, jumpTo };
 }

@@ -5,6 +5,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../queries';
 import { useCopyActions } from '../../feed/useCopyActions';
+import { useSafetyActions } from '../../safety/useSafetyActions';
 import { ActionSheet, useSheets, type SheetAction } from '../../ui';
 import { QuoteLines } from '../QuoteLines';
 import { ForwardSheet } from './ForwardSheet';
@@ -23,7 +24,11 @@ export function MessageMenu({ message, onReply, onEdit }: MessageMenuProps) {
   const isOwn = message.senderId === useMe().id;
   const copyActions = useCopyActions(message.body);
   const managementActions = useManagementActions(message, isOwn);
-  const safetyActions: SheetAction[] = [];
+  const safetyActions = useSafetyActions({
+    targetType: 'message',
+    targetId: message.id,
+    member: { id: message.senderId, firstName: message.senderName },
+  });
 
   if (message.deleted) {
     return <ActionSheet actions={safetyActions} />;
