@@ -7,6 +7,13 @@ export const QUEUE_REASONS = [...REPORT_REASONS, 'listed_term'] as const;
 
 export type QueueReason = (typeof QUEUE_REASONS)[number];
 
+/** Standard reasons for a penalty, which the app shows in the member's own language. */
+export const PRESET_REASONS = REPORT_REASONS.filter(
+  reason => reason !== 'other',
+);
+
+export type PresetReason = (typeof PRESET_REASONS)[number];
+
 /** The actions against a member, who is told of them and can appeal. */
 export const PENALTIES = ['remove_content', 'warn', 'suspend', 'ban'] as const;
 

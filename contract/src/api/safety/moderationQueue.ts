@@ -4,6 +4,7 @@ import {
   DECISION_REASON_LIMITS,
   MAX_QUEUE_COUNT,
   MODERATION_ACTIONS,
+  PRESET_REASONS,
   QUEUE_REASONS,
   SUSPENSION_DAY_LIMITS,
 } from '../../rules/moderation';
@@ -116,6 +117,10 @@ export type ProfileParts = z.infer<typeof profilePartsSchema>;
 
 const penaltyInputSchema = z.object({
   reason: createTextSchema(DECISION_REASON_LIMITS),
+  presetReason: z
+    .enum(PRESET_REASONS)
+    .optional()
+    .describe('Set if reason is the text of this preset'),
   alsoRemoveContent: z.boolean().optional(),
   profileParts: profilePartsSchema
     .optional()

@@ -4,6 +4,7 @@ import {
   APPEAL_OUTCOMES,
   APPEAL_TEXT_LIMITS,
   PENALTIES,
+  PRESET_REASONS,
 } from '../../rules/moderation';
 import { REPORT_TARGET_TYPES } from '../../rules/safety';
 import {
@@ -30,6 +31,7 @@ export const decisionFieldsSchema = z.object({
   id: idSchema,
   targetType: z.enum(REPORT_TARGET_TYPES),
   reason: z.string(),
+  presetReason: z.enum(PRESET_REASONS).nullable(),
   isContentRemoved: z.boolean(),
   suspendedUntil: timestampSchema.nullable(),
   createdAt: timestampSchema,

@@ -6,34 +6,25 @@ import {
   type ReportTargetType,
 } from '@homefolk/contract/rules/safety';
 import { getTextLengthError } from '@homefolk/contract/rules/text';
+import Ban from 'lucide-react-native/icons/ban';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../i18n';
 import { useCreateReport } from '../../queries/safety/exclusions';
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  Notice,
-  Sheet,
-  SwitchRow,
-  Text,
-  TextField,
-  useSheets,
-  useToast,
-} from '../ui';
+import { SwitchRow, Text, useToast } from '../ui';
+import { FormSheet } from './FormSheet';
+import { LongTextField } from './LongTextField';
+import { RadioChips } from './RadioChips';
 
 export interface SafetyTarget {
   targetType: ReportTargetType;
   targetId: string;
-  /** The member, or the author of the content. A group has none. */
+  /** The member, or the author of the content. Without one, Block is not offered. */
   member?: Pick<MemberSummary, 'id' | 'firstName'> | null;
   /** Called after a report or a block, for a screen that must then close. */
   onHidden?: () => void;
 }
 
 interface ReportSheetProps extends SafetyTarget {
-  canBlock: boolean;
   onClose: () => void;
 }
 
@@ -41,98 +32,65 @@ export function ReportSheet({
   targetType,
   targetId,
   member,
-  canBlock,
   onHidden,
   onClose,
 }: ReportSheetProps) {
   const { t } = useTranslation('safety');
-  const { confirmDiscard } = useSheets();
   const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
-  const report = useCreateReport();
+  const createReport = useCreateReport();
   const [reason, setReason] = useState<ReportReason>();
   const [comment, setComment] = useState('');
   const [alsoBlock, setAlsoBlock] = useState(false);
-  const { max } = REPORT_COMMENT_LIMITS;
-  const isTooLong = getTextLengthError(comment, REPORT_COMMENT_LIMITS) !== null;
 
-  function sendReport(selectedReason: ReportReason) {
-    report.mutate(
-      {
-        body: {
-          targetType,
-          targetId,
-          reason: selectedReason,
-          comment,
-          alsoBlock,
-        },
-      },
-      {
-        onSuccess() {
-          onClose();
-          onHidden?.();
-          showToast(t('report.sent'), { kind: 'success' });
-        },
-      },
-    );
-  }
-
-  async function requestClose() {
-    if (!comment || (await confirmDiscard())) {
-      onClose();
+  async function sendReport() {
+    if (reason) {
+      await createReport.mutateAsync({
+        body: { targetType, targetId, reason, comment, alsoBlock },
+      });
+      onHidden?.();
+      showToast(t('report.sent'));
     }
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t(`report.titles.${targetType}`)}
-      onRequestClose={requestClose}
-      footer={
-        <>
-          {report.isError && (
-            <Notice tone="alert" message={getErrorMessage(report.error)} />
-          )}
-          <Button
-            label={t('report.send')}
-            isDisabled={!reason || isTooLong}
-            isLoading={report.isPending}
-            onPress={() => reason && sendReport(reason)}
-          />
-        </>
+      submitLabel={t('report.send')}
+      isValid={
+        reason !== undefined &&
+        !getTextLengthError(comment, REPORT_COMMENT_LIMITS)
       }
+      hasTypedText={comment !== ''}
+      onSubmit={sendReport}
+      onClose={onClose}
     >
       <Text color="inkSoft">
         {member
           ? t('report.introMember', { name: member.firstName })
           : t('report.intro')}
       </Text>
-      <Text variant="label">{t('report.reason')}</Text>
-      <ChipGroup label={t('report.reason')} role="radiogroup">
-        {REPORT_REASONS.map(option => (
-          <Chip
-            key={option}
-            role="radio"
-            label={t(`reasons.${option}`)}
-            isSelected={option === reason}
-            onPress={() => setReason(option)}
-          />
-        ))}
-      </ChipGroup>
-      <TextField
-        label={t('report.comment')}
-        multiline
-        value={comment}
-        onChangeText={setComment}
-        maxCharacters={max}
-        error={isTooLong ? t('tooLong', { max }) : null}
+      <RadioChips
+        label={t('report.reason')}
+        options={REPORT_REASONS}
+        value={reason}
+        getLabel={option => t(`reasons.${option}`)}
+        onChange={setReason}
       />
-      {member && canBlock && (
+      <LongTextField
+        label={t('report.comment')}
+        value={comment}
+        limits={REPORT_COMMENT_LIMITS}
+        onChangeText={setComment}
+      />
+      {member && (
         <SwitchRow
+          icon={Ban}
+          tone="neutral"
           title={t('report.alsoBlock', { name: member.firstName })}
           isOn={alsoBlock}
           onChange={setAlsoBlock}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

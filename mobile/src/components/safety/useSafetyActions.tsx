@@ -28,7 +28,7 @@ export function useSafetyActions(target: SafetyTarget): SheetAction[] {
     try {
       await block.mutateAsync({ params: { userId } });
       onHidden?.();
-      showToast(t('block.done', { name }), { kind: 'success' });
+      showToast(t('block.done', { name }));
     } catch (error) {
       showError(error);
     }
@@ -39,7 +39,7 @@ export function useSafetyActions(target: SafetyTarget): SheetAction[] {
     icon: Flag,
     isDestructive: true,
     onPress: () =>
-      showSheet(close => <ReportSheet {...target} canBlock onClose={close} />),
+      showSheet(close => <ReportSheet {...target} onClose={close} />),
   };
   if (!member) {
     return [reportAction];

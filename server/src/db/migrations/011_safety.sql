@@ -80,6 +80,7 @@ CREATE TABLE moderation_decisions (
   moderator_id uuid REFERENCES users ON DELETE SET NULL,
   action text NOT NULL CHECK (action IN ('dismiss', 'remove_content', 'warn', 'suspend', 'ban')),
   reason text NOT NULL,
+  preset_reason text,
   is_content_removed boolean NOT NULL,
   suspended_until timestamptz(3),
   created_at timestamptz(3) NOT NULL,

@@ -19,7 +19,7 @@ export async function queryDecisions(
   const rows = await db.query<DecisionRow>(sql`
     SELECT decision.id, decision.report_id, report.target_type, decision.action, decision.reason,
       decision.is_content_removed, decision.suspended_until, decision.created_at, decision.lifted_at,
-      decision.lift_reason,
+      decision.lift_reason, decision.preset_reason,
       (SELECT first_name FROM users WHERE id = decision.subject_id) AS member_name,
       (SELECT first_name FROM users WHERE id = decision.moderator_id) AS moderator_name,
       CASE WHEN appeal.decision_id IS NOT NULL THEN json_build_object(

@@ -28,17 +28,19 @@ async function insertDecision(
   resolution: Resolution,
 ): Promise<string> {
   const now = clock.now();
+  const presetReason =
+    resolution.action === 'dismiss' ? null : resolution.presetReason;
   const suspendedUntil =
     resolution.action === 'suspend'
       ? addMilliseconds(now, resolution.days * DAY_MS)
       : null;
   const { id } = await db.queryOne<{ id: string }>(sql`
     INSERT INTO moderation_decisions (
-      report_id, subject_id, moderator_id, action, reason, is_content_removed, suspended_until, created_at
+      report_id, subject_id, moderator_id, action, reason, preset_reason, is_content_removed, suspended_until, created_at
     )
     VALUES (
       ${report.id}, ${report.subjectId}, ${moderatorId}, ${resolution.action}, ${resolution.reason},
-      ${isContentRemoval(resolution)}, ${suspendedUntil}, ${now}
+      ${presetReason}, ${isContentRemoval(resolution)}, ${suspendedUntil}, ${now}
     )
     RETURNING id`);
   return id;

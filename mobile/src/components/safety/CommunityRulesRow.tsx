@@ -1,0 +1,16 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation';
+import { SettingsRow } from '../ui';
+
+export function CommunityRulesRow() {
+  const { t } = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  return (
+    <SettingsRow
+      icon={BookOpen}
+      title={t('documents.rules')}
+      onPress={() => navigation.navigate('Legal', { document: 'rules' })}
+    />
+  );
+}

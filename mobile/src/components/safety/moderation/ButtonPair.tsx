@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { Button, Row, type ButtonProps } from '../../ui';
+
+interface ButtonPairProps {
+  secondary: ButtonProps;
+  primary: ButtonProps;
+}
+
+/** Two buttons side by side, or stacked if their labels do not fit. */
+export function ButtonPair({ secondary, primary }: ButtonPairProps) {
+  return (
+    <Row canWrap>
+      <Button variant="secondary" {...secondary} style={styles.button} />
+      <Button {...primary} style={styles.button} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
