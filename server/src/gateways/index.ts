@@ -2,8 +2,10 @@ import type { Settings } from '../settings';
 import { createMediaStore, type MediaStore } from './mediaStore';
 import { createReceiptGateways, type ReceiptGateways } from './receipts';
 import { createSignInGateways, type SignInGateways } from './signIn';
+import { loadTermList, type TermList } from './termList';
 
 export interface Gateways extends SignInGateways, ReceiptGateways {
+  termList?: TermList;
   mediaStore: MediaStore;
 }
 
@@ -11,6 +13,7 @@ export interface Gateways extends SignInGateways, ReceiptGateways {
 export function createGateways(settings: Settings): Gateways {
   return {
     ...createSignInGateways(settings),
+    termList: loadTermList(settings),
     ...createReceiptGateways(settings),
     mediaStore: createMediaStore(settings),
   };
