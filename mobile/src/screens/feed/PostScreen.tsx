@@ -75,5 +75,5 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  footer: { padding: spacing.sm },
 });

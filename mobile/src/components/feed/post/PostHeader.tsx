@@ -6,6 +6,7 @@ import { useReferenceNames } from '../../../data';
 import { useFormatters } from '../../../i18n';
 import { useMe } from '../../../queries';
 import { spacing } from '../../../theme';
+import { useSafetyActions } from '../../safety/useSafetyActions';
 import { IconButton, MemberRow, useSheets } from '../../ui';
 import { useCopyActions } from '../useCopyActions';
 import { useProfileLink } from '../useProfileLink';
@@ -28,6 +29,12 @@ export function PostHeader({ post, onHidden }: PostHeaderProps) {
   const saveAction = useSaveAction(post);
   const copyActions = useCopyActions(post.text);
   const ownActions = useOwnPostActions(post, onHidden);
+  const safetyActions = useSafetyActions({
+    targetType: 'post',
+    targetId: post.id,
+    member: post.author,
+    onHidden,
+  });
 
   const details = [
     post.currentCountry && getCountryName(post.currentCountry),
@@ -36,7 +43,7 @@ export function PostHeader({ post, onHidden }: PostHeaderProps) {
   ];
 
   function showPostActions() {
-    const finalActions = isOwn ? ownActions : [];
+    const finalActions = isOwn ? ownActions : safetyActions;
     void showActions({
       actions: [saveAction, ...copyActions, ...finalActions],
     });

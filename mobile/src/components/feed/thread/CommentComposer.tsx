@@ -3,29 +3,20 @@ import {
   getTextLengthError,
   normalizeText,
 } from '@homefolk/contract/rules/text';
+import Reply from 'lucide-react-native/icons/reply';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import X from 'lucide-react-native/icons/x';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { useOutbox } from '../../../queries';
 import {
   commentSender,
   type ReplyTarget,
 } from '../../../queries/feed/outboxSenders';
 import { useDraft } from '../../../state/useDraft';
-import { radii, sizes, spacing, useTheme } from '../../../theme';
-import {
-  BareTextInput,
-  CharacterCounter,
-  IconButton,
-  MemberText,
-  Row,
-  Text,
-  useToast,
-} from '../../ui';
-
-const COUNTER_MIN_LENGTH = COMMENT_TEXT_LIMITS.max * 0.9;
+import { ComposerField } from '../../chat/composer/ComposerField';
+import { ComposerPlate } from '../../chat/composer/ComposerPlate';
+import { IconButton, useToast } from '../../ui';
 
 interface CommentComposerProps {
   inputRef: Ref<TextInput>;
@@ -33,6 +24,10 @@ interface CommentComposerProps {
   replyTarget: ReplyTarget | null;
   onCancelReply: () => void;
   onSent: (clientId: string) => void;
+}
+
+function toQuote({ text }: ReplyTarget) {
+  return { type: 'text', body: text } as const;
 }
 
 export function CommentComposer({
@@ -43,7 +38,6 @@ export function CommentComposer({
   onSent,
 }: CommentComposerProps) {
   const { t } = useTranslation(['feed', 'common']);
-  const { colors } = useTheme();
   const { showError } = useToast();
   const { enqueue } = useOutbox(commentSender);
   const [text, setText, clearText] = useDraft(`comment:${postId}`, '');
@@ -62,61 +56,30 @@ export function CommentComposer({
   return (
     <>
       {replyTarget && (
-        <Row>
-          <View style={[styles.replyPlate, { borderColor: colors.brand }]}>
-            <Text variant="secondaryStrong" color="brand" numberOfLines={1}>
-              {t('comment.replyTo', { name: replyTarget.authorName })}
-            </Text>
-            <MemberText variant="secondary" align="start" numberOfLines={1}>
-              {replyTarget.text}
-            </MemberText>
-          </View>
+        <ComposerPlate
+          icon={Reply}
+          title={t('comment.replyTo', { name: replyTarget.authorName })}
+          message={toQuote(replyTarget)}
+          cancelLabel={t('comment.cancelReply')}
+          onCancel={onCancelReply}
+        />
+      )}
+      <ComposerField
+        ref={inputRef}
+        label={t('comment.write')}
+        limits={COMMENT_TEXT_LIMITS}
+        value={text}
+        onChangeText={setText}
+        submitButton={
           <IconButton
-            icon={X}
-            label={t('comment.cancelReply')}
-            color="inkSoft"
-            onPress={onCancelReply}
+            icon={SendHorizontal}
+            label={t('common:send')}
+            variant="primary"
+            isDisabled={getTextLengthError(text, COMMENT_TEXT_LIMITS) !== null}
+            onPress={sendComment}
           />
-        </Row>
-      )}
-      {text.length >= COUNTER_MIN_LENGTH && (
-        <CharacterCounter text={text} max={COMMENT_TEXT_LIMITS.max} />
-      )}
-      <Row style={styles.inputRow}>
-        <BareTextInput
-          ref={inputRef}
-          aria-label={t('comment.write')}
-          placeholder={t('comment.write')}
-          multiline
-          value={text}
-          style={[
-            styles.input,
-            { backgroundColor: colors.canvas, borderColor: colors.line },
-          ]}
-          onChangeText={setText}
-        />
-        <IconButton
-          icon={SendHorizontal}
-          label={t('common:send')}
-          variant="primary"
-          isDisabled={getTextLengthError(text, COMMENT_TEXT_LIMITS) !== null}
-          onPress={sendComment}
-        />
-      </Row>
+        }
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  replyPlate: { flex: 1, paddingStart: spacing.md, borderStartWidth: 3 },
-  inputRow: { alignItems: 'flex-end' },
-  input: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: 132,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-    borderWidth: 1,
-    borderRadius: radii.card,
-  },
-});

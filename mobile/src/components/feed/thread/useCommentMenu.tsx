@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../queries';
 import { useDeleteComment } from '../../../queries/feed/useComments';
+import { useSafetyActions } from '../../safety/useSafetyActions';
 import { useSheets, useToast, type SheetAction } from '../../ui';
 import { useCopyActions } from '../useCopyActions';
 import { EditCommentSheet } from './EditCommentSheet';
@@ -15,6 +16,11 @@ export function useCommentMenu(comment: PostComment) {
   const { showError } = useToast();
   const isOwn = useMe().id === comment.authorId;
   const copyActions = useCopyActions(comment.text);
+  const safetyActions = useSafetyActions({
+    targetType: 'comment',
+    targetId: comment.id,
+    member: comment.author,
+  });
   const deleteComment = useDeleteComment(comment.postId);
 
   async function confirmDeletion() {
@@ -47,7 +53,7 @@ export function useCommentMenu(comment: PostComment) {
   ];
 
   return function showCommentMenu() {
-    const finalActions = isOwn ? ownActions : [];
+    const finalActions = isOwn ? ownActions : safetyActions;
     void showActions({ actions: [...copyActions, ...finalActions] });
   };
 }
