@@ -1,7 +1,5 @@
-import { createPrivateKey, type KeyObject } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { StartupError } from '../../runtime/startupError';
-import type { Settings } from '../../settings';
+import { createPrivateKey } from 'node:crypto';
+import { loadSettingFile, type Settings } from '../../settings';
 import {
   APPLE_ISSUER,
   createAppleIdentityGateway,
@@ -23,23 +21,20 @@ export interface SignInGateways {
   googleIdentity?: GoogleIdentityGateway;
 }
 
-function readApplePrivateKey(path: string): KeyObject {
-  try {
-    return createPrivateKey(readFileSync(path));
-  } catch {
-    throw new StartupError(
-      'APPLE_PRIVATE_KEY_FILE must name a readable private key in PEM form.',
-    );
-  }
-}
-
-function createOptionalAppleGateway({
-  APPLE_CLIENT_IDS: clientIds,
-  APPLE_TEAM_ID: teamId,
-  APPLE_KEY_ID: keyId,
-  APPLE_PRIVATE_KEY_FILE: keyPath,
-}: Settings): AppleIdentityGateway | undefined {
-  if (!clientIds || !teamId || !keyId || !keyPath) {
+function createOptionalAppleGateway(
+  settings: Settings,
+): AppleIdentityGateway | undefined {
+  const {
+    APPLE_CLIENT_IDS: clientIds,
+    APPLE_TEAM_ID: teamId,
+    APPLE_KEY_ID: keyId,
+  } = settings;
+  const privateKey = loadSettingFile(
+    settings,
+    'APPLE_PRIVATE_KEY_FILE',
+    createPrivateKey,
+  );
+  if (!clientIds || !teamId || !keyId || !privateKey) {
     return undefined;
   }
   return createAppleIdentityGateway({
@@ -47,7 +42,7 @@ function createOptionalAppleGateway({
     clientIds,
     teamId,
     keyId,
-    privateKey: readApplePrivateKey(keyPath),
+    privateKey,
   });
 }
 

@@ -6,6 +6,7 @@ import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { registerCultureTags } from '../discovery/cultureTags';
 import { attachMedia, restrictMedia } from '../media/attachments';
+import { saveDescriptionRevision } from '../safety/evidence/descriptions';
 import { getMe, lockMe } from './me';
 import { validateProfileDates } from './profileDates';
 import { consumeRollingLimits } from './rollingLimits';
@@ -26,6 +27,14 @@ const COMMUNITY_FIELDS = [
   'cultureTags',
   'showVerifiedOnly',
   'paused',
+] as const;
+
+/** The previous values of these fields stay available to a report. */
+const REPORTABLE_FIELDS = [
+  'firstName',
+  'profession',
+  'bio',
+  'photoKeys',
 ] as const;
 
 /** Whether `next[field]` holds a value, or a list item, that `previous[field]` lacks. */
@@ -131,6 +140,12 @@ export function updateProfile(
     const next = mergeProfile(previous, { ...update, cultureTags });
 
     await consumeChangeLimits(transaction, previous, next);
+    if (REPORTABLE_FIELDS.some(field => hasChanged(previous, next, field))) {
+      await saveDescriptionRevision(transaction, {
+        targetType: 'user',
+        targetId: userId,
+      });
+    }
     await storeProfile(transaction, next);
     if (hasChanged(previous, next, 'photoKeys')) {
       await replacePhotos(transaction, previous, next);
