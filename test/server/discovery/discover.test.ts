@@ -6,7 +6,10 @@ import {
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sql } from '../../../server/src/db/sql';
 import { getCellCentre } from '../../../server/src/services/discovery/cells';
-import { pruneExpiredBoostsJob } from '../../../server/src/services/discovery/maintenance';
+import {
+  pruneEmptyCellsJob,
+  pruneExpiredBoostsJob,
+} from '../../../server/src/services/discovery/maintenance';
 import { DISCOVER_PAGE_SIZE } from '../../../server/src/services/discovery/nearestMembers';
 import {
   BERLIN,
@@ -195,6 +198,19 @@ describe('order and paging', () => {
         sql`SELECT user_id FROM discovery_entries WHERE boost_until IS NOT NULL`,
       ),
     ).toEqual([{ userId: boosted.id }]);
+  });
+
+  test('pruning removes empty cells and keeps occupied ones', async () => {
+    const [viewer, member] = await createMembers(2, { firstName: 'Tunde' });
+    await member.api.request('PUT /me/location', { body: BERLIN });
+    await member.api.request('PUT /me/location', {
+      body: offsetPoint(MANCHESTER, 10),
+    });
+
+    await pruneEmptyCellsJob.run(server.context);
+
+    expect(await db.query(sql`SELECT FROM discovery_cells`)).toHaveLength(2);
+    expect(await listDiscoverNames(viewer)).toEqual(['Tunde']);
   });
 
   test('members on one city centre are paged without a repeat or a gap', async () => {

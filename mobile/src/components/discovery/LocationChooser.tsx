@@ -1,6 +1,5 @@
-import type { LocationInput } from '@homefolk/contract';
+import type { LocationInput, Me } from '@homefolk/contract';
 import { useMutation } from '@tanstack/react-query';
-import Building from 'lucide-react-native/icons/building';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -21,22 +20,22 @@ import { CityPickerSheet } from './CityPickerSheet';
 
 interface LocationChooserProps {
   isSubmitting?: boolean;
-  isInitiallyAtCityCentre?: boolean;
+  savedMode?: Me['locationMode'];
   onChoose: (location: LocationInput) => void;
 }
 
 /** Asks for the phone's coarse position. A refusal or a failed fix opens the city picker. */
 export function LocationChooser({
   isSubmitting = false,
-  isInitiallyAtCityCentre = false,
+  savedMode,
   onChoose,
 }: LocationChooserProps) {
   const { t } = useTranslation(['discovery', 'common']);
   const { location, links } = useDevice();
   const { showSheet } = useSheets();
   const { showError } = useToast();
-  const [showAtCityCentre, setShowAtCityCentre] = useState(
-    isInitiallyAtCityCentre,
+  const [isCityCentreChosen, setIsCityCentreChosen] = useState(
+    savedMode === 'city_centre',
   );
   const positionRequest = useMutation({
     mutationFn: () => location.requestPosition(),
@@ -44,6 +43,10 @@ export function LocationChooser({
   const isBusy = positionRequest.isPending || isSubmitting;
   const isUsingDevice =
     positionRequest.isPending || positionRequest.data?.status === 'located';
+  // Once the phone's position is in use, the switch saves at once and shows only what was saved.
+  const isSwitchLive = savedMode === 'device' || savedMode === 'city_centre';
+  const isSwitchOn =
+    isSwitchLive && !isBusy ? savedMode === 'city_centre' : isCityCentreChosen;
 
   function openCityPicker(notice?: string) {
     showSheet(close => (
@@ -58,7 +61,10 @@ export function LocationChooser({
     ));
   }
 
-  function handlePositionResult(result: LocationResult) {
+  function handlePositionResult(
+    result: LocationResult,
+    showAtCityCentre: boolean,
+  ) {
     if (result.status === 'located') {
       onChoose({ ...result.coordinates, showAtCityCentre });
     } else {
@@ -70,17 +76,24 @@ export function LocationChooser({
     }
   }
 
+  function requestPosition(showAtCityCentre: boolean) {
+    setIsCityCentreChosen(showAtCityCentre);
+    // A callback passed to mutate is dropped if the member leaves the screen before the fix arrives.
+    positionRequest.mutate(undefined, {
+      onSuccess: result => handlePositionResult(result, showAtCityCentre),
+    });
+  }
+
   return (
     <View style={styles.chooser}>
       <Notice icon={ShieldCheck} message={t('location.privacy')} />
       <SettingsCard>
         <SwitchRow
-          icon={Building}
           title={t('location.cityCentre')}
           subtitle={t('location.cityCentreHint')}
-          isOn={showAtCityCentre}
+          isOn={isSwitchOn}
           isDisabled={isBusy}
-          onChange={setShowAtCityCentre}
+          onChange={isSwitchLive ? requestPosition : setIsCityCentreChosen}
         />
       </SettingsCard>
       <View style={styles.buttons}>
@@ -96,12 +109,7 @@ export function LocationChooser({
           label={t('location.useDevice')}
           isLoading={isBusy && isUsingDevice}
           isDisabled={isBusy}
-          // A callback passed to mutate is dropped if the member leaves the screen before the fix arrives.
-          onPress={() =>
-            positionRequest.mutate(undefined, {
-              onSuccess: handlePositionResult,
-            })
-          }
+          onPress={() => requestPosition(isSwitchOn)}
         />
         <Button
           variant="secondary"

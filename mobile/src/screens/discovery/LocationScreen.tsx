@@ -54,7 +54,7 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>) {
         </SettingsCard>
       )}
       <LocationChooser
-        isInitiallyAtCityCentre={locationMode === 'city_centre'}
+        savedMode={locationMode}
         isSubmitting={update.isPending}
         onChoose={saveLocation}
       />

@@ -63,14 +63,25 @@ CREATE TABLE discovery_entries (
 -- Index-only scans depend on an up-to-date visibility map.
 WITH (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
 
-CREATE INDEX discovery_entries_nearest ON discovery_entries USING gist (community_id, cell)
+CREATE INDEX discovery_entries_by_cell ON discovery_entries (community_id, cell, user_id)
 INCLUDE (
-  user_id, boost_until, birth_date, arrival_year, is_verified, is_recently_active,
+  boost_until, birth_date, arrival_year, is_verified, is_recently_active,
   languages, looking_for, tag_ids, folded_profession
 );
 
 CREATE INDEX discovery_entries_nearest_boosted ON discovery_entries USING gist (community_id, cell)
 WHERE boost_until IS NOT NULL;
+
+-- The distinct cells of discovery_entries. Thousands of members can share a city's centre, and GiST
+-- cannot split equal points, so it indexes cells and not members. A job removes cells that emptied.
+CREATE TABLE discovery_cells (
+  community_id bigint NOT NULL,
+  cell cube NOT NULL,
+  PRIMARY KEY (community_id, cell)
+)
+WITH (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
+
+CREATE INDEX discovery_cells_nearest ON discovery_cells USING gist (community_id, cell);
 
 CREATE FUNCTION build_discovery_entries(member users) RETURNS SETOF discovery_entries
 LANGUAGE sql STABLE PARALLEL SAFE
@@ -92,6 +103,9 @@ AS $$
 BEGIN
   DELETE FROM discovery_entries WHERE user_id = NEW.id;
   INSERT INTO discovery_entries SELECT * FROM build_discovery_entries(NEW);
+  INSERT INTO discovery_cells
+  SELECT community_id, cell FROM discovery_entries WHERE user_id = NEW.id ORDER BY community_id
+  ON CONFLICT DO NOTHING;
   RETURN NULL;
 END
 $$;

@@ -44,35 +44,59 @@ export interface NearestMemberRow {
   isVerified: boolean;
 }
 
-/** Selects the nearest page of each of the viewer's communities, among the entries that meet `boostCondition`. */
-function selectCandidates(
-  { origin, filters, now }: DiscoverSearch,
-  boostCondition: Sql,
+/** Selects the rows of `table` that belong to `communities.id` and lie within the distance filter. */
+function selectRowsInRange(
+  { origin, filters }: DiscoverSearch,
+  table: Sql,
   start: ScanStart,
 ): Sql {
   const originPoint = sql`(SELECT sphere_point(${origin.lat}, ${origin.lng}))`;
   const maxChord = toChord(filters.maxDistanceKm);
   return sql`
-    SELECT nearest.*
-    FROM communities,
+    SELECT *
+    FROM (SELECT *, cell <-> ${originPoint} AS chord FROM ${table}) AS measured
+    WHERE community_id = communities.id AND chord BETWEEN ${start.chord} AND ${maxChord}
+      -- The bounding box ends the index scan at the maximum distance.
+      AND cell <@ cube_enlarge(${originPoint}, ${maxChord}, 3)`;
+}
+
+/** A condition on an entry and its `chord`: the member follows `start` and matches the search. */
+function buildMemberCondition(
+  { filters, now }: DiscoverSearch,
+  start: ScanStart,
+): Sql {
+  return sql`
+    user_id > CASE WHEN chord = ${start.chord} THEN ${start.id}::uuid ELSE ${MIN_UUID} END
+    AND user_id NOT IN (SELECT id FROM excluded_members)
+    AND ${buildFilterCondition(filters, now)}`;
+}
+
+function selectBoostedMembers(search: DiscoverSearch, start: ScanStart): Sql {
+  return sql`
+    SELECT user_id, chord, true AS is_boosted
+    FROM (${selectRowsInRange(search, sql`discovery_entries`, start)}) AS entries
+    WHERE boost_until > ${search.now} AND ${buildMemberCondition(search, start)}`;
+}
+
+/** Reads at most one page from each cell, however many members share it. */
+function selectRegularMembers(search: DiscoverSearch, start: ScanStart): Sql {
+  return sql`
+    SELECT user_id, chord, false AS is_boosted
+    FROM (${selectRowsInRange(search, sql`discovery_cells`, start)}) AS cells,
     LATERAL (
-      SELECT * FROM (
-        SELECT user_id, cell <-> ${originPoint} AS chord
-        FROM discovery_entries
-        WHERE community_id = communities.id AND ${boostCondition}
-          -- The bounding box ends the index scan at the maximum distance.
-          AND cell <@ cube_enlarge(${originPoint}, ${maxChord}, 3)
-          AND ${buildFilterCondition(filters, now)}
-          AND (cell <-> ${originPoint}, user_id) > (${start.chord}, ${start.id})
-          AND user_id NOT IN (SELECT id FROM excluded_members)
-        ORDER BY chord
-        -- The index returns members of one cell in no order, so the last cell is read whole.
-        FETCH FIRST ${ROW_LIMIT} ROWS WITH TIES
-      ) AS with_ties
-      WHERE chord <= ${maxChord}
-      ORDER BY chord, user_id
+      SELECT user_id FROM discovery_entries
+      WHERE community_id = cells.community_id AND cell = cells.cell
+        AND (boost_until > ${search.now}) IS NOT TRUE AND ${buildMemberCondition(search, start)}
+      ORDER BY user_id
       LIMIT ${ROW_LIMIT}
-    ) AS nearest`;
+    ) AS entries`;
+}
+
+/** Selects the nearest page of `members` in each community. Equally distant rows come in no order, hence the ties. */
+function selectNearestPages(members: Sql): Sql {
+  return sql`
+    SELECT nearest.*
+    FROM communities, LATERAL (${members} ORDER BY chord FETCH FIRST ${ROW_LIMIT} ROWS WITH TIES) AS nearest`;
 }
 
 /** Returns up to `DISCOVER_PAGE_SIZE + 1` matches in Discover's order: band, boosted first, distance, id. */
@@ -81,7 +105,7 @@ export function findNearestMembers(
   search: DiscoverSearch,
   starts: ScanStarts,
 ): Promise<NearestMemberRow[]> {
-  const { viewerId, filters, now } = search;
+  const { viewerId, filters } = search;
   return db.query<NearestMemberRow>(sql`
     WITH communities AS (
       SELECT community_id AS id
@@ -100,11 +124,9 @@ export function findNearestMembers(
     page AS (
       SELECT *, ${selectBandNumber(sql`chord`)} AS band_number
       FROM (
-        SELECT *, true AS is_boosted
-        FROM (${selectCandidates(search, sql`boost_until > ${now}`, starts.boosted)}) AS boosted
+        ${selectNearestPages(selectBoostedMembers(search, starts.boosted))}
         UNION
-        SELECT *, false
-        FROM (${selectCandidates(search, sql`(boost_until > ${now}) IS NOT TRUE`, starts.regular)}) AS regular
+        ${selectNearestPages(selectRegularMembers(search, starts.regular))}
       ) AS candidates
       ORDER BY band_number, is_boosted DESC, chord, user_id
       LIMIT ${ROW_LIMIT}
