@@ -12,8 +12,6 @@ import { Button, EmptyState, PagedList, SearchField } from '../ui';
 
 interface ConnectionListProps {
   renderConnection: (connection: Connection) => ReactNode;
-  /** Stays between the search field and the list. */
-  children?: ReactNode;
 }
 
 function getConnectionId(connection: Connection) {
@@ -21,10 +19,7 @@ function getConnectionId(connection: Connection) {
 }
 
 /** The member's connections under a search field. It fills its parent. */
-export function ConnectionList({
-  renderConnection,
-  children,
-}: ConnectionListProps) {
+export function ConnectionList({ renderConnection }: ConnectionListProps) {
   const { t } = useTranslation('connections');
   const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
@@ -59,7 +54,6 @@ export function ConnectionList({
           value={searchText}
           onChangeText={setSearchText}
         />
-        {children}
       </View>
       <PagedList
         query={connections}
@@ -74,7 +68,6 @@ export function ConnectionList({
 
 const styles = StyleSheet.create({
   toolbar: {
-    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,

@@ -1,6 +1,8 @@
 import type { Connection } from '@homefolk/contract';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
 import {
   Avatar,
   Chip,
@@ -58,25 +60,37 @@ export function ConnectionPicker({
   }
 
   return (
-    <ConnectionList renderConnection={renderChoice}>
-      {selected.length > 0 && (
-        <ChipGroup isScrollable>
-          {selected.map(connection => (
-            <Chip
-              key={connection.id}
-              role="button"
-              label={connection.member.firstName}
-              aria-label={t('picker.deselect', {
-                name: connection.member.firstName,
-              })}
-              trailingIcon={X}
-              isSelected
-              onPress={() => deselectConnection(connection)}
-            />
-          ))}
-        </ChipGroup>
-      )}
-      {isAtLimit && <Notice tone="gold" message={t('picker.limit')} />}
-    </ConnectionList>
+    <>
+      <ConnectionList renderConnection={renderChoice} />
+      {/* Below the list, so that a selection does not move the rows under the finger. */}
+      <View style={styles.selection}>
+        {selected.length > 0 && (
+          <ChipGroup isScrollable>
+            {selected.map(connection => (
+              <Chip
+                key={connection.id}
+                role="button"
+                label={connection.member.firstName}
+                aria-label={t('picker.deselect', {
+                  name: connection.member.firstName,
+                })}
+                trailingIcon={X}
+                isSelected
+                onPress={() => deselectConnection(connection)}
+              />
+            ))}
+          </ChipGroup>
+        )}
+        {isAtLimit && <Notice tone="gold" message={t('picker.limit')} />}
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  selection: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useGroupName } from '../groups/useGroupName';
-import { Card, MemberRow, MemberText, StatusBadge } from '../ui';
+import { Card, MemberRow, MemberText, StatusBadge, Text } from '../ui';
 import { RequestAnswerButtons } from './RequestAnswerButtons';
 
 export function IncomingRequestCard({
@@ -12,7 +12,7 @@ export function IncomingRequestCard({
 }: {
   request: ConnectionRequest;
 }) {
-  const { t } = useTranslation(['groups', 'common']);
+  const { t } = useTranslation('groups');
   const navigation = useAppNavigation();
   const { formatRelativeTime } = useFormatters();
   const getGroupName = useGroupName();
@@ -35,6 +35,7 @@ export function IncomingRequestCard({
         />
       )}
       <MemberText>{note}</MemberText>
+      {group && <Text variant="secondary">{t('join.acceptHint')}</Text>}
       {/* The key resets the buttons' state when the list recycles this row. */}
       <RequestAnswerButtons
         key={id}

@@ -3,11 +3,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, Pressable } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { sizes, spacing } from '../../theme';
 import { FillingImage, useMediaViewer } from '../media';
-import { IconButton, StatusBadge, Touchable } from '../ui';
+import { IconButton, StatusBadge } from '../ui';
 import { usePageSwipe } from './usePageSwipe';
 
 export const PROFILE_PHOTO_ASPECT_RATIO = 1.1;
@@ -23,8 +23,10 @@ export function PhotoPager({ photos }: { photos: MediaRef[] }) {
     <View style={styles.pager} onLayout={onLayout}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.fill}>
-          <Touchable
-            aria-label={t('photoOf', position)}
+          {/* Gesture Handler's Pressable is cancelled when the swipe starts. */}
+          <Pressable
+            role="button"
+            accessibilityLabel={t('photoOf', position)}
             style={styles.fill}
             onPress={() => openViewer(photos, pageIndex)}
           >
@@ -41,7 +43,7 @@ export function PhotoPager({ photos }: { photos: MediaRef[] }) {
                 </View>
               ))}
             </Animated.View>
-          </Touchable>
+          </Pressable>
         </View>
       </GestureDetector>
       {pageIndex > 0 && (
