@@ -1,0 +1,56 @@
+import { INTRODUCTION_NOTE, sendRequest } from '../../support/connections';
+import { expect, openTab, test } from '../support/fixtures';
+import { getComposer } from '../chat/chatPage';
+import { chooseSheetAction, getButton } from '../feed/feedPage';
+import { getVisibleText } from './helpers';
+
+let senderPage;
+let recipientPage;
+
+test.beforeEach(async ({ server, openApp }) => {
+  const amara = await server.createMember({ firstName: 'Amara' });
+  const tunde = await server.createMember({ firstName: 'Tunde' });
+  await sendRequest(amara, tunde);
+  senderPage = await openApp({ member: amara });
+  recipientPage = await openApp({ member: tunde });
+  await openTab(recipientPage, 'Requests');
+  await expect(recipientPage.getByRole('article')).toContainText('Amara');
+});
+
+async function openOutgoingRequests(page) {
+  await openTab(page, 'Requests');
+  await page.getByRole('tab', { name: 'Outgoing' }).click();
+}
+
+test('acceptance check 5: accepting gives both members a direct chat', async () => {
+  await openTab(senderPage, 'Chats');
+
+  await getButton(recipientPage, 'Accept').click();
+
+  await expect(getComposer(recipientPage)).toBeVisible();
+  await expect(getVisibleText(recipientPage, INTRODUCTION_NOTE)).toBeVisible();
+  await expect(senderPage.getByRole('button', { name: 'Tunde' })).toContainText(
+    INTRODUCTION_NOTE,
+  );
+});
+
+test('a declined request still waits in the view of its sender', async () => {
+  await getButton(recipientPage, 'Decline').click();
+  await expect(recipientPage.getByText('No new requests')).toBeVisible();
+
+  await openOutgoingRequests(senderPage);
+
+  await expect(senderPage.getByRole('article')).toContainText(
+    'Waiting for an answer',
+  );
+});
+
+test("a withdrawn request leaves the recipient's open list", async () => {
+  await openOutgoingRequests(senderPage);
+
+  await getButton(senderPage, 'Withdraw').click();
+  await chooseSheetAction(senderPage, 'Withdraw');
+
+  await expect(senderPage.getByText('Nothing is waiting')).toBeVisible();
+  await expect(recipientPage.getByText('No new requests')).toBeVisible();
+});
