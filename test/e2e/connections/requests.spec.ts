@@ -54,3 +54,12 @@ test("a withdrawn request leaves the recipient's open list", async () => {
   await expect(senderPage.getByText('Nothing is waiting')).toBeVisible();
   await expect(recipientPage.getByText('No new requests')).toBeVisible();
 });
+
+test('a reported request leaves the list', async () => {
+  await getButton(recipientPage, 'More options').click();
+  await chooseSheetAction(recipientPage, 'Report');
+  await recipientPage.getByRole('radio', { name: 'Spam' }).click();
+  await getButton(recipientPage, 'Send report').click();
+
+  await expect(recipientPage.getByText('No new requests')).toBeVisible();
+});

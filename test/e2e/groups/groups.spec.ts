@@ -33,7 +33,7 @@ test('three members form a group and chat until one is removed', async ({
 
   await test.step('Amara creates the group', async () => {
     await openTab(amaraPage, 'Chats');
-    await getButton(amaraPage, 'New chat').click();
+    await getButton(amaraPage, 'Start a chat').click();
     await chooseSheetAction(amaraPage, 'New group');
     await amaraPage.getByRole('checkbox', { name: 'Tunde' }).click();
     await amaraPage.getByRole('checkbox', { name: 'Ngozi' }).click();
@@ -131,4 +131,27 @@ test('someone who left returns by accepting an invitation', async ({
   await expect(
     amaraPage.getByRole('heading', { name: '2 members' }),
   ).toBeVisible();
+});
+
+test('an admin blocks a member and can still remove them', async ({
+  openApp,
+}) => {
+  const group = await createGroup(amara, [tunde, ngozi], { name: GROUP_NAME });
+  const page = await openApp({ member: amara });
+  await openGroupInfo(page, GROUP_NAME);
+  await getButton(page, 'Tunde').click();
+  await chooseSheetAction(page, 'Block');
+  await page
+    .getByRole('dialog', { name: 'Block Tunde?' })
+    .getByRole('button', { name: 'Block' })
+    .click();
+
+  await getButton(page, 'Tunde Remove from group').click();
+  await chooseSheetAction(page, 'Remove');
+
+  await expect(page.getByText('Members you blocked or hid')).toBeHidden();
+  const { memberIds } = await ngozi.api.request('GET /groups/:id', {
+    params: { id: group.id },
+  });
+  expect(memberIds).toEqual([amara.id, ngozi.id]);
 });

@@ -1,10 +1,10 @@
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { sql } from '../../../server/src/db/sql';
 import { connectMembers, sendRequest } from '../../support/connections';
+import { blockMember } from '../../support/safety';
 import { setUpServer } from '../setUpServer';
 import {
   answerRequest,
-  blockMember,
   createMembers,
   getProfile,
   listAllPages,
@@ -88,7 +88,7 @@ describe('blocking', () => {
     const [sender, recipient] = await createMembers(server, 2);
     const { id } = await sendRequest(sender, recipient);
 
-    await blockMember(server, recipient, sender);
+    await blockMember(recipient, sender);
 
     const row = await server.context.db.queryOne(
       sql`SELECT status FROM connection_requests WHERE id = ${id}`,
@@ -103,7 +103,7 @@ describe('blocking', () => {
       const request = await sendRequest(sender, recipient);
       await Promise.allSettled([
         answerRequest(recipient, 'accept', request),
-        blockMember(server, sender, recipient),
+        blockMember(sender, recipient),
       ]);
     }
 

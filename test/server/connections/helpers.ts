@@ -1,7 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@homefolk/contract/rules/time';
-import { runInTransaction } from '../../../server/src/context';
 import { sql } from '../../../server/src/db/sql';
-import { severPair } from '../../../server/src/services/connections/severPair';
 
 export function createMembers(server, count) {
   return Promise.all(
@@ -49,15 +47,6 @@ export function listNotifications(server, member) {
   return server.context.db.query(
     sql`SELECT event, actor_id, target_id, read FROM notifications WHERE user_id = ${member.id}`,
   );
-}
-
-export function blockMember(server, blocker, blocked) {
-  return runInTransaction(server.context, async transaction => {
-    await transaction.db.execute(
-      sql`INSERT INTO blocks VALUES (${blocker.id}, ${blocked.id}, now())`,
-    );
-    await severPair(transaction, blocker.id, blocked.id);
-  });
 }
 
 export function updateMember(server, member, assignment) {

@@ -6,10 +6,10 @@ import {
   INTRODUCTION_NOTE,
   sendRequest,
 } from '../../support/connections';
+import { blockMember } from '../../support/safety';
 import { setUpServer } from '../setUpServer';
 import {
   answerRequest,
-  blockMember,
   createMembers,
   getProfile,
   updateMember,
@@ -54,7 +54,7 @@ test.each(['suspended', 'banned', 'deleted'])(
   'a %s member gives the same response as a blocker',
   async status => {
     const [viewer, blocker, member] = await createMembers(server, 3);
-    await blockMember(server, blocker, viewer);
+    await blockMember(blocker, viewer);
     await updateMember(server, member, sql`status = ${status}`);
     const expectedError = {
       status: 404,

@@ -7,10 +7,10 @@ import {
   INTRODUCTION_NOTE,
   sendRequest,
 } from '../../support/connections';
+import { blockMember } from '../../support/safety';
 import { setUpServer } from '../setUpServer';
 import {
   answerRequest,
-  blockMember,
   countOutcomes,
   createMembers,
   getProfile,
@@ -134,7 +134,7 @@ describe('who can be asked', () => {
   );
 
   test('a blocker is not found', async () => {
-    await blockMember(server, recipient, sender);
+    await blockMember(recipient, sender);
 
     await expect(sendRequest(sender, recipient)).rejects.toMatchObject({
       code: 'not_found',

@@ -5,8 +5,8 @@ import { leaveAllGroups } from '../../../server/src/services/groups/departures';
 import { replaceBannedOwnersJob } from '../../../server/src/services/groups/roles';
 import { sendMessage } from '../../support/chat';
 import { createGroup } from '../../support/connections';
+import { blockMember } from '../../support/safety';
 import {
-  blockMember,
   countOutcomes,
   createMembers,
   getProfile,
@@ -136,7 +136,7 @@ describe('removing', () => {
 
 describe('after the owner blocks a member', () => {
   beforeEach(async () => {
-    await blockMember(server, owner, newerMember);
+    await blockMember(owner, newerMember);
   });
 
   test("neither appears in the other's view of the group", async () => {
@@ -165,7 +165,7 @@ describe('after the owner blocks a member', () => {
 });
 
 test('an admin is not told who blocked them', async () => {
-  await blockMember(server, newerMember, owner);
+  await blockMember(newerMember, owner);
 
   expect(await listBlockedMembers(owner)).toEqual([]);
 });

@@ -7,10 +7,10 @@ import {
   sendJoinRequest,
   sendRequest,
 } from '../../support/connections';
+import { blockMember, sendReport } from '../../support/safety';
 import { BERLIN } from '../../support/discovery';
 import {
   answerRequest,
-  blockMember,
   countOutcomes,
   createMembers,
   getProfile,
@@ -91,15 +91,21 @@ describe('listing', () => {
   test('a block by any admin hides it', async () => {
     await setAdminRole(owner, group, member, true);
 
-    await blockMember(server, member, newcomer);
+    await blockMember(member, newcomer);
 
     expect(await findListing(newcomer)).toBeUndefined();
   });
 
   test('its count leaves out a member who blocked the viewer', async () => {
-    await blockMember(server, member, newcomer);
+    await blockMember(member, newcomer);
 
     expect(await findListing(newcomer)).toMatchObject({ memberCount: 1 });
+  });
+
+  test('it is hidden from a member who reported it', async () => {
+    await sendReport(newcomer, 'group', group);
+
+    expect(await findListing(newcomer)).toBeUndefined();
   });
 
   test('it is hidden while the owner is suspended', async () => {
@@ -254,6 +260,12 @@ describe('answering', () => {
     ]);
   });
 
+  test('an admin can report the note', async () => {
+    await sendReport(owner, 'request', request);
+
+    expect(await listItems(owner, 'GET /requests/incoming')).toEqual([]);
+  });
+
   test('a decline is silent', async () => {
     await answerRequest(owner, 'decline', request);
 
@@ -278,7 +290,7 @@ describe('answering', () => {
   });
 
   test("an admin's block cancels the request", async () => {
-    await blockMember(server, owner, newcomer);
+    await blockMember(owner, newcomer);
 
     expect(await listItems(newcomer, 'GET /requests/outgoing')).toEqual([]);
   });

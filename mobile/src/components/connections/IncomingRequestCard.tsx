@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../navigation';
 import { useGroupName } from '../groups/useGroupName';
 import { Card, MemberRow, MemberText, StatusBadge, Text } from '../ui';
 import { RequestAnswerButtons } from './RequestAnswerButtons';
+import { SafetyMenuButton } from './SafetyMenuButton';
 
 export function IncomingRequestCard({
   request,
@@ -26,6 +27,11 @@ export function IncomingRequestCard({
       <MemberRow
         member={member}
         subtitle={formatRelativeTime(createdAt)}
+        trailing={
+          <SafetyMenuButton
+            target={{ targetType: 'request', targetId: id, member }}
+          />
+        }
         onPress={() => navigation.navigate('Profile', { memberId: member.id })}
       />
       {group && (

@@ -1,21 +1,21 @@
 import type { MemberProfile } from '@homefolk/contract';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useTranslation } from 'react-i18next';
-import { IconButton, useSheets } from '../ui';
+import { useAppNavigation } from '../../navigation';
+import { SafetyMenuButton } from './SafetyMenuButton';
 import { useRemoveConnectionAction } from './useRemoveConnectionAction';
 
 export function ProfileMenuButton({ profile }: { profile: MemberProfile }) {
-  const { t } = useTranslation();
-  const { showActions } = useSheets();
+  const navigation = useAppNavigation();
   const removeAction = useRemoveConnectionAction(profile);
-  const connectionActions =
-    profile.relationship.state === 'connected' ? [removeAction] : [];
 
   return (
-    <IconButton
-      icon={EllipsisVertical}
-      label={t('more')}
-      onPress={() => showActions({ actions: [...connectionActions] })}
+    <SafetyMenuButton
+      target={{
+        targetType: 'user',
+        targetId: profile.id,
+        member: profile,
+        onHidden: navigation.goBack,
+      }}
+      actions={profile.relationship.state === 'connected' ? [removeAction] : []}
     />
   );
 }

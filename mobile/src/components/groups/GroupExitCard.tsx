@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation';
 import { useMe, useRouteMutation } from '../../queries';
 import { GROUP_RESOURCES } from '../../queries/groups/groups';
+import { useSafetyActions } from '../safety/useSafetyActions';
 import { SettingsCard, SettingsRow, useSheets, useToast } from '../ui';
 
 export function GroupExitCard({ group }: { group: Group }) {
@@ -12,6 +13,10 @@ export function GroupExitCard({ group }: { group: Group }) {
   const me = useMe();
   const { confirm } = useSheets();
   const { showError } = useToast();
+  const safetyActions = useSafetyActions({
+    targetType: 'group',
+    targetId: group.id,
+  });
   const departure = useRouteMutation('DELETE /groups/:id/members/:userId', {
     invalidates: GROUP_RESOURCES,
     onSuccess: () => navigation.popToTop(),
@@ -33,6 +38,15 @@ export function GroupExitCard({ group }: { group: Group }) {
 
   return (
     <SettingsCard>
+      {safetyActions.map(({ label, icon, onPress }) => (
+        <SettingsRow
+          key={label}
+          icon={icon}
+          tone="alert"
+          title={label}
+          onPress={onPress}
+        />
+      ))}
       <SettingsRow
         icon={LogOut}
         tone="alert"

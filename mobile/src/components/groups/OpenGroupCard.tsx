@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation';
 import { NewRequestButton } from '../connections/NewRequestButton';
+import { SafetyMenuButton } from '../connections/SafetyMenuButton';
 import { WithdrawButton } from '../connections/WithdrawButton';
 import { Button, Card, MemberText, StatusBadge } from '../ui';
 import { GroupRow } from './GroupRow';
@@ -54,6 +55,11 @@ export function OpenGroupCard({ group }: { group: OpenGroup }) {
       <GroupRow
         group={group}
         subtitle={t('memberCount', { count: group.memberCount })}
+        trailing={
+          <SafetyMenuButton
+            target={{ targetType: 'group', targetId: group.id }}
+          />
+        }
       />
       {group.description ? <MemberText>{group.description}</MemberText> : null}
       <MembershipAction key={group.id} group={group} />

@@ -6,6 +6,7 @@ import { sql } from '../../db/sql';
 export interface LockedGroup {
   id: string;
   name: string;
+  description: string;
   photoKey: string | null;
   ownerId: string | null;
   memberIds: string[];
@@ -22,7 +23,7 @@ export async function lockGroup(
     sql`SELECT FROM channels WHERE id = ${groupId} AND kind = 'group' FOR NO KEY UPDATE`,
   );
   const group = await db.queryOptional<LockedGroup>(sql`
-    SELECT id, name, photo_key, owner_id,
+    SELECT id, name, description, photo_key, owner_id,
       ARRAY(SELECT user_id FROM channel_members WHERE channel_id = groups.id) AS member_ids,
       ARRAY(SELECT user_id FROM channel_members WHERE channel_id = groups.id AND is_admin) AS admin_ids
     FROM groups

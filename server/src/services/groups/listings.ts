@@ -105,6 +105,9 @@ export async function listOpenGroups(
           WHERE listing.country = viewer.current_country AND listing.community_key = viewer_key
             AND ${isOlderThan(sql`listing.created_at, listing.group_id`, position)}
             AND ${hasVisibleAdmins(viewerId, sql`listing.group_id`)}
+            AND NOT EXISTS (
+              SELECT FROM reports WHERE reporter_id = ${viewerId} AND target_id = listing.group_id AND status = 'open'
+            )
           ORDER BY listing.created_at DESC, listing.group_id DESC
           LIMIT ${PAGE_SIZE + 1}
         ) AS newest

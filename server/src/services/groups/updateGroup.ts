@@ -3,6 +3,7 @@ import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { writeSystemLines } from '../chat/systemLines';
 import { attachMedia, restrictMedia } from '../media/attachments';
+import { saveDescriptionRevision } from '../safety/evidence/descriptions';
 import { getGroup } from './getGroup';
 import {
   lockGroup,
@@ -12,19 +13,19 @@ import {
 } from './groupLock';
 import { createListing, removeListing } from './listings';
 
+type GroupContent = Pick<LockedGroup, 'name' | 'description' | 'photoKey'>;
+
 async function saveGroupContent(
   transaction: Context,
   group: LockedGroup,
-  { name = group.name, photoKey = group.photoKey, description }: GroupChanges,
+  { name, description, photoKey }: GroupContent,
 ): Promise<void> {
   await transaction.db.execute(
     sql`UPDATE channels SET name = ${name}, photo_key = ${photoKey} WHERE id = ${group.id}`,
   );
-  if (description !== undefined) {
-    await transaction.db.execute(
-      sql`UPDATE groups SET description = ${description} WHERE id = ${group.id}`,
-    );
-  }
+  await transaction.db.execute(
+    sql`UPDATE groups SET description = ${description} WHERE id = ${group.id}`,
+  );
   if (group.photoKey && group.photoKey !== photoKey) {
     await restrictMedia(transaction, [group.photoKey]);
   }
@@ -39,13 +40,28 @@ export function updateGroup(
 ): Promise<Group> {
   return runInTransaction(context, async transaction => {
     const group = await lockGroupAsAdmin(transaction, groupId, adminId);
-    const { name = group.name, photoKey = group.photoKey, listed } = changes;
+    const {
+      name = group.name,
+      description = group.description,
+      photoKey = group.photoKey,
+      listed,
+    } = changes;
     const line = { channelId: groupId, actorId: adminId };
 
     if (photoKey && photoKey !== group.photoKey) {
       await attachMedia(transaction, adminId, [photoKey], ['image']);
     }
-    await saveGroupContent(transaction, group, changes);
+    if (
+      name !== group.name ||
+      description !== group.description ||
+      photoKey !== group.photoKey
+    ) {
+      await saveDescriptionRevision(transaction, {
+        targetType: 'group',
+        targetId: groupId,
+      });
+    }
+    await saveGroupContent(transaction, group, { name, description, photoKey });
     if (name !== group.name) {
       await writeSystemLines(transaction, { ...line, event: 'group_renamed' });
     }
