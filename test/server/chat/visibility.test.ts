@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { waitUntil } from '../../support/waitUntil';
 import { setUpServer } from '../setUpServer';
 import {
   blockMember,
@@ -300,5 +301,23 @@ describe('a removed group member', () => {
     await expect(tunde.sendMessage('Hello?')).rejects.toMatchObject({
       code: 'cannot_send',
     });
+  });
+});
+
+test('a member who is suspended with a socket open receives nothing more', async () => {
+  const { amara, tunde } = await createGroupChat(server);
+  await setMemberStatus(server, tunde.id, 'suspended');
+  server.context.realtime.disconnectUser(tunde.id, {
+    code: 'account_suspended',
+    message: 'The account is suspended',
+  });
+  await amara.sendMessage('Hello');
+  await waitUntil(
+    'the socket is closed',
+    () => tunde.client.socket.disconnected,
+  );
+  expect(tunde.client.getEvents('message:new')).toEqual([]);
+  await expect(tunde.connectSocket()).rejects.toMatchObject({
+    data: { code: 'account_suspended' },
   });
 });

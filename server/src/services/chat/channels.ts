@@ -51,8 +51,6 @@ const peerIdColumn = sql`(
   WHERE channel.kind = 'direct' AND peer.channel_id = channel.id AND peer.user_id <> membership.user_id
 )`;
 
-const peerColumn = selectMemberSummary(sql`membership.user_id`, peerIdColumn);
-
 const lastVisibleMessage = sql`(
   SELECT * FROM messages AS message WHERE ${isMessageVisible} ORDER BY message.seq DESC LIMIT 1
 ) AS message`;
@@ -65,7 +63,7 @@ const updatedAtColumn = sql`coalesce(
 
 const channelColumns = sql`
   channel.id, channel.kind, channel.name, channel.photo_key, membership.read_seq, membership.is_muted,
-  ${peerColumn} AS peer,
+  ${selectMemberSummary(sql`membership.user_id`, peerIdColumn)} AS peer,
   ${updatedAtColumn} AS updated_at,
   ${unreadCountColumn} AS unread_count,
   (SELECT ${messageColumn} FROM ${lastVisibleMessage}) AS last_message,
@@ -111,7 +109,11 @@ async function findChannelIdsByName(
   searchText: string,
 ): Promise<string[]> {
   const channels = await db.query<{ id: string; name: string | null }>(sql`
-    SELECT channel.id, coalesce(channel.name, ${peerColumn} ->> 'firstName') AS name
+    SELECT channel.id, coalesce(channel.name, (
+      SELECT CASE WHEN ${isMemberVisible(sql`peer_user.id`)} THEN first_name END
+      FROM users AS peer_user
+      WHERE peer_user.id = ${peerIdColumn}
+    )) AS name
     FROM ${joinViewerChannels(viewerId)}`);
   const foldedText = foldForSearch(searchText);
   return channels
