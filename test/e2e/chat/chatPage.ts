@@ -54,19 +54,19 @@ export async function chooseChatAction(page: Page, action: string) {
   await chooseSheetAction(page, action);
 }
 
-/** The N of each rendered `Message N`, from top to bottom. The list recycles its elements out of order. */
+/** The N of each `Message N` on the screen, from top to bottom. The list recycles its elements out of order. */
 export function listMessageNumbers(page: Page): Promise<number[]> {
-  return page
-    .getByRole('article')
-    .getByText(/^Message \d+$/)
-    .evaluateAll(elements =>
-      elements
-        .filter(element => !element.closest('button'))
-        .sort(
-          (first, second) =>
-            first.getBoundingClientRect().top -
-            second.getBoundingClientRect().top,
-        )
-        .map(element => Number(element.textContent?.split(' ')[1])),
-    );
+  return page.getByRole('article').evaluateAll(bubbles =>
+    bubbles
+      .map(bubble => ({
+        text: bubble.firstChild?.textContent ?? '',
+        box: bubble.getBoundingClientRect(),
+      }))
+      .filter(
+        ({ text, box }) =>
+          /^Message \d+$/.test(text) && box.bottom > 0 && box.top < innerHeight,
+      )
+      .sort((first, second) => first.box.top - second.box.top)
+      .map(({ text }) => Number(text.split(' ')[1])),
+  );
 }

@@ -115,3 +115,17 @@ test('deleting an unread message clears the badge', async ({
     page.getByRole('tab', { name: 'Chats', exact: true }),
   ).toBeVisible();
 });
+
+test('a blocked member keeps the chat, headed "Member unavailable"', async ({
+  chat,
+  openApp,
+}) => {
+  await chat.tunde.api.request('PUT /blocks/:userId', {
+    params: { userId: chat.amara.id },
+  });
+  const page = await openApp({ member: chat.amara });
+
+  await openChat(page, 'Member unavailable');
+
+  await expect(getComposer(page)).toBeEditable();
+});

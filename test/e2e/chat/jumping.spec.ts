@@ -6,8 +6,6 @@ import { getBubble, listMessageNumbers, sendText } from './chatPage';
 import { test, type DirectChat } from './directChat';
 import { holdRequests } from './holdRequests';
 
-const SCROLL_STEP = 700;
-
 function getHighlightedMessage(page: Page) {
   return page.getByTestId('highlighted-message');
 }
@@ -37,21 +35,27 @@ async function openChatWithQuote(
   };
 }
 
-/** Scrolls until `Message lastNumber` renders, and returns what was rendered after each step. */
-async function scrollToMessage(page: Page, lastNumber: number, step: number) {
-  const snapshots: number[][] = [];
-  await page.getByTestId('message-list').hover();
-  await expect
-    .poll(
-      async () => {
-        const numbers = await listMessageNumbers(page);
-        snapshots.push(numbers);
-        await page.mouse.wheel(0, step);
-        return numbers;
-      },
-      { intervals: [50], timeout: 90_000 },
-    )
-    .toContain(lastNumber);
+/** Scrolls a screen at a time to `Message lastNumber`, and returns the numbers on each screen. */
+async function scrollToMessage(
+  page: Page,
+  lastNumber: number,
+  direction: 'up' | 'down',
+) {
+  const isDown = direction === 'down';
+  let numbers = await listMessageNumbers(page);
+  const snapshots = [numbers];
+  while (!numbers.includes(lastNumber)) {
+    const edgeNumber = isDown ? Math.max(...numbers) : Math.min(...numbers);
+    await getBubble(page, `Message ${edgeNumber}`).evaluate(
+      (bubble, alignToTop) => bubble.scrollIntoView(alignToTop),
+      isDown,
+    );
+    await expect(
+      getBubble(page, `Message ${edgeNumber + (isDown ? 1 : -1)}`),
+    ).toBeInViewport();
+    numbers = await listMessageNumbers(page);
+    snapshots.push(numbers);
+  }
   return snapshots;
 }
 
@@ -82,7 +86,7 @@ test('after a jump to message 3, the messages up to 500 follow with no gap or re
   await pressQuote();
   await expect(getHighlightedMessage(page)).toContainText('Message 3');
 
-  const snapshots = await scrollToMessage(page, 500, SCROLL_STEP);
+  const snapshots = await scrollToMessage(page, 500, 'down');
 
   snapshots.forEach(expectConsecutive);
   expect([...new Set(snapshots.flat())]).toEqual(createRange(1, 500));
@@ -96,7 +100,7 @@ test('scrolling up loads older pages with no gap or repeat', async ({
   const page = await chat.openAsAmara();
   await expect(getBubble(page, 'Message 160')).toBeInViewport();
 
-  const snapshots = await scrollToMessage(page, 1, -SCROLL_STEP);
+  const snapshots = await scrollToMessage(page, 1, 'up');
 
   snapshots.forEach(expectConsecutive);
   expect(new Set(snapshots.flat()).size).toBe(160);
