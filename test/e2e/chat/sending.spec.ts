@@ -12,6 +12,7 @@ import {
   goOnline,
   openTab,
   restartApp,
+  updateSimulation,
 } from '../support/fixtures';
 import {
   chooseMessageAction,
@@ -201,6 +202,7 @@ test("after signing out, a member's queued message is not shown, stored or sent"
   await page.getByRole('heading', { name: 'Homefolk' }).waitFor();
 
   await goOnline(page);
+  await updateSimulation(page, { locationStatus: 'located' });
   await signUpOnPage(page, server, { firstName: 'Ngozi' });
   await openTab(page, 'Chats');
 
@@ -233,6 +235,7 @@ test('after 1,000 long messages and an offline restart, the chat opens with its 
 
   await restartApp(page);
   await openChat(page, 'Tunde');
+  await getButton(page, 'Go to the newest message').click();
 
   await expect(getDeliveryMark(page, 'Still here')).toHaveAccessibleName(
     'Waiting to send',

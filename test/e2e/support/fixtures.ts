@@ -10,6 +10,9 @@ import { getPreviewUrl } from './previewBuild';
 export { expect };
 export * from './appPage';
 
+// The server starts its TypeScript video worker with this process's execArgv.
+process.execArgv.push('--import', 'tsx');
+
 interface Fixtures {
   serverOptions: TestServerOptions;
   /** The real server on an empty database that belongs to this test alone. */

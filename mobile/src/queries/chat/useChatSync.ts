@@ -1,6 +1,5 @@
 import type { ChannelDetail, Message } from '@homefolk/contract';
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { invalidateResources, useMe, useSocketEvent } from '..';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import {
@@ -15,22 +14,7 @@ import {
   updateChannel,
 } from './channelCache';
 import { cacheMessage, subscribeToMessages } from './timeline';
-
-const REFETCH_DELAY_MS = 400;
-
-/** Returns a function that refetches `queryKey` once for a burst of calls. */
-function useBatchedRefetch(queryKey: QueryKey) {
-  const queryClient = useQueryClient();
-  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timerRef.current), []);
-
-  return () => {
-    timerRef.current ??= setTimeout(() => {
-      timerRef.current = undefined;
-      void queryClient.invalidateQueries({ queryKey });
-    }, REFETCH_DELAY_MS);
-  };
-}
+import { useBatchedRefetch } from './useBatchedRefetch';
 
 /** Applies live chat events to the cached conversations, chats list and unread total. */
 export function useChatSync(): void {

@@ -10,25 +10,19 @@ import {
   useEffect,
   useImperativeHandle,
   useRef,
-  useState,
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTimelinePaging } from '../../../queries/chat/useTimelinePaging';
 import { shadows, spacing } from '../../../theme';
 import { IconButton } from '../../ui';
 import { MessageRow } from '../message/MessageRow';
 import { PagingIndicator } from './PagingIndicator';
 import { isSentMessage, type TimelineRow } from './timelineRows';
+import { useFollowNewest } from './useFollowNewest';
 import type { JumpTarget, TimelineView } from './useTimelineView';
 
-/** Within this fraction of the list's height from its end, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.25;
 /** Leaves some of the preceding messages in view above a jump's target. */
 const TARGET_POSITION = { viewOffset: -96 };
 
@@ -75,15 +69,17 @@ export function MessageList({
 }: MessageListProps) {
   const { t } = useTranslation('chat');
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const [isNearEnd, setIsNearEnd] = useState(true);
   const older = useTimelinePaging(channel.id, view.anchor, 'older');
   const newer = useTimelinePaging(channel.id, view.anchor, 'newer');
   const targetIndex = findTargetIndex(rows, view.target);
-  const isAtNewest = isNearEnd && !hasNewer;
+  const { isFollowing, listHandlers } = useFollowNewest(listRef, {
+    hasNewer,
+    hasTarget: targetIndex !== undefined,
+  });
   const { kind, peerReadSeq } = channel;
 
   function showNewest() {
-    if (!isAtNewest) {
+    if (!isFollowing) {
       onJump({ kind: 'newest' });
     }
   }
@@ -101,32 +97,6 @@ export function MessageList({
     },
     [onMessageDisplayed],
   );
-
-  function updateIsNearEnd(heightBelowOffset: number, listHeight: number) {
-    setIsNearEnd(heightBelowOffset <= listHeight * (1 + FOLLOW_THRESHOLD));
-  }
-
-  // A list that opens at its first row emits no scroll event.
-  function handleLoad() {
-    const list = listRef.current;
-    if (list && targetIndex !== undefined) {
-      updateIsNearEnd(
-        list.getChildContainerDimensions().height -
-          list.getAbsoluteLastScrollOffset(),
-        list.getWindowSize().height,
-      );
-    }
-  }
-
-  function handleScroll({
-    nativeEvent,
-  }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    updateIsNearEnd(
-      contentSize.height - contentOffset.y,
-      layoutMeasurement.height,
-    );
-  }
 
   const renderRow = useCallback(
     ({ item: row }: { item: TimelineRow }) => {
@@ -159,18 +129,12 @@ export function MessageList({
         initialScrollIndexParams={
           targetIndex === undefined ? undefined : TARGET_POSITION
         }
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
-          // During an animation the list is not at its end, so it would stop following a burst.
-          animateAutoScrollToBottom: false,
-        }}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onStartReached={hasOlder ? older.loadPage : undefined}
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? newer.loadPage : undefined}
         onViewableItemsChanged={handleViewableRows}
-        onLoad={handleLoad}
-        onScroll={handleScroll}
+        {...listHandlers}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           hasOlder ? <PagingIndicator paging={older} /> : null
@@ -180,7 +144,7 @@ export function MessageList({
         }
         contentContainerStyle={styles.content}
       />
-      {!isAtNewest && (
+      {!isFollowing && (
         <IconButton
           icon={ChevronDown}
           label={t('conversation.showNewest')}

@@ -4,15 +4,21 @@ import { useBubblePalette } from './bubblePalette';
 interface BubbleTextProps {
   body: string;
   isPollQuestion: boolean;
+  onLongPress: () => void;
 }
 
-export function BubbleText({ body, isPollQuestion }: BubbleTextProps) {
+export function BubbleText({
+  body,
+  isPollQuestion,
+  onLongPress,
+}: BubbleTextProps) {
   const palette = useBubblePalette();
   return body === '' ? null : (
     <MemberText
       hasLinks
       variant={isPollQuestion ? 'bodyStrong' : 'body'}
       color={palette.text}
+      onLinkLongPress={onLongPress}
     >
       {body}
     </MemberText>

@@ -84,7 +84,11 @@ export function SentBubble({
             onLongPress={openMenu}
           />
         )}
-        <BubbleText body={message.body} isPollQuestion={poll !== undefined} />
+        <BubbleText
+          body={message.body}
+          isPollQuestion={poll !== undefined}
+          onLongPress={openMenu}
+        />
         {poll && (
           <PollOptions
             key={message.id}

@@ -66,7 +66,11 @@ export function UnsentBubble({ entry }: { entry: UnsentMessage }) {
             onLongPress={openMenu}
           />
         )}
-        <BubbleText body={body} isPollQuestion={poll !== undefined} />
+        <BubbleText
+          body={body}
+          isPollQuestion={poll !== undefined}
+          onLongPress={openMenu}
+        />
         {poll && <BubbleNote icon={ChartColumn} text={t('poll.kind.public')} />}
         <BubbleFooter
           sentAt={entry.createdAt}

@@ -9,22 +9,38 @@ import { Text, type TextProps } from './Text';
 interface MemberTextProps extends Omit<TextProps, 'direction'> {
   children: string;
   hasLinks?: boolean;
+  /** Without it, a long-press on a link opens the link. */
+  onLinkLongPress?: () => void;
 }
 
 /** Text that a member wrote. It takes its direction from its own content. */
-export function MemberText({ children, hasLinks, ...props }: MemberTextProps) {
+export function MemberText({
+  children,
+  hasLinks,
+  onLinkLongPress,
+  ...props
+}: MemberTextProps) {
   return (
     <Text
       align="content"
       direction={getTextDirection(children) ?? undefined}
       {...props}
     >
-      {hasLinks ? <LinkedText text={children} /> : children}
+      {hasLinks ? (
+        <LinkedText text={children} onLongPress={onLinkLongPress} />
+      ) : (
+        children
+      )}
     </Text>
   );
 }
 
-function LinkedText({ text }: { text: string }) {
+interface LinkedTextProps {
+  text: string;
+  onLongPress?: () => void;
+}
+
+function LinkedText({ text, onLongPress }: LinkedTextProps) {
   const { links } = useDevice();
   const { showError } = useToast();
   const segments = useMemo(() => splitLinks(text), [text]);
@@ -36,6 +52,7 @@ function LinkedText({ text }: { text: string }) {
         role="link"
         style={styles.link}
         onPress={() => links.openUrl(url).catch(showError)}
+        onLongPress={onLongPress}
       >
         {segmentText}
       </NativeText>
