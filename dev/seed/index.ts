@@ -8,6 +8,7 @@ import { chatSeedSteps } from './chat';
 import { feedSeedSteps } from './feed';
 import { safetySeedSteps } from './safety';
 import { SeedIds } from './seedStep';
+import { verificationSeedSteps } from './verification';
 
 const SEED_STEPS = [
   ...discoverySeedSteps,
@@ -17,6 +18,7 @@ const SEED_STEPS = [
   ...chatSeedSteps,
   ...feedSeedSteps,
   ...safetySeedSteps,
+  ...verificationSeedSteps,
 ];
 
 /** Fills an empty database with a sample community. One transaction makes an interrupted run harmless. */

@@ -57,6 +57,7 @@ export function buildMe(overrides: Partial<Me> = {}): Me {
     cityId: 2643123,
     locationMode: 'manual',
     verification: 'none',
+    verifiedPhotoKeys: [],
     privateBrowsing: false,
     paused: false,
     showVerifiedOnly: false,

@@ -38,6 +38,9 @@ export const meSchema = z
     cityId: z.int().nullable(),
     locationMode: z.enum(['device', 'city_centre', 'manual']).nullable(),
     verification: z.enum(VERIFICATION_STATUSES),
+    verifiedPhotoKeys: z
+      .array(idSchema)
+      .describe('Removing the last of these photos clears the badge'),
     privateBrowsing: z.boolean(),
     paused: z.boolean(),
     showVerifiedOnly: z.boolean(),

@@ -1,4 +1,6 @@
 export type VerificationParams = {
   Verification: undefined;
+  Selfie: undefined;
   VerificationQueue: undefined;
+  VerificationReview: { requestId: string };
 };

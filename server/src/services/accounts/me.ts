@@ -20,7 +20,7 @@ export async function getMe(context: Context, userId: string): Promise<Me> {
     SELECT id, first_name, birth_date, bio, home_country, culture_tags, languages, looking_for,
       profession, arrival_year, born_here, app_locale, time_zone, current_country, city, city_id,
       location_mode, verification, private_browsing, paused, show_verified_only, request_policy,
-      role, status, premium_until, boost_until, created_at,
+      role, status, verified_photo_keys, premium_until, boost_until, created_at,
       onboarded_at IS NOT NULL AS is_onboarded,
       coalesce(premium_until > ${now}, false) AS is_premium,
       ${selectMediaList(sql`users.photo_keys`)} AS photos

@@ -1,5 +1,5 @@
 import { runInTransaction, type Context } from '../../context';
-import type { Job } from '../../db/jobQueue';
+import { enqueueJob, type Job } from '../../db/jobQueue';
 import { sql } from '../../db/sql';
 import { getObjectName, MEDIA_VARIANTS } from './mediaVariants';
 import { deleteStaleScratchDirectories } from './scratchDirectories';
@@ -43,3 +43,14 @@ export const sweepMediaJob: Job = {
   schedule: '17 * * * *',
   run: sweepMedia,
 };
+
+/** Stops serving `key` to anyone, moderators included, and queues the removal of its files. */
+export async function deleteMedia(
+  context: Context,
+  key: string,
+): Promise<void> {
+  await context.db.execute(sql`DELETE FROM media WHERE key = ${key}`);
+  await enqueueJob(context, sweepMediaJob, undefined, {
+    deduplicationKey: 'requested',
+  });
+}

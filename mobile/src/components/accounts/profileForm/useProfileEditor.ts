@@ -82,7 +82,7 @@ export function useProfileEditor() {
     const isBadgeLost =
       me.verification === 'approved' &&
       changedFields.photoKeys?.every(
-        key => !me.photos.some(photo => photo.key === key),
+        key => !me.verifiedPhotoKeys.includes(key),
       );
     return (
       !isBadgeLost ||
