@@ -1,3 +1,13 @@
-import { defineRoutes } from '../../routeDefinition';
+import { notificationListRoutes } from './notifications';
+import { pushRoutes } from './push';
+import { notificationSettingsRoutes } from './settings';
 
-export const notificationsRoutes = defineRoutes({});
+export * from './notifications';
+export * from './push';
+export * from './settings';
+
+export const notificationsRoutes = {
+  ...notificationListRoutes,
+  ...notificationSettingsRoutes,
+  ...pushRoutes,
+};

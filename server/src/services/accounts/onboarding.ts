@@ -6,6 +6,7 @@ import { sql } from '../../db/sql';
 import { applyLocation } from '../discovery/applyLocation';
 import { registerCultureTags } from '../discovery/cultureTags';
 import { attachMedia } from '../media/attachments';
+import { announceNewcomer } from '../notifications/nearbyAlerts';
 import { getMe, lockMe } from './me';
 import { validateProfileDates } from './profileDates';
 
@@ -47,6 +48,7 @@ export function completeOnboarding(
         consented_at = ${now},
         onboarded_at = ${now}
       WHERE id = ${userId}`);
+    await announceNewcomer(transaction, userId);
     return getMe(transaction, userId);
   });
 }
