@@ -8,6 +8,7 @@ import { startDevServer } from './launcher/devServer';
 import { createPanelApi } from './launcher/panelApi';
 import { servePreview } from './launcher/previewServer';
 import { startMailInbox } from './mailInbox';
+import { createLocalPushRelay } from './standIns/localPushRelay';
 
 async function runDevEnvironment(): Promise<void> {
   const devSettings = readDevSettings();
@@ -24,16 +25,18 @@ async function runDevEnvironment(): Promise<void> {
   const inbox = await startMailInbox(devSettings.SMTP_PORT);
   cleanups.add(inbox.stop);
 
+  const pushRelay = createLocalPushRelay();
   const { context, stop } = await startDevServer(
     devSettings,
     inbox,
+    pushRelay,
     previewPort,
   );
   cleanups.add(stop);
 
   const vite = await servePreview(httpServer, {
     serverUrl: context.settings.PUBLIC_URL,
-    panelApi: createPanelApi(context, inbox),
+    panelApi: createPanelApi(context, inbox, pushRelay),
   });
   cleanups.add(() => vite.close());
 

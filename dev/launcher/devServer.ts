@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { pino } from 'pino';
 import { createGateways } from '../../server/src/gateways';
+import type { PushGateway } from '../../server/src/gateways/push';
 import { systemClock } from '../../server/src/runtime/clock';
 import { startServer, type RunningServer } from '../../server/src/server';
 import { parseSettings } from '../../server/src/settings';
@@ -26,6 +27,7 @@ async function warnIfMediaIsMissing(mediaDirectory: string) {
 export async function startDevServer(
   { HOST, isReset }: DevSettings,
   inbox: MailInbox,
+  pushRelay: PushGateway,
   previewPort: number,
 ): Promise<RunningServer> {
   const previewOrigins = [HOST, 'localhost'].map(host =>
@@ -46,7 +48,7 @@ export async function startDevServer(
       level: 'warn',
       serializers: { error: pino.stdSerializers.err },
     }),
-    gateways: { ...createGateways(settings), ...createDevGateways(inbox) },
+    gateways: { ...createGateways(settings), ...createDevGateways(inbox, pushRelay) },
   });
   // With PORT=0, the port is known only now.
   if (!process.env.PUBLIC_URL) {

@@ -3,16 +3,21 @@ import type { Context } from '../../server/src/context';
 import { createSession } from '../../server/src/services/sessions/sessions';
 import type { MailInbox } from '../mailInbox';
 import type { PreviewSession } from '../preview/previewBridge';
+import type { LocalPushRelay } from '../standIns/localPushRelay';
 import { listTestLogins } from '../testLogins';
 
 const MAX_LISTED_MAILS = 20;
 
 /** The routes that the dev panel calls. */
-export function createPanelApi(context: Context, inbox: MailInbox): Express {
+export function createPanelApi(context: Context, inbox: MailInbox, pushRelay: LocalPushRelay): Express {
   const app = express();
 
   app.get('/inbox', (_request, response) => {
     response.json(inbox.mails.slice(-MAX_LISTED_MAILS).reverse());
+  });
+
+  app.delete('/pushes/:endpointId', (request, response) => {
+    response.json(pushRelay.takePush(request.params.endpointId));
   });
 
   app.get('/logins', async (_request, response) => {

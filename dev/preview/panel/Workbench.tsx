@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { InboxSection } from './InboxSection';
 import { LoginsSection } from './LoginsSection';
 import { PhoneSection } from './PhoneSection';
+import { PushSection } from './PushSection';
 import './workbench.css';
 
 const queryClient = new QueryClient();
@@ -11,6 +12,7 @@ const queryClient = new QueryClient();
 export function Workbench() {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const restartApp = () => frameRef.current?.contentWindow?.location.reload();
+  const getPushGateway = () => frameRef.current?.contentWindow?.previewDevice?.pushGateway;
 
   return (
     <QueryClientProvider client={queryClient}>
@@ -30,6 +32,7 @@ export function Workbench() {
           <div className="panel-column">
             <InboxSection />
             <PhoneSection onRestart={restartApp} />
+<PushSection getGateway={getPushGateway} onRestart={restartApp} />
           </div>
         </div>
       </div>

@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { sql } from './sql';
+import { sql, type Sql } from './sql';
 
 /** Work that runs in the background, at least once. `Payload` is stored as JSON: ids, never content. */
 export interface Job<Payload = void> {
@@ -32,5 +32,28 @@ export async function enqueueJob<Payload>(
       max_attempts => ${job.maxAttempts},
       job_key => ${deduplicationKey && `${job.name}:${deduplicationKey}`},
       job_key_mode => 'preserve_run_at'
+    )`);
+}
+
+interface EnqueueManyOptions {
+  delayMs?: number;
+  /** These jobs start only when no other job is due. */
+  isLowPriority?: boolean;
+}
+
+/** Adds one `job` for each row of `payloads`, a SELECT whose columns are the payload's fields. */
+export async function enqueueJobs<Payload>(
+  { db }: Context,
+  job: Job<Payload>,
+  payloads: Sql,
+  { delayMs = 0, isLowPriority }: EnqueueManyOptions = {},
+): Promise<void> {
+  await db.execute(sql`
+    SELECT FROM (${payloads}) AS job_payload, graphile_worker.add_job(
+      ${job.name},
+      to_json(job_payload),
+      run_at => now() + ${delayMs} * interval '1 millisecond',
+      max_attempts => ${job.maxAttempts},
+      priority => ${isLowPriority ? 1 : 0}
     )`);
 }

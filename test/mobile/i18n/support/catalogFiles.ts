@@ -3,6 +3,7 @@ import path from 'node:path';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../../../mobile/src');
 const LOCALES_DIRECTORY = path.join(SOURCE_DIRECTORY, 'i18n/locales');
+const NOTIFICATION_TEXT_DIRECTORY = path.resolve(SOURCE_DIRECTORY, '../../contract/data/notificationText');
 
 export const catalogLocales = readdirSync(LOCALES_DIRECTORY);
 
@@ -17,18 +18,18 @@ function flattenMessages(node: object, prefix: string): [string, string][] {
   );
 }
 
+function readNamespace(namespace: string, filePath: string) {
+  return flattenMessages(JSON.parse(readFileSync(filePath, 'utf8')), `${namespace}:`);
+}
+
 export function readMessages(locale: string): Messages {
   const directory = path.join(LOCALES_DIRECTORY, locale);
-  return Object.fromEntries(
-    readdirSync(directory)
+  return Object.fromEntries([
+    ...readdirSync(directory)
       .filter(fileName => fileName.endsWith('.json'))
-      .flatMap(fileName =>
-        flattenMessages(
-          JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
-          `${path.basename(fileName, '.json')}:`,
-        ),
-      ),
-  );
+      .flatMap(fileName => readNamespace(path.basename(fileName, '.json'), path.join(directory, fileName))),
+    ...readNamespace('notificationText', path.join(NOTIFICATION_TEXT_DIRECTORY, `${locale}.json`)),
+  ]);
 }
 
 export function readSourceFiles(): Record<string, string> {

@@ -1,3 +1,4 @@
+import notificationText from '@homefolk/contract/data/notificationText/en.json';
 import accounts from './accounts.json';
 import chat from './chat.json';
 import common from './common.json';
@@ -25,6 +26,7 @@ export const catalog = {
   groups,
   media,
   notifications,
+  notificationText,
   premium,
   privacy,
   safety,
