@@ -48,7 +48,10 @@ export async function startDevServer(
       level: 'warn',
       serializers: { error: pino.stdSerializers.err },
     }),
-    gateways: { ...createGateways(settings), ...createDevGateways(inbox, pushRelay) },
+    gateways: {
+      ...createGateways(settings),
+      ...createDevGateways(inbox, pushRelay),
+    },
   });
   // With PORT=0, the port is known only now.
   if (!process.env.PUBLIC_URL) {

@@ -9,7 +9,11 @@ import { listTestLogins } from '../testLogins';
 const MAX_LISTED_MAILS = 20;
 
 /** The routes that the dev panel calls. */
-export function createPanelApi(context: Context, inbox: MailInbox, pushRelay: LocalPushRelay): Express {
+export function createPanelApi(
+  context: Context,
+  inbox: MailInbox,
+  pushRelay: LocalPushRelay,
+): Express {
   const app = express();
 
   app.get('/inbox', (_request, response) => {

@@ -1,10 +1,27 @@
 /** Each type has a toggle in the settings, in this order. */
 export const NOTIFICATION_TYPES = [
-  'message', 'request', 'accepted', 'new_nearby_member', 'comment', 'like', 'meetup', 'moderation', 'account',
+  'message',
+  'request',
+  'accepted',
+  'new_nearby_member',
+  'comment',
+  'like',
+  'meetup',
+  'moderation',
+  'account',
 ] as const;
 
 export const NOTIFICATION_TARGET_TYPES = [
-  'user', 'discover', 'request', 'channel', 'group', 'post', 'comment', 'moderation_notice', 'verification', 'privacy_controls',
+  'user',
+  'discover',
+  'request',
+  'channel',
+  'group',
+  'post',
+  'comment',
+  'moderation_notice',
+  'verification',
+  'privacy_controls',
 ] as const;
 
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
@@ -54,8 +71,14 @@ export function getNotificationSentence(
   { event, actor, groupName, count }: SentenceSource,
   defaultGroupName: string,
 ) {
-  const names = { name: actor?.firstName ?? '', group: groupName || defaultGroupName };
+  const names = {
+    name: actor?.firstName ?? '',
+    group: groupName || defaultGroupName,
+  };
   return event === 'post_liked' && count > 1
-    ? { key: 'post_liked_by_several' as const, values: { ...names, count: count - 1 } }
+    ? {
+        key: 'post_liked_by_several' as const,
+        values: { ...names, count: count - 1 },
+      }
     : { key: event, values: { ...names, count } };
 }

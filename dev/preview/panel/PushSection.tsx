@@ -1,6 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { NotificationData, PushNotification } from '../../../mobile/src/device';
+import type {
+  NotificationData,
+  PushNotification,
+} from '../../../mobile/src/device';
 import { LAUNCH_TAP_STORAGE_KEY } from '../../standIns/browser/notificationCenter';
 import type { LocalPushGateway } from '../../standIns/localPushGateway';
 import { fetchPanelData } from './fetchPanelData';
@@ -22,7 +25,10 @@ async function deliverServerPush(gateway: LocalPushGateway | undefined) {
   if (!gateway || !endpointId) {
     return null;
   }
-  const push = await fetchPanelData<PushNotification | null>(`/pushes/${endpointId}`, 'DELETE');
+  const push = await fetchPanelData<PushNotification | null>(
+    `/pushes/${endpointId}`,
+    'DELETE',
+  );
   if (push) {
     gateway.emitNotification(push);
   }
@@ -47,20 +53,41 @@ export function PushSection({ getGateway, onRestart }: PushSectionProps) {
   }
 
   function sendTestPush() {
-    getGateway()?.emitNotification({ id: crypto.randomUUID(), title: 'Test notification', body: 'Tap to open its target.', data: createData() });
+    getGateway()?.emitNotification({
+      id: crypto.randomUUID(),
+      title: 'Test notification',
+      body: 'Tap to open its target.',
+      data: createData(),
+    });
   }
 
   function startFromTap() {
-    sessionStorage.setItem(LAUNCH_TAP_STORAGE_KEY, JSON.stringify(createData()));
+    sessionStorage.setItem(
+      LAUNCH_TAP_STORAGE_KEY,
+      JSON.stringify(createData()),
+    );
     onRestart();
   }
 
   return (
-    <PanelSection title="Push" hint="The server's pushes show on this phone while it is signed in and allows notifications." error={error}>
-      <SelectField label="A test notification opens" options={TARGET_TYPES} value={targetType} onChange={setTargetType} />
+    <PanelSection
+      title="Push"
+      hint="The server's pushes show on this phone while it is signed in and allows notifications."
+      error={error}
+    >
+      <SelectField
+        label="A test notification opens"
+        options={TARGET_TYPES}
+        value={targetType}
+        onChange={setTargetType}
+      />
       <div className="fields">
-        <button className="button" onClick={sendTestPush}>Send a test</button>
-        <button className="button" onClick={startFromTap}>Start from a tap</button>
+        <button className="button" onClick={sendTestPush}>
+          Send a test
+        </button>
+        <button className="button" onClick={startFromTap}>
+          Start from a tap
+        </button>
       </div>
     </PanelSection>
   );

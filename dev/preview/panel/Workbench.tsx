@@ -12,7 +12,8 @@ const queryClient = new QueryClient();
 export function Workbench() {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const restartApp = () => frameRef.current?.contentWindow?.location.reload();
-  const getPushGateway = () => frameRef.current?.contentWindow?.previewDevice?.pushGateway;
+  const getPushGateway = () =>
+    frameRef.current?.contentWindow?.previewDevice?.pushGateway;
 
   return (
     <QueryClientProvider client={queryClient}>
@@ -32,7 +33,7 @@ export function Workbench() {
           <div className="panel-column">
             <InboxSection />
             <PhoneSection onRestart={restartApp} />
-<PushSection getGateway={getPushGateway} onRestart={restartApp} />
+            <PushSection getGateway={getPushGateway} onRestart={restartApp} />
           </div>
         </div>
       </div>

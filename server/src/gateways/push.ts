@@ -22,7 +22,10 @@ export interface PushGateway {
 }
 
 /** Returns the gateway to the operator's relay, or undefined without `PUSH_RELAY_URL`. */
-export function createPushGateway({ PUSH_RELAY_URL: url, PUSH_RELAY_TOKEN: token }: Settings): PushGateway | undefined {
+export function createPushGateway({
+  PUSH_RELAY_URL: url,
+  PUSH_RELAY_TOKEN: token,
+}: Settings): PushGateway | undefined {
   if (!url) {
     return undefined;
   }

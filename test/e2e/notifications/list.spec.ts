@@ -5,17 +5,26 @@ import { MANCHESTER } from '../../support/discovery';
 import { getBubble, getChatRow } from '../chat/chatPage';
 import { getArticle, getButton } from '../feed/feedPage';
 import { expect, goOffline, openTab, test } from '../support/fixtures';
-import { getBell, getNotificationRow, openNotificationSettings } from './notificationsPage';
+import {
+  getBell,
+  getNotificationRow,
+  openNotificationSettings,
+} from './notificationsPage';
 
 const GOLD_WASH = 'rgb(254, 243, 199)';
 let amara, tunde;
 
 test.beforeEach(async ({ server }) => {
-  amara = await server.createMember({ firstName: 'Amara', location: MANCHESTER });
+  amara = await server.createMember({
+    firstName: 'Amara',
+    location: MANCHESTER,
+  });
   tunde = await server.createMember({ firstName: 'Tunde' });
 });
 
-test('acceptance check 5: accepting a request gives both a chat, and notifies the sender', async ({ openApp }) => {
+test('acceptance check 5: accepting a request gives both a chat, and notifies the sender', async ({
+  openApp,
+}) => {
   await sendRequest(amara, tunde);
   const amaraPage = await openApp({ member: amara });
   const tundePage = await openApp({ member: tunde });
@@ -26,13 +35,17 @@ test('acceptance check 5: accepting a request gives both a chat, and notifies th
 
   await expect(getBubble(tundePage, INTRODUCTION_NOTE)).toBeVisible();
   await expect(getChatRow(amaraPage, 'Tunde')).toBeVisible();
-  await expect(getBell(amaraPage)).toHaveAccessibleName('Notifications, new: 1');
+  await expect(getBell(amaraPage)).toHaveAccessibleName(
+    'Notifications, new: 1',
+  );
   await getBell(amaraPage).click();
   await getNotificationRow(amaraPage, 'Tunde accepted your request').click();
   await expect(getBubble(amaraPage, INTRODUCTION_NOTE)).toBeVisible();
 });
 
-test('acceptance check 11: a comment notification arrives live and opens its highlighted comment', async ({ openApp }) => {
+test('acceptance check 11: a comment notification arrives live and opens its highlighted comment', async ({
+  openApp,
+}) => {
   const post = await createPost(amara);
   const page = await openApp({ member: amara });
   await getBell(page).click();
@@ -41,40 +54,56 @@ test('acceptance check 11: a comment notification arrives live and opens its hig
   await createComment(tunde, post.id, { text: 'See you there' });
   await getNotificationRow(page, 'Tunde commented on your post').click();
 
-  await expect(getArticle(page, 'See you there')).toHaveCSS('background-color', GOLD_WASH);
+  await expect(getArticle(page, 'See you there')).toHaveCSS(
+    'background-color',
+    GOLD_WASH,
+  );
   await expect(getArticle(page, 'See you there')).toBeInViewport();
 });
 
-test('an Arabic name starts an English sentence on the left', async ({ server, openApp }) => {
+test('an Arabic name starts an English sentence on the left', async ({
+  server,
+  openApp,
+}) => {
   const commenter = await server.createMember({ firstName: 'محمد' });
   await createComment(commenter, (await createPost(amara)).id);
   const page = await openApp({ member: amara });
   await getBell(page).click();
 
-  const [nameOffset, verbOffset] = await page.getByText('commented on your post').evaluate(({ firstChild: textNode }) =>
-    ['محمد', 'commented'].map(word => {
-      const range = new Range();
-      const index = textNode.textContent.indexOf(word);
-      range.setStart(textNode, index);
-      range.setEnd(textNode, index + word.length);
-      return range.getBoundingClientRect().left;
-    }),
-  );
+  const [nameOffset, verbOffset] = await page
+    .getByText('commented on your post')
+    .evaluate(({ firstChild: textNode }) =>
+      ['محمد', 'commented'].map(word => {
+        const range = new Range();
+        const index = textNode.textContent.indexOf(word);
+        range.setStart(textNode, index);
+        range.setEnd(textNode, index + word.length);
+        return range.getBoundingClientRect().left;
+      }),
+    );
 
   expect(nameOffset).toBeLessThan(verbOffset);
 });
 
-test("a new-nearby alert opens the newcomer's profile", async ({ server, openApp }) => {
+test("a new-nearby alert opens the newcomer's profile", async ({
+  server,
+  openApp,
+}) => {
   await signUpMember(server, { firstName: 'Kemi', bio: 'New in town' });
   const page = await openApp({ member: amara });
   await getBell(page).click();
 
-  await getNotificationRow(page, 'Kemi from your home country joined near you').click();
+  await getNotificationRow(
+    page,
+    'Kemi from your home country joined near you',
+  ).click();
 
   await expect(page.getByText('New in town')).toBeVisible();
 });
 
-test("a deleted post's notification says that it is no longer available", async ({ openApp }) => {
+test("a deleted post's notification says that it is no longer available", async ({
+  openApp,
+}) => {
   const { id } = await createPost(amara);
   await likePost(tunde, id);
   await amara.api.request('DELETE /posts/:id', { params: { id } });
@@ -83,10 +112,14 @@ test("a deleted post's notification says that it is no longer available", async 
 
   await getNotificationRow(page, 'Tunde liked your post').click();
 
-  await expect(page.getByText('This item is no longer available')).toBeVisible();
+  await expect(
+    page.getByText('This item is no longer available'),
+  ).toBeVisible();
 });
 
-test('marking all as read clears the rows and the badge', async ({ openApp }) => {
+test('marking all as read clears the rows and the badge', async ({
+  openApp,
+}) => {
   await sendRequest(tunde, amara);
   await likePost(tunde, (await createPost(amara)).id);
   const page = await openApp({ member: amara });
@@ -108,11 +141,15 @@ test('toggles are saved', async ({ openApp }) => {
   await page.getByRole('switch', { name: 'Likes' }).click();
   await page.getByRole('switch', { name: 'Show previews' }).click();
 
-  await expect.poll(() => amara.api.request('GET /me/notification-settings')).toEqual({ types: { like: false }, showsPreviews: true });
+  await expect
+    .poll(() => amara.api.request('GET /me/notification-settings'))
+    .toEqual({ types: { like: false }, showsPreviews: true });
   await expect(page.getByRole('switch', { name: 'Likes' })).not.toBeChecked();
 });
 
-test('a toggle that cannot be saved moves back and shows an error', async ({ openApp }) => {
+test('a toggle that cannot be saved moves back and shows an error', async ({
+  openApp,
+}) => {
   const page = await openApp({ member: amara });
   await openNotificationSettings(page);
   const toggle = page.getByRole('switch', { name: 'Likes' });
@@ -121,6 +158,8 @@ test('a toggle that cannot be saved moves back and shows an error', async ({ ope
 
   await toggle.click();
 
-  await expect(page.getByRole('alert').filter({ hasText: /connection/i })).toBeVisible();
+  await expect(
+    page.getByRole('alert').filter({ hasText: /connection/i }),
+  ).toBeVisible();
   await expect(toggle).toBeChecked();
 });

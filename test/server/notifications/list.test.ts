@@ -4,11 +4,31 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createNotification } from '../../../server/src/services/notifications/createNotification';
 import { deleteExpiredNotificationsJob } from '../../../server/src/services/notifications/expiry';
-import { connectMembers, createGroup, INTRODUCTION_NOTE, sendRequest } from '../../support/connections';
+import {
+  connectMembers,
+  createGroup,
+  INTRODUCTION_NOTE,
+  sendRequest,
+} from '../../support/connections';
 import { sendMessage } from '../../support/chat';
-import { createComment, createMeetup, createPost, joinMeetup, likePost } from '../../support/feed';
-import { getUnreadCount, listAllNotifications, updateNotificationSettings } from '../../support/notifications';
-import { blockMember, penalizeMember, sendReport, SUSPENSION } from '../../support/safety';
+import {
+  createComment,
+  createMeetup,
+  createPost,
+  joinMeetup,
+  likePost,
+} from '../../support/feed';
+import {
+  getUnreadCount,
+  listAllNotifications,
+  updateNotificationSettings,
+} from '../../support/notifications';
+import {
+  blockMember,
+  penalizeMember,
+  sendReport,
+  SUSPENSION,
+} from '../../support/safety';
 import { setUpServer } from '../setUpServer';
 
 const server = await setUpServer();
@@ -25,7 +45,11 @@ function markRead(member, id) {
 }
 
 function sendNotice(member, targetId = randomUUID()) {
-  return createNotification(server.context, { event: 'moderation_notice', recipientIds: [member.id], targetId });
+  return createNotification(server.context, {
+    event: 'moderation_notice',
+    recipientIds: [member.id],
+    targetId,
+  });
 }
 
 async function sendText(sender, channelId, body) {
@@ -37,7 +61,14 @@ describe('the list', () => {
     const request = await sendRequest(tunde, amara);
 
     expect(await listAllNotifications(amara)).toMatchObject([
-      { type: 'request', targetType: 'request', targetId: request.id, actor: { firstName: 'Tunde' }, excerpt: INTRODUCTION_NOTE, read: false },
+      {
+        type: 'request',
+        targetType: 'request',
+        targetId: request.id,
+        actor: { firstName: 'Tunde' },
+        excerpt: INTRODUCTION_NOTE,
+        read: false,
+      },
     ]);
   });
 
@@ -46,7 +77,13 @@ describe('the list', () => {
     const comment = await createComment(tunde, post.id, { text: 'Well\ndone' });
 
     expect(await listAllNotifications(amara)).toMatchObject([
-      { type: 'comment', targetType: 'comment', targetId: comment.id, parentId: post.id, excerpt: 'Well done' },
+      {
+        type: 'comment',
+        targetType: 'comment',
+        targetId: comment.id,
+        parentId: post.id,
+        excerpt: 'Well done',
+      },
     ]);
   });
 
@@ -55,13 +92,17 @@ describe('the list', () => {
 
     await tunde.api.request('DELETE /comments/:id', { params: { id } });
 
-    expect(await listAllNotifications(amara)).toMatchObject([{ excerpt: null }]);
+    expect(await listAllNotifications(amara)).toMatchObject([
+      { excerpt: null },
+    ]);
   });
 
   test('a meetup is named by its title', async () => {
     await joinMeetup(tunde, (await createMeetup(amara)).id);
 
-    expect(await listAllNotifications(amara)).toMatchObject([{ type: 'meetup', excerpt: 'Sunday picnic' }]);
+    expect(await listAllNotifications(amara)).toMatchObject([
+      { type: 'meetup', excerpt: 'Sunday picnic' },
+    ]);
   });
 
   test('a new notification reaches an open socket', async () => {
@@ -69,7 +110,9 @@ describe('the list', () => {
 
     await sendNotice(amara);
 
-    expect(await socket.waitForEvent('data:changed')).toEqual({ resources: ['notifications'] });
+    expect(await socket.waitForEvent('data:changed')).toEqual({
+      resources: ['notifications'],
+    });
   });
 
   test('paging returns stored and message items once each, newest first', async () => {
@@ -92,7 +135,9 @@ describe('likes', () => {
       await likePost(member, post.id);
     }
 
-    expect(await listAllNotifications(amara)).toMatchObject([{ type: 'like', actor: { firstName: 'Ngozi' }, count: 2 }]);
+    expect(await listAllNotifications(amara)).toMatchObject([
+      { type: 'like', actor: { firstName: 'Ngozi' }, count: 2 },
+    ]);
   });
 
   test('blocking the latest liker leaves the earlier ones', async () => {
@@ -102,31 +147,44 @@ describe('likes', () => {
 
     await blockMember(amara, ngozi);
 
-    expect(await listAllNotifications(amara)).toMatchObject([{ actor: { firstName: 'Tunde' }, count: 1 }]);
+    expect(await listAllNotifications(amara)).toMatchObject([
+      { actor: { firstName: 'Tunde' }, count: 1 },
+    ]);
   });
 
   test('a popular post counts all of its likes', async () => {
     const post = await createPost(amara);
 
-    await Promise.all(Array.from({ length: 12 }, async () => likePost(await server.createMember(), post.id)));
+    await Promise.all(
+      Array.from({ length: 12 }, async () =>
+        likePost(await server.createMember(), post.id),
+      ),
+    );
 
     expect(await listAllNotifications(amara)).toMatchObject([{ count: 12 }]);
   });
 
   test('after any likes and unlikes, the item counts the current likers', async () => {
     const likers = [tunde, ngozi, await server.createMember()];
-    const actions = fc.array(fc.tuple(fc.nat(2), fc.boolean()), { maxLength: 8 });
+    const actions = fc.array(fc.tuple(fc.nat(2), fc.boolean()), {
+      maxLength: 8,
+    });
 
     await fc.assert(
       fc.asyncProperty(actions, async steps => {
         const params = { id: (await createPost(amara)).id };
         for (const [index, isLiked] of steps) {
-          await likers[index].api.request(`${isLiked ? 'PUT' : 'DELETE'} /posts/:id/like`, { params });
+          await likers[index].api.request(
+            `${isLiked ? 'PUT' : 'DELETE'} /posts/:id/like`,
+            { params },
+          );
         }
 
         const likerCount = [...new Map(steps).values()].filter(Boolean).length;
         const items = await listAllNotifications(amara);
-        const counts = items.filter(item => item.targetId === params.id).map(item => item.count);
+        const counts = items
+          .filter(item => item.targetId === params.id)
+          .map(item => item.count);
         expect(counts).toEqual(likerCount > 0 ? [likerCount] : []);
       }),
       { numRuns: 10 },
@@ -145,12 +203,21 @@ describe('messages', () => {
     await sendText(tunde, channelId, 'Coffee?');
 
     expect(await listAllNotifications(amara)).toMatchObject([
-      { type: 'message', targetType: 'channel', targetId: channelId, count: 2, excerpt: 'Coffee?' },
+      {
+        type: 'message',
+        targetType: 'channel',
+        targetId: channelId,
+        count: 2,
+        excerpt: 'Coffee?',
+      },
     ]);
   });
 
   test('reading the conversation removes the item', async () => {
-    await amara.api.request('PUT /channels/:id/read', { params: { id: channelId }, body: { seq: 1 } });
+    await amara.api.request('PUT /channels/:id/read', {
+      params: { id: channelId },
+      body: { seq: 1 },
+    });
 
     expect(await listAllNotifications(amara)).toEqual([]);
   });
@@ -178,7 +245,11 @@ describe('messages', () => {
 
     await blockMember(amara, ngozi);
 
-    expect((await listAllNotifications(amara))[0]).toMatchObject({ groupName: group.name, excerpt: 'Picnic on Saturday', count: 1 });
+    expect((await listAllNotifications(amara))[0]).toMatchObject({
+      groupName: group.name,
+      excerpt: 'Picnic on Saturday',
+      count: 1,
+    });
   });
 });
 
@@ -188,15 +259,18 @@ describe('visibility', () => {
     ['they block the member', () => blockMember(tunde, amara)],
     ['the member reports them', () => sendReport(amara, 'user', tunde)],
     ['they are suspended', () => penalizeMember(server, tunde, SUSPENSION)],
-  ])('nothing from an actor is listed or counted after %s', async (_, hideActor) => {
-    await createComment(tunde, (await createPost(amara)).id);
-    await connectMembers(tunde, amara);
+  ])(
+    'nothing from an actor is listed or counted after %s',
+    async (_, hideActor) => {
+      await createComment(tunde, (await createPost(amara)).id);
+      await connectMembers(tunde, amara);
 
-    await hideActor();
+      await hideActor();
 
-    expect(await listAllNotifications(amara)).toEqual([]);
-    expect(await getUnreadCount(amara)).toBe(0);
-  });
+      expect(await listAllNotifications(amara)).toEqual([]);
+      expect(await getUnreadCount(amara)).toBe(0);
+    },
+  );
 });
 
 describe('read state', () => {
@@ -207,7 +281,10 @@ describe('read state', () => {
 
     await markRead(amara, newest.id);
 
-    expect(await listAllNotifications(amara)).toMatchObject([{ read: true }, { read: false }]);
+    expect(await listAllNotifications(amara)).toMatchObject([
+      { read: true },
+      { read: false },
+    ]);
   });
 
   test('marking all as read clears the badge', async () => {
@@ -223,7 +300,9 @@ describe('read state', () => {
     await sendNotice(amara);
     const [{ id }] = await listAllNotifications(amara);
 
-    await expect(markRead(tunde, id)).rejects.toMatchObject({ code: 'not_found' });
+    await expect(markRead(tunde, id)).rejects.toMatchObject({
+      code: 'not_found',
+    });
   });
 
   test('a repeated event makes its one notification unread again', async () => {
@@ -247,16 +326,23 @@ describe('settings', () => {
   });
 
   test('a change keeps the other settings', async () => {
-    await updateNotificationSettings(amara, { types: { like: false }, showsPreviews: true });
+    await updateNotificationSettings(amara, {
+      types: { like: false },
+      showsPreviews: true,
+    });
 
-    expect(await updateNotificationSettings(amara, { types: { meetup: false } })).toEqual({
+    expect(
+      await updateNotificationSettings(amara, { types: { meetup: false } }),
+    ).toEqual({
       types: { like: false, meetup: false },
       showsPreviews: true,
     });
   });
 
   test('an unknown type is refused', async () => {
-    await expect(updateNotificationSettings(amara, { types: { weather: false } })).rejects.toMatchObject({ code: 'invalid_input' });
+    await expect(
+      updateNotificationSettings(amara, { types: { weather: false } }),
+    ).rejects.toMatchObject({ code: 'invalid_input' });
   });
 });
 
@@ -269,5 +355,7 @@ test('a notification expires after 30 days', async () => {
 
   await deleteExpiredNotificationsJob.run(server.context);
 
-  expect(await listAllNotifications(amara)).toMatchObject([{ targetId: recentId }]);
+  expect(await listAllNotifications(amara)).toMatchObject([
+    { targetId: recentId },
+  ]);
 });

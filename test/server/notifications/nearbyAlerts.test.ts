@@ -1,10 +1,16 @@
 import { DAY_MS } from '@homefolk/contract/rules/time';
 import { beforeEach, expect, test } from 'vitest';
 import { sql } from '../../../server/src/db/sql';
-import { NEARBY_BATCH_SIZE, sendNearbyAlertsJob } from '../../../server/src/services/notifications/nearbyAlerts';
+import {
+  NEARBY_BATCH_SIZE,
+  sendNearbyAlertsJob,
+} from '../../../server/src/services/notifications/nearbyAlerts';
 import { signUpMember } from '../../support/accounts';
 import { BERLIN, MANCHESTER } from '../../support/discovery';
-import { getUnreadCount, listAllNotifications } from '../../support/notifications';
+import {
+  getUnreadCount,
+  listAllNotifications,
+} from '../../support/notifications';
 import { setUpServer } from '../setUpServer';
 
 const server = await setUpServer();
@@ -21,13 +27,20 @@ function sendAlerts(newcomer) {
 }
 
 async function addNewcomer(fields = {}) {
-  const newcomer = await server.createMember({ location: MANCHESTER, ...fields });
+  const newcomer = await server.createMember({
+    location: MANCHESTER,
+    ...fields,
+  });
   await sendAlerts(newcomer);
   return newcomer;
 }
 
 async function addNewcomersAtOnce(count) {
-  const newcomers = await Promise.all(Array.from({ length: count }, () => server.createMember({ location: MANCHESTER })));
+  const newcomers = await Promise.all(
+    Array.from({ length: count }, () =>
+      server.createMember({ location: MANCHESTER }),
+    ),
+  );
   await Promise.all(newcomers.map(sendAlerts));
 }
 
@@ -35,7 +48,9 @@ test('onboarding alerts a nearby member from the same home country', async () =>
   const newcomer = await signUpMember(server);
   await server.waitForJobs();
 
-  expect(await listAllNotifications(resident)).toMatchObject([{ type: 'new_nearby_member', targetType: 'user', targetId: newcomer.id }]);
+  expect(await listAllNotifications(resident)).toMatchObject([
+    { type: 'new_nearby_member', targetType: 'user', targetId: newcomer.id },
+  ]);
 });
 
 test('a newcomer who declines the announcement alerts nobody', async () => {
@@ -58,7 +73,9 @@ test.each([
 test('an alert disappears when the newcomer hides', async () => {
   const newcomer = await addNewcomer();
 
-  await db.execute(sql`UPDATE users SET paused = true WHERE id = ${newcomer.id}`);
+  await db.execute(
+    sql`UPDATE users SET paused = true WHERE id = ${newcomer.id}`,
+  );
 
   expect(await listAllNotifications(resident)).toEqual([]);
 });
@@ -67,7 +84,12 @@ test('eight concurrent newcomers make three alerts and one summary', async () =>
   await addNewcomersAtOnce(8);
 
   const items = await listAllNotifications(resident);
-  expect(items.map(item => item.targetType).sort()).toEqual(['discover', 'user', 'user', 'user']);
+  expect(items.map(item => item.targetType).sort()).toEqual([
+    'discover',
+    'user',
+    'user',
+    'user',
+  ]);
 });
 
 test('a summary that was read stays read for the rest of the day', async () => {
@@ -106,5 +128,7 @@ test('recipients beyond the first batch are alerted', async () => {
   await addNewcomer();
   await server.waitForJobs();
 
-  expect(await db.queryOne(sql`SELECT count(*) FROM notifications`)).toEqual({ count: NEARBY_BATCH_SIZE + 1 });
+  expect(await db.queryOne(sql`SELECT count(*) FROM notifications`)).toEqual({
+    count: NEARBY_BATCH_SIZE + 1,
+  });
 });

@@ -5,9 +5,18 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { sql } from '../../../server/src/db/sql';
 import { setChannelMuted } from '../../../server/src/services/chat/readState';
 import { sendMessage } from '../../support/chat';
-import { connectMembers, createGroup, sendRequest } from '../../support/connections';
+import {
+  connectMembers,
+  createGroup,
+  sendRequest,
+} from '../../support/connections';
 import { createComment, createPost, likePost } from '../../support/feed';
-import { drainJobs, listAllNotifications, registerDevice, updateNotificationSettings } from '../../support/notifications';
+import {
+  drainJobs,
+  listAllNotifications,
+  registerDevice,
+  updateNotificationSettings,
+} from '../../support/notifications';
 import { blockMember } from '../../support/safety';
 import { setUpServer } from '../setUpServer';
 import { setUpPushRelay } from './pushRelay';
@@ -54,7 +63,13 @@ describe('content', () => {
           title: 'Homefolk',
           body: `${TUNDE} commented on your post`,
           badgeCount: 1,
-          data: { notificationId: id, recipientId: amara.id, targetType: 'comment', targetId: comment.id, parentId: post.id },
+          data: {
+            notificationId: id,
+            recipientId: amara.id,
+            targetType: 'comment',
+            targetId: comment.id,
+            parentId: post.id,
+          },
         },
       },
     ]);
@@ -65,7 +80,9 @@ describe('content', () => {
 
     await sendRequest(tunde, amara);
 
-    expect(await collectPushes()).toMatchObject([{ notification: { body: `وصلتك رسالة تعارف من ${TUNDE}` } }]);
+    expect(await collectPushes()).toMatchObject([
+      { notification: { body: `وصلتك رسالة تعارف من ${TUNDE}` } },
+    ]);
   });
 
   test('a burst of likes makes one push', async () => {
@@ -74,7 +91,9 @@ describe('content', () => {
     await likePost(await server.createMember(), post.id);
     await likePost(tunde, post.id);
 
-    expect(await collectPushes()).toMatchObject([{ notification: { body: `${TUNDE} and 2 others liked your post` } }]);
+    expect(await collectPushes()).toMatchObject([
+      { notification: { body: `${TUNDE} and 2 others liked your post` } },
+    ]);
   });
 
   test('a type that is off is not pushed', async () => {
@@ -99,7 +118,9 @@ describe('messages', () => {
     await sendMessage(socket, channelId, 'My address is 4 Mill Lane');
 
     const pushes = await collectPushes();
-    expect(pushes).toMatchObject([{ notification: { id: channelId, body: `${TUNDE} sent you 1 message` } }]);
+    expect(pushes).toMatchObject([
+      { notification: { id: channelId, body: `${TUNDE} sent you 1 message` } },
+    ]);
     expect(JSON.stringify(pushes)).not.toContain('Mill Lane');
   });
 
@@ -108,7 +129,9 @@ describe('messages', () => {
 
     await sendMessage(socket, channelId, 'Coffee?');
 
-    expect(await collectPushes()).toMatchObject([{ notification: { body: 'Coffee?' } }]);
+    expect(await collectPushes()).toMatchObject([
+      { notification: { body: 'Coffee?' } },
+    ]);
   });
 
   test('a later message is pushed with the new count', async () => {
@@ -117,7 +140,9 @@ describe('messages', () => {
 
     await sendMessage(socket, channelId, 'Or tea?');
 
-    expect(await collectPushes()).toMatchObject([{ notification: { id: channelId, body: `${TUNDE} sent you 2 messages` } }]);
+    expect(await collectPushes()).toMatchObject([
+      { notification: { id: channelId, body: `${TUNDE} sent you 2 messages` } },
+    ]);
   });
 
   test('a reply does not push an earlier message again', async () => {
@@ -131,8 +156,14 @@ describe('messages', () => {
   });
 
   test.each([
-    ['the conversation is muted', () => setChannelMuted(server.context, amara.id, channelId, true)],
-    ['messages are off', () => updateNotificationSettings(amara, { types: { message: false } })],
+    [
+      'the conversation is muted',
+      () => setChannelMuted(server.context, amara.id, channelId, true),
+    ],
+    [
+      'messages are off',
+      () => updateNotificationSettings(amara, { types: { message: false } }),
+    ],
   ])('there is no push while %s', async (_, turnOffPushes) => {
     await turnOffPushes();
 
@@ -153,7 +184,9 @@ describe('messages', () => {
 
 describe('device tokens', () => {
   test('each signed-in phone gets the push', async () => {
-    const secondToken = await registerDevice(await server.signInMember(amara.id));
+    const secondToken = await registerDevice(
+      await server.signInMember(amara.id),
+    );
 
     await sendRequest(tunde, amara);
 
@@ -191,17 +224,23 @@ describe('device tokens', () => {
     await sendRequest(tunde, amara);
     await sendRequest(tunde, ngozi);
 
-    expect(await collectPushes()).toMatchObject([{ notification: { data: { recipientId: ngozi.id } } }]);
+    expect(await collectPushes()).toMatchObject([
+      { notification: { data: { recipientId: ngozi.id } } },
+    ]);
   });
 
   test('an oversized token is refused', async () => {
-    await expect(registerDevice(amara, randomUUID().repeat(100))).rejects.toMatchObject({ code: 'invalid_input' });
+    await expect(
+      registerDevice(amara, randomUUID().repeat(100)),
+    ).rejects.toMatchObject({ code: 'invalid_input' });
   });
 });
 
 describe('delivery', () => {
   function setStatus(status) {
-    return server.context.db.execute(sql`UPDATE users SET status = ${status} WHERE id = ${amara.id}`);
+    return server.context.db.execute(
+      sql`UPDATE users SET status = ${status} WHERE id = ${amara.id}`,
+    );
   }
 
   test('a push that the relay fails is retried', async () => {
@@ -227,14 +266,22 @@ describe('delivery', () => {
     ['is banned', () => setStatus('banned')],
     ['is deleted', () => setStatus('deleted')],
     ['blocks the sender', () => blockMember(amara, tunde)],
-    ['reads the notification', () => amara.api.request('PUT /notifications/read')],
+    [
+      'reads the notification',
+      () => amara.api.request('PUT /notifications/read'),
+    ],
   ])('a retry sends nothing once the recipient %s', async (_, applyChange) => {
     await sendRequest(tunde, amara);
     const [{ notification }] = await collectPushes();
-    const { sessionId } = await server.context.db.queryOne(sql`SELECT session_id FROM device_tokens WHERE token = ${token}`);
+    const { sessionId } = await server.context.db.queryOne(
+      sql`SELECT session_id FROM device_tokens WHERE token = ${token}`,
+    );
 
     await applyChange();
-    await sendPushJob.run(server.context, { sessionId, notificationId: notification.id });
+    await sendPushJob.run(server.context, {
+      sessionId,
+      notificationId: notification.id,
+    });
 
     expect(await collectPushes()).toEqual([]);
   });

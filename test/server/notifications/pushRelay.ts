@@ -9,11 +9,18 @@ export async function setUpPushRelay() {
   const nextStatuses = [];
   const httpServer = createServer(
     express().post('/', express.json(), (request, response) => {
-      requests.push({ ...request.body, authorization: request.get('Authorization') });
+      requests.push({
+        ...request.body,
+        authorization: request.get('Authorization'),
+      });
       response.sendStatus(nextStatuses.shift() ?? 202);
     }),
   );
-  const port = await listenOnPort(httpServer, { host: '127.0.0.1', port: 0, settingName: 'PORT' });
+  const port = await listenOnPort(httpServer, {
+    host: '127.0.0.1',
+    port: 0,
+    settingName: 'PORT',
+  });
   afterAll(() => void httpServer.close());
   return { url: `http://127.0.0.1:${port}`, requests, nextStatuses };
 }

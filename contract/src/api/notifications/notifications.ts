@@ -1,9 +1,19 @@
 import { z } from 'zod';
 import { defineRoutes } from '../../routeDefinition';
 import {
-  MAX_UNREAD_NOTIFICATION_COUNT, NOTIFICATION_EVENTS, NOTIFICATION_TARGET_TYPES, NOTIFICATION_TYPES, type NotificationEvent,
+  MAX_UNREAD_NOTIFICATION_COUNT,
+  NOTIFICATION_EVENTS,
+  NOTIFICATION_TARGET_TYPES,
+  NOTIFICATION_TYPES,
+  type NotificationEvent,
 } from '../../rules/notifications';
-import { createPageSchema, idParamsSchema, idSchema, pageQuerySchema, timestampSchema } from '../../schemas/common';
+import {
+  createPageSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from '../../schemas/common';
 import { memberSummarySchema } from '../../schemas/memberSummary';
 
 export const notificationSchema = z
@@ -14,10 +24,21 @@ export const notificationSchema = z
     targetType: z.enum(NOTIFICATION_TARGET_TYPES),
     targetId: idSchema,
     parentId: idSchema.nullable().describe("A comment's post"),
-    actor: memberSummarySchema.nullable().describe('The member who caused it, or the latest of several'),
-    count: z.int().describe('The number of likes or unread messages that it groups, otherwise 1'),
+    actor: memberSummarySchema
+      .nullable()
+      .describe('The member who caused it, or the latest of several'),
+    count: z
+      .int()
+      .describe(
+        'The number of likes or unread messages that it groups, otherwise 1',
+      ),
     groupName: z.string().nullable().describe("Set for a group's messages"),
-    excerpt: z.string().nullable().describe("The start of the target's text, title or name, while the caller may see it"),
+    excerpt: z
+      .string()
+      .nullable()
+      .describe(
+        "The start of the target's text, title or name, while the caller may see it",
+      ),
     read: z.boolean(),
     createdAt: timestampSchema,
   })
@@ -38,7 +59,8 @@ export const notificationListRoutes = defineRoutes({
     response: z.object({ unreadCount: z.int() }),
   },
   'PUT /notifications/read': {
-    summary: 'Mark all notifications as read. Messages stay unread in their chats',
+    summary:
+      'Mark all notifications as read. Messages stay unread in their chats',
     access: 'member',
   },
   'PUT /notifications/:id/read': {

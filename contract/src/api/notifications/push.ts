@@ -5,7 +5,9 @@ import { createTokenSchema } from '../../schemas/common';
 const deviceTokenSchema = z.object({
   token: createTokenSchema(2048),
   platform: z.enum(['ios', 'android']),
-  endpointId: createTokenSchema(2048).describe("The push vendor's address for the phone"),
+  endpointId: createTokenSchema(2048).describe(
+    "The push vendor's address for the phone",
+  ),
 });
 
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;

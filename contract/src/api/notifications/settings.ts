@@ -6,7 +6,9 @@ const notificationSettingsSchema = z.object({
   types: z
     .partialRecord(z.enum(NOTIFICATION_TYPES), z.boolean())
     .describe('A type is on unless it is false here'),
-  showsPreviews: z.boolean().describe('Whether a push may quote a message or other text'),
+  showsPreviews: z
+    .boolean()
+    .describe('Whether a push may quote a message or other text'),
 });
 
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;

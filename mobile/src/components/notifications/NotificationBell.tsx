@@ -13,7 +13,11 @@ export function NotificationBell() {
     <IconButton
       variant="raised"
       icon={Bell}
-      label={unreadCount > 0 ? t('tabWithBadge', { label, value: unreadCount }) : label}
+      label={
+        unreadCount > 0
+          ? t('tabWithBadge', { label, value: unreadCount })
+          : label
+      }
       badgeCount={unreadCount}
       onPress={() => navigation.navigate('Notifications')}
     />

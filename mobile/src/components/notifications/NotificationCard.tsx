@@ -9,33 +9,52 @@ import { Card, MemberText, Text } from '../ui';
 import { NotificationPicture } from './NotificationPicture';
 import { useOpenNotification } from './useOpenNotification';
 
-export const NotificationCard = memo(({ notification }: { notification: NotificationItem }) => {
-  const { t } = useTranslation(['notificationText', 'notifications']);
-  const { colors } = useTheme();
-  const { formatRelativeTime } = useFormatters();
-  const openNotification = useOpenNotification();
-  const { key, values } = getNotificationSentence(notification, t('unnamedGroup'));
-  const { read, excerpt, createdAt } = notification;
+export const NotificationCard = memo(
+  ({ notification }: { notification: NotificationItem }) => {
+    const { t } = useTranslation(['notificationText', 'notifications']);
+    const { colors } = useTheme();
+    const { formatRelativeTime } = useFormatters();
+    const openNotification = useOpenNotification();
+    const { key, values } = getNotificationSentence(
+      notification,
+      t('unnamedGroup'),
+    );
+    const { read, excerpt, createdAt } = notification;
 
-  return (
-    <Card style={styles.card} onPress={() => openNotification(notification)}>
-      <NotificationPicture notification={notification} />
-      <View style={styles.lines}>
-        <Text variant={read ? 'body' : 'bodyStrong'}>{t(`events.${key}`, values)}</Text>
-        {excerpt !== null && (
-          <MemberText variant="secondary" align="start" numberOfLines={1}>{excerpt}</MemberText>
+    return (
+      <Card style={styles.card} onPress={() => openNotification(notification)}>
+        <NotificationPicture notification={notification} />
+        <View style={styles.lines}>
+          <Text variant={read ? 'body' : 'bodyStrong'}>
+            {t(`events.${key}`, values)}
+          </Text>
+          {excerpt !== null && (
+            <MemberText variant="secondary" align="start" numberOfLines={1}>
+              {excerpt}
+            </MemberText>
+          )}
+          <Text variant="secondary" color={read ? 'inkSoft' : 'brand'}>
+            {formatRelativeTime(createdAt)}
+          </Text>
+        </View>
+        {!read && (
+          <View
+            role="img"
+            aria-label={t('notifications:unread')}
+            style={[styles.unreadMark, { backgroundColor: colors.brand }]}
+          />
         )}
-        <Text variant="secondary" color={read ? 'inkSoft' : 'brand'}>{formatRelativeTime(createdAt)}</Text>
-      </View>
-      {!read && (
-        <View role="img" aria-label={t('notifications:unread')} style={[styles.unreadMark, { backgroundColor: colors.brand }]} />
-      )}
-    </Card>
-  );
-});
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
   lines: { flex: 1, gap: spacing.xxs, paddingStart: spacing.xs },
   unreadMark: { width: 10, height: 10, borderRadius: radii.pill },
 });

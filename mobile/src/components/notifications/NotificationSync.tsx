@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 import { useDevice } from '../../device';
-import { useMessageNotificationSync, useUnreadNotificationCount } from '../../queries/notifications/notifications';
+import {
+  useMessageNotificationSync,
+  useUnreadNotificationCount,
+} from '../../queries/notifications/notifications';
 import { usePushRegistration } from '../../queries/notifications/usePushRegistration';
 import { useIncomingPushes } from './useIncomingPushes';
 import { usePermissionOffer } from './usePermissionOffer';

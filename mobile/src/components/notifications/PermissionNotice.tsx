@@ -10,19 +10,32 @@ export function PermissionNotice() {
   const { t } = useTranslation(['notifications', 'common']);
   const { links } = useDevice();
   const { showError } = useToast();
-  const { mutate: requestPermission, data: result } = useRequestNotificationPermission();
+  const { mutate: requestPermission, data: result } =
+    useRequestNotificationPermission();
   const isDenied = result === 'denied';
 
   return (
     <Card>
       <Row gap="md">
         <IconTile icon={BellOff} tone="gold" />
-        <Text aria-live="polite" style={styles.message}>{t(isDenied ? 'permission.denied' : 'permission.off')}</Text>
+        <Text aria-live="polite" style={styles.message}>
+          {t(isDenied ? 'permission.denied' : 'permission.off')}
+        </Text>
       </Row>
       {isDenied ? (
-        <Button variant="tonal" size="small" label={t('common:openSettings')} onPress={() => links.openSettings().catch(showError)} />
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('common:openSettings')}
+          onPress={() => links.openSettings().catch(showError)}
+        />
       ) : (
-        <Button variant="tonal" size="small" label={t('permission.turnOn')} onPress={() => requestPermission(undefined, { onError: showError })} />
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('permission.turnOn')}
+          onPress={() => requestPermission(undefined, { onError: showError })}
+        />
       )}
     </Card>
   );

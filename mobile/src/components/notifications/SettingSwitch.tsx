@@ -13,15 +13,24 @@ interface SettingSwitchProps {
 }
 
 /** Moves at once, and moves back with an error message if the save fails. */
-export function SettingSwitch({ isOn, toChanges, ...content }: SettingSwitchProps) {
+export function SettingSwitch({
+  isOn,
+  toChanges,
+  ...content
+}: SettingSwitchProps) {
   const { showError } = useToast();
   const { mutate: updateSettings } = useUpdateNotificationSettings(showError);
   const [pendingValue, setPendingValue] = useState<boolean>();
 
   function saveValue(value: boolean) {
     setPendingValue(value);
-    updateSettings({ body: toChanges(value) }, { onSettled: () => setPendingValue(undefined) });
+    updateSettings(
+      { body: toChanges(value) },
+      { onSettled: () => setPendingValue(undefined) },
+    );
   }
 
-  return <SwitchRow {...content} isOn={pendingValue ?? isOn} onChange={saveValue} />;
+  return (
+    <SwitchRow {...content} isOn={pendingValue ?? isOn} onChange={saveValue} />
+  );
 }

@@ -3,7 +3,11 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice, type NotificationData, type PushNotification } from '../../device';
+import {
+  useDevice,
+  type NotificationData,
+  type PushNotification,
+} from '../../device';
 import { useAppNavigation } from '../../navigation';
 import { useMe } from '../../queries';
 import { useOpenNotification } from './useOpenNotification';
@@ -25,12 +29,19 @@ export function useIncomingPushes(): void {
   function isForOpenConversation({ targetType, targetId }: NotificationData) {
     const route = navigationContainer?.getCurrentRoute();
     const params: { channelId?: string } = { ...route?.params };
-    return focusManager.isFocused() && targetType === 'channel' && route?.name === 'Conversation' && params.channelId === targetId;
+    return (
+      focusManager.isFocused() &&
+      targetType === 'channel' &&
+      route?.name === 'Conversation' &&
+      params.channelId === targetId
+    );
   }
 
   const handlePush = useEffectEvent((push: PushNotification) => {
     if (!isForAnotherMember(push.data) && !isForOpenConversation(push.data)) {
-      notifications.displayNotification(push, t('notifications')).catch(crashReporter.recordError);
+      notifications
+        .displayNotification(push, t('notifications'))
+        .catch(crashReporter.recordError);
     }
   });
 
@@ -39,7 +50,9 @@ export function useIncomingPushes(): void {
       return;
     }
     const { notificationId: id, targetId, parentId = null } = data;
-    const targetType = NOTIFICATION_TARGET_TYPES.find(type => type === data.targetType);
+    const targetType = NOTIFICATION_TARGET_TYPES.find(
+      type => type === data.targetType,
+    );
     if (targetType && targetId) {
       openNotification({ id, targetType, targetId, parentId });
     } else {
@@ -48,6 +61,12 @@ export function useIncomingPushes(): void {
     }
   });
 
-  useEffect(() => pushGateway?.onNotification(push => handlePush(push)), [pushGateway]);
-  useEffect(() => notifications.onTap(data => handleTap(data)), [notifications]);
+  useEffect(
+    () => pushGateway?.onNotification(push => handlePush(push)),
+    [pushGateway],
+  );
+  useEffect(
+    () => notifications.onTap(data => handleTap(data)),
+    [notifications],
+  );
 }

@@ -2,7 +2,10 @@ import { useAppNavigation } from '../../navigation';
 import { useMarkNotificationRead } from '../../queries/notifications/notifications';
 import { isApiError } from '../../services/apiError';
 import { useSheets, useToast } from '../ui';
-import { openNotificationTarget, type NotificationTarget } from './openNotificationTarget';
+import {
+  openNotificationTarget,
+  type NotificationTarget,
+} from './openNotificationTarget';
 
 /** Returns the function that opens a notification's target and marks the notification as read. */
 export function useOpenNotification() {
@@ -20,7 +23,10 @@ export function useOpenNotification() {
         {
           onError(error) {
             // Every other target has its own screen, which says that it is no longer available.
-            if (notification.targetType === 'request' && isApiError(error, 'not_found')) {
+            if (
+              notification.targetType === 'request' &&
+              isApiError(error, 'not_found')
+            ) {
               showError(error);
             }
           },

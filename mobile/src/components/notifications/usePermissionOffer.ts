@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device';
 import { useSocketEvent } from '../../queries';
 import { useUnreadNotificationCount } from '../../queries/notifications/notifications';
-import { useHasNotificationPermission, useRequestNotificationPermission } from '../../queries/notifications/permission';
+import {
+  useHasNotificationPermission,
+  useRequestNotificationPermission,
+} from '../../queries/notifications/permission';
 import { useDraft } from '../../state/useDraft';
 import { useSheets } from '../ui';
 
@@ -31,8 +34,15 @@ export function usePermissionOffer(): void {
   const hasPermission = useHasNotificationPermission();
   const { mutate: requestPermission } = useRequestNotificationPermission();
   const hasActivity = useHasActivity();
-  const [hasOffered, setHasOffered] = useDraft('hasOfferedNotifications', false);
-  const isDue = pushGateway !== undefined && hasPermission === false && hasActivity && !hasOffered;
+  const [hasOffered, setHasOffered] = useDraft(
+    'hasOfferedNotifications',
+    false,
+  );
+  const isDue =
+    pushGateway !== undefined &&
+    hasPermission === false &&
+    hasActivity &&
+    !hasOffered;
 
   const handleNavigation = useEffectEvent(async () => {
     if (!isDue || navigationContainer?.getCurrentRoute()?.name !== 'TabRoot') {
@@ -50,5 +60,8 @@ export function usePermissionOffer(): void {
     }
   });
 
-  useEffect(() => navigationContainer?.addListener('state', () => handleNavigation()), [navigationContainer]);
+  useEffect(
+    () => navigationContainer?.addListener('state', () => handleNavigation()),
+    [navigationContainer],
+  );
 }

@@ -1,6 +1,13 @@
 import type { Message, NotificationItem } from '@homefolk/contract';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { getRouteQueryKey, useMe, usePagedRouteQuery, useRouteMutation, useRouteQuery, useSocketEvent } from '..';
+import {
+  getRouteQueryKey,
+  useMe,
+  usePagedRouteQuery,
+  useRouteMutation,
+  useRouteQuery,
+  useSocketEvent,
+} from '..';
 import { countsAsUnread, findListedChannel } from '../chat/channelCache';
 import { useBatchedRefetch } from '../chat/useChatSync';
 import { updateCachedPages } from '../feed/updateCachedQueries';
@@ -8,17 +15,28 @@ import { updateCachedPages } from '../feed/updateCachedQueries';
 const LIST_KEY = getRouteQueryKey('notifications', 'GET /notifications');
 
 export function useNotifications() {
-  return usePagedRouteQuery({ resource: 'notifications', route: 'GET /notifications', input: { query: {} }, isPersisted: true });
+  return usePagedRouteQuery({
+    resource: 'notifications',
+    route: 'GET /notifications',
+    input: { query: {} },
+    isPersisted: true,
+  });
 }
 
 export function useUnreadNotificationCount(): number {
-  const { data } = useRouteQuery({ resource: 'notifications', route: 'GET /notifications/unread', isPersisted: true });
+  const { data } = useRouteQuery({
+    resource: 'notifications',
+    route: 'GET /notifications/unread',
+    isPersisted: true,
+  });
   return data?.unreadCount ?? 0;
 }
 
 function cacheAsRead(queryClient: QueryClient, notificationId: string): void {
   updateCachedPages<NotificationItem>(queryClient, LIST_KEY, items =>
-    items.map(item => (item.id === notificationId ? { ...item, read: true } : item)),
+    items.map(item =>
+      item.id === notificationId ? { ...item, read: true } : item,
+    ),
   );
 }
 
@@ -31,7 +49,9 @@ export function useMarkNotificationRead() {
 }
 
 export function useMarkAllNotificationsRead() {
-  return useRouteMutation('PUT /notifications/read', { invalidates: ['notifications'] });
+  return useRouteMutation('PUT /notifications/read', {
+    invalidates: ['notifications'],
+  });
 }
 
 /** The server sends no `data:changed` for messages, so their own events refresh the list and the badge. */

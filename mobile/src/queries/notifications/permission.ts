@@ -19,6 +19,7 @@ export function useRequestNotificationPermission() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => notifications.requestPermission(),
-    onSuccess: result => queryClient.setQueryData(PERMISSION_KEY, result === 'granted'),
+    onSuccess: result =>
+      queryClient.setQueryData(PERMISSION_KEY, result === 'granted'),
   });
 }

@@ -26,7 +26,10 @@ export function usePushRegistration(): void {
       pushGateway && token
         ? async ({ signal }) => {
             const { endpointId } = await pushGateway.register(token, platform);
-            await api.request('PUT /me/device-token', { body: { token, platform, endpointId }, signal });
+            await api.request('PUT /me/device-token', {
+              body: { token, platform, endpointId },
+              signal,
+            });
             return endpointId;
           }
         : skipToken,

@@ -5,7 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { PermissionStatus } from '../../components/notifications/PermissionStatus';
 import { SettingSwitch } from '../../components/notifications/SettingSwitch';
 import { TYPE_ICONS } from '../../components/notifications/typeIcons';
-import { Header, QueryView, Screen, SectionLabel, SettingsCard, Text } from '../../components/ui';
+import {
+  Header,
+  QueryView,
+  Screen,
+  SectionLabel,
+  SettingsCard,
+  Text,
+} from '../../components/ui';
 import { useNotificationSettings } from '../../queries/notifications/settings';
 
 function SettingSwitches({ settings }: { settings: NotificationSettings }) {
@@ -45,7 +52,9 @@ export function NotificationSettingsScreen() {
   return (
     <Screen header={<Header title={t('settings.title')} />} isScrollable>
       <PermissionStatus />
-      <QueryView query={query}>{settings => <SettingSwitches settings={settings} />}</QueryView>
+      <QueryView query={query}>
+        {settings => <SettingSwitches settings={settings} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -5,10 +5,23 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { NotificationCard } from '../../components/notifications/NotificationCard';
 import { PermissionNotice } from '../../components/notifications/PermissionNotice';
-import { Button, EmptyState, getId, Header, IconButton, PagedList, Screen, useToast } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  getId,
+  Header,
+  IconButton,
+  PagedList,
+  Screen,
+  useToast,
+} from '../../components/ui';
 import { useDevice } from '../../device';
 import type { ScreenProps } from '../../navigation';
-import { useMarkAllNotificationsRead, useNotifications, useUnreadNotificationCount } from '../../queries/notifications/notifications';
+import {
+  useMarkAllNotificationsRead,
+  useNotifications,
+  useUnreadNotificationCount,
+} from '../../queries/notifications/notifications';
 import { useHasNotificationPermission } from '../../queries/notifications/permission';
 
 function renderNotification(notification: NotificationItem) {
@@ -31,19 +44,28 @@ function MarkAllReadButton() {
   );
 }
 
-export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
+export function NotificationsScreen({
+  navigation,
+}: ScreenProps<'Notifications'>) {
   const { t } = useTranslation(['notifications', 'shell']);
   const { pushGateway } = useDevice();
   const notifications = useNotifications();
   const hasUnread = useUnreadNotificationCount() > 0;
-  const isPushBlocked = useHasNotificationPermission() === false && pushGateway !== undefined;
+  const isPushBlocked =
+    useHasNotificationPermission() === false && pushGateway !== undefined;
 
   return (
     <Screen
       header={
         <Header
           title={t('shell:notifications')}
-          actions={<IconButton icon={Settings} label={t('settings.title')} onPress={() => navigation.navigate('NotificationSettings')} />}
+          actions={
+            <IconButton
+              icon={Settings}
+              label={t('settings.title')}
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
+          }
         />
       }
     >
@@ -60,8 +82,16 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
           )
         }
         empty={
-          <EmptyState icon={Bell} title={t('emptyTitle')} message={t('emptyMessage')}>
-            <Button variant="tonal" label={t('findPeople')} onPress={() => navigation.navigate('Discover')} />
+          <EmptyState
+            icon={Bell}
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          >
+            <Button
+              variant="tonal"
+              label={t('findPeople')}
+              onPress={() => navigation.navigate('Discover')}
+            />
           </EmptyState>
         }
       />

@@ -3,4 +3,8 @@ import { notificationRouter } from './notificationRouter';
 import { pushRouter } from './pushRouter';
 import { settingsRouter } from './settingsRouter';
 
-export const notificationsRouters: RouterFactory[] = [notificationRouter, pushRouter, settingsRouter];
+export const notificationsRouters: RouterFactory[] = [
+  notificationRouter,
+  pushRouter,
+  settingsRouter,
+];

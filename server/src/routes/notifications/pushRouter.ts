@@ -3,5 +3,6 @@ import { registerDeviceToken } from '../../services/notifications/deviceTokens';
 import { defineResourceRouter } from '../resourceRouter';
 
 export const pushRouter = defineResourceRouter(pushRoutes, {
-  'PUT /me/device-token': ({ context, viewer, body }) => registerDeviceToken(context, viewer.sessionId, body),
+  'PUT /me/device-token': ({ context, viewer, body }) =>
+    registerDeviceToken(context, viewer.sessionId, body),
 });

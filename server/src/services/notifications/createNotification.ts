@@ -1,4 +1,7 @@
-import { NOTIFICATION_EVENTS, type NotificationEvent } from '@homefolk/contract/rules/notifications';
+import {
+  NOTIFICATION_EVENTS,
+  type NotificationEvent,
+} from '@homefolk/contract/rules/notifications';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
 import { enqueuePushes } from './sendPush';
@@ -53,14 +56,24 @@ async function trimLikeGroup({ db }: Context, postId: string): Promise<void> {
 }
 
 /** Notifies each recipient who may see the actor. A repeated event makes its notification new again. */
-export async function createNotification(context: Context, notification: NewNotification): Promise<void> {
+export async function createNotification(
+  context: Context,
+  notification: NewNotification,
+): Promise<void> {
   const { event, targetId } = notification;
   const rows = await storeNotifications(context, notification);
-  context.realtime.notifyDataChanged(rows.map(row => row.userId), ['notifications']);
+  context.realtime.notifyDataChanged(
+    rows.map(row => row.userId),
+    ['notifications'],
+  );
   if (event === 'post_liked') {
     await trimLikeGroup(context, targetId);
   }
-  await enqueuePushes(context, NOTIFICATION_EVENTS[event].type, rows.filter(row => !row.read));
+  await enqueuePushes(
+    context,
+    NOTIFICATION_EVENTS[event].type,
+    rows.filter(row => !row.read),
+  );
 }
 
 type EventFilter = Pick<NewNotification, 'event' | 'targetId' | 'actorId'>;

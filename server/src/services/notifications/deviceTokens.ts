@@ -9,8 +9,12 @@ export function registerDeviceToken(
   { token, platform, endpointId }: DeviceToken,
 ): Promise<void> {
   return runInTransaction(context, async ({ db }) => {
-    await db.execute(sql`SELECT FROM sessions WHERE id = ${sessionId} FOR NO KEY UPDATE`);
-    await db.execute(sql`DELETE FROM device_tokens WHERE session_id = ${sessionId} AND token <> ${token}`);
+    await db.execute(
+      sql`SELECT FROM sessions WHERE id = ${sessionId} FOR NO KEY UPDATE`,
+    );
+    await db.execute(
+      sql`DELETE FROM device_tokens WHERE session_id = ${sessionId} AND token <> ${token}`,
+    );
     await db.execute(sql`
       INSERT INTO device_tokens (session_id, user_id, token, platform, endpoint_id)
       SELECT id, user_id, ${token}, ${platform}, ${endpointId} FROM sessions WHERE id = ${sessionId}
@@ -20,6 +24,9 @@ export function registerDeviceToken(
   });
 }
 
-export async function removeDeviceToken({ db }: Context, token: string): Promise<void> {
+export async function removeDeviceToken(
+  { db }: Context,
+  token: string,
+): Promise<void> {
   await db.execute(sql`DELETE FROM device_tokens WHERE token = ${token}`);
 }

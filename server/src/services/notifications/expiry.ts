@@ -6,7 +6,10 @@ import { sql } from '../../db/sql';
 const RETENTION_MS = 30 * DAY_MS;
 const BATCH_SIZE = 5000;
 
-async function deleteExpiredNotifications({ db, clock }: Context): Promise<void> {
+async function deleteExpiredNotifications({
+  db,
+  clock,
+}: Context): Promise<void> {
   const cutoff = addMilliseconds(clock.now(), -RETENTION_MS);
   let deletedCount: number;
   do {

@@ -4,7 +4,11 @@ import { sql, type Sql } from '../../db/sql';
 import { limitRows } from '../chat/messageSql';
 import { isBeforePosition, type Position } from '../feed/keyset';
 import { createPaginator } from '../pagination';
-import { selectNotificationColumns, toNotification, type NotificationRow } from './notificationRows';
+import {
+  selectNotificationColumns,
+  toNotification,
+  type NotificationRow,
+} from './notificationRows';
 import { selectMessageItems, selectStoredItems } from './notificationSql';
 
 const PAGE_SIZE = 20;
@@ -19,7 +23,11 @@ function selectPage(items: Sql, position: Position | undefined): Sql {
   )`;
 }
 
-export async function listNotifications(context: Context, viewerId: string, cursor?: string): Promise<Page<NotificationItem>> {
+export async function listNotifications(
+  context: Context,
+  viewerId: string,
+  cursor?: string,
+): Promise<Page<NotificationItem>> {
   const position = paginator.decodeCursor(context, cursor);
   const rows = await context.db.query<NotificationRow>(sql`
     SELECT ${selectNotificationColumns(viewerId)}
@@ -38,7 +46,11 @@ export async function listNotifications(context: Context, viewerId: string, curs
 }
 
 /** Returns the item as the viewer's list would show it now. */
-export async function findNotification(context: Context, viewerId: string, notificationId: string): Promise<NotificationItem | undefined> {
+export async function findNotification(
+  context: Context,
+  viewerId: string,
+  notificationId: string,
+): Promise<NotificationItem | undefined> {
   const row = await context.db.queryOptional<NotificationRow>(sql`
     SELECT ${selectNotificationColumns(viewerId)}
     FROM (${selectStoredItems(viewerId)} UNION ALL ${selectMessageItems(viewerId)}) AS item

@@ -9,9 +9,15 @@ interface ChannelBatch {
 }
 
 /** Enqueues one push for each member with an unread message above their `pushed_seq`. */
-function enqueueMessagePushes(context: Context, { channelIds }: ChannelBatch): Promise<void> {
+function enqueueMessagePushes(
+  context: Context,
+  { channelIds }: ChannelBatch,
+): Promise<void> {
   return runInTransaction(context, async transaction => {
-    const rows = await transaction.db.query<{ userId: string; notificationId: string }>(sql`
+    const rows = await transaction.db.query<{
+      userId: string;
+      notificationId: string;
+    }>(sql`
       UPDATE channel_members AS recipient SET pushed_seq = message.seq
       FROM ${unreadMemberships}
       WHERE membership.channel_id = ANY (${channelIds})

@@ -21,7 +21,10 @@ interface Candidate {
 }
 
 /** A day is any 24 hours, so the limit holds in every time zone. */
-function listCandidates({ db, clock }: Context, batch: AlertBatch): Promise<Candidate[]> {
+function listCandidates(
+  { db, clock }: Context,
+  batch: AlertBatch,
+): Promise<Candidate[]> {
   return db.query(sql`
     SELECT id, CASE WHEN is_recipient THEN (
       SELECT CASE
@@ -42,7 +45,10 @@ function listCandidates({ db, clock }: Context, batch: AlertBatch): Promise<Cand
  * Serializes the batches of the newcomer's home country, whose members are the recipients, so that
  * two batches cannot both use a recipient's last alert. Returns false if the newcomer is not announced.
  */
-async function lockHomeCountry({ db }: Context, newcomerId: string): Promise<boolean> {
+async function lockHomeCountry(
+  { db }: Context,
+  newcomerId: string,
+): Promise<boolean> {
   const rowCount = await db.execute(sql`
     SELECT pg_advisory_xact_lock(hashtextextended('nearby_alerts:' || home_country, 0))
     FROM users
@@ -58,7 +64,9 @@ function sendNearbyAlerts(context: Context, batch: AlertBatch): Promise<void> {
     }
     const candidates = await listCandidates(transaction, batch);
     const getRecipientIds = (alert: Candidate['dueAlert']) =>
-      candidates.filter(({ dueAlert }) => dueAlert === alert).map(({ id }) => id);
+      candidates
+        .filter(({ dueAlert }) => dueAlert === alert)
+        .map(({ id }) => id);
 
     await createNotification(transaction, {
       event: 'member_joined_nearby',
@@ -73,7 +81,10 @@ function sendNearbyAlerts(context: Context, batch: AlertBatch): Promise<void> {
       targetId: MIN_UUID,
     });
     if (candidates.length === NEARBY_BATCH_SIZE) {
-      await enqueueJob(transaction, sendNearbyAlertsJob, { newcomerId, afterId: candidates.at(-1)?.id });
+      await enqueueJob(transaction, sendNearbyAlertsJob, {
+        newcomerId,
+        afterId: candidates.at(-1)?.id,
+      });
     }
   });
 }
@@ -84,6 +95,9 @@ export const sendNearbyAlertsJob: Job<AlertBatch> = {
 };
 
 /** Tells nearby members from the newcomer's home country, in the background, if the newcomer agreed. */
-export function announceNewcomer(context: Context, newcomerId: string): Promise<void> {
+export function announceNewcomer(
+  context: Context,
+  newcomerId: string,
+): Promise<void> {
   return enqueueJob(context, sendNearbyAlertsJob, { newcomerId });
 }

@@ -1,16 +1,26 @@
 import type { NotificationItem } from '@homefolk/contract';
-import { NOTIFICATION_EVENTS, type NotificationTargetType } from '@homefolk/contract/rules/notifications';
+import {
+  NOTIFICATION_EVENTS,
+  type NotificationTargetType,
+} from '@homefolk/contract/rules/notifications';
 import { truncateText } from '@homefolk/contract/rules/text';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
 import { unreadCountColumn } from '../chat/messageSql';
 import { selectLikeCount } from '../feed/postCounts';
 import { isCommentVisible, isPostVisible } from '../feed/visibility';
-import { selectMemberSummary, toMemberSummary, type MemberSummaryRow } from '../members/memberSummary';
+import {
+  selectMemberSummary,
+  toMemberSummary,
+  type MemberSummaryRow,
+} from '../members/memberSummary';
 
 const MAX_EXCERPT_CHARACTERS = 100;
 
-export interface NotificationRow extends Omit<NotificationItem, 'type' | 'targetType' | 'actor' | 'createdAt'> {
+export interface NotificationRow extends Omit<
+  NotificationItem,
+  'type' | 'targetType' | 'actor' | 'createdAt'
+> {
   actor: MemberSummaryRow | null;
   createdAt: Date;
 }
@@ -77,12 +87,17 @@ export function selectNotificationColumns(viewerId: string): Sql {
     ${selectCount(viewerId)} AS count`;
 }
 
-export function toNotification(context: Context, { actor, excerpt, createdAt, ...row }: NotificationRow): NotificationItem {
+export function toNotification(
+  context: Context,
+  { actor, excerpt, createdAt, ...row }: NotificationRow,
+): NotificationItem {
   return {
     ...row,
     ...NOTIFICATION_EVENTS[row.event],
     actor: actor && toMemberSummary(context, actor),
-    excerpt: excerpt ? truncateText(excerpt.replace(/\s+/g, ' '), MAX_EXCERPT_CHARACTERS) : null,
+    excerpt: excerpt
+      ? truncateText(excerpt.replace(/\s+/g, ' '), MAX_EXCERPT_CHARACTERS)
+      : null,
     createdAt: createdAt.toISOString(),
   };
 }

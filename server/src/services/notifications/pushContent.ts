@@ -13,8 +13,14 @@ export interface PushRecipient {
   showsPreviews: boolean;
 }
 
-function translateSentence(notification: NotificationItem, locale: AppLocale): string {
-  const { key, values } = getNotificationSentence(notification, translateText(locale, 'notificationText:unnamedGroup'));
+function translateSentence(
+  notification: NotificationItem,
+  locale: AppLocale,
+): string {
+  const { key, values } = getNotificationSentence(
+    notification,
+    translateText(locale, 'notificationText:unnamedGroup'),
+  );
   return translateText(locale, `notificationText:events.${key}`, {
     name: isolateDirection(values.name),
     group: isolateDirection(values.group),
@@ -33,8 +39,16 @@ export function createPushContent(
   return {
     // Each like has its own row, and all of a post's likes share one push.
     id: type === 'like' ? targetId : id,
-    ...(showsPreviews && excerpt ? { title: sentence, body: excerpt } : { title: APP_NAME, body: sentence }),
+    ...(showsPreviews && excerpt
+      ? { title: sentence, body: excerpt }
+      : { title: APP_NAME, body: sentence }),
     badgeCount,
-    data: { notificationId: id, recipientId: userId, targetType, targetId, ...(parentId && { parentId }) },
+    data: {
+      notificationId: id,
+      recipientId: userId,
+      targetType,
+      targetId,
+      ...(parentId && { parentId }),
+    },
   };
 }

@@ -3,9 +3,16 @@ import { requireFound } from '../../apiError';
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
 import { limitRows } from '../chat/messageSql';
-import { isSameLikeGroup, selectMessageItems, selectStoredItems } from './notificationSql';
+import {
+  isSameLikeGroup,
+  selectMessageItems,
+  selectStoredItems,
+} from './notificationSql';
 
-export function countUnreadNotifications({ db }: Context, viewerId: string): Promise<{ unreadCount: number }> {
+export function countUnreadNotifications(
+  { db }: Context,
+  viewerId: string,
+): Promise<{ unreadCount: number }> {
   return db.queryOne(sql`
     SELECT count(*) AS unread_count
     FROM (
@@ -16,7 +23,11 @@ export function countUnreadNotifications({ db }: Context, viewerId: string): Pro
 }
 
 /** `notificationId` names a stored row, or a channel for its unread messages. */
-export async function markNotificationRead({ db, realtime }: Context, viewerId: string, notificationId: string): Promise<void> {
+export async function markNotificationRead(
+  { db, realtime }: Context,
+  viewerId: string,
+  notificationId: string,
+): Promise<void> {
   const row = await db.queryOptional(sql`
     WITH chosen AS (
       SELECT * FROM notifications WHERE id = ${notificationId} AND user_id = ${viewerId}
@@ -37,7 +48,10 @@ export async function markNotificationRead({ db, realtime }: Context, viewerId: 
   realtime.notifyDataChanged([viewerId], ['notifications']);
 }
 
-export async function markAllNotificationsRead({ db, realtime }: Context, viewerId: string): Promise<void> {
+export async function markAllNotificationsRead(
+  { db, realtime }: Context,
+  viewerId: string,
+): Promise<void> {
   await db.execute(sql`
     WITH updated_notifications AS (
       UPDATE notifications SET read = true WHERE user_id = ${viewerId} AND NOT read

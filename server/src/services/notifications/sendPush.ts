@@ -18,8 +18,13 @@ interface PushPayload {
 }
 
 /** Each attempt reads everything again, so a sign-out, a sanction, a block or reading cancels the push. */
-async function sendPush(context: Context, { sessionId, notificationId }: PushPayload): Promise<void> {
-  const recipient = await context.db.queryOptional<PushRecipient & DeviceToken>(sql`
+async function sendPush(
+  context: Context,
+  { sessionId, notificationId }: PushPayload,
+): Promise<void> {
+  const recipient = await context.db.queryOptional<
+    PushRecipient & DeviceToken
+  >(sql`
     SELECT user_id, app_locale, shows_previews, token, platform, endpoint_id
     FROM device_tokens JOIN users ON users.id = user_id
     WHERE session_id = ${sessionId} AND users.status = 'active'`);

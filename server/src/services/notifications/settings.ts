@@ -10,8 +10,13 @@ export function isTypeOff(type: NotificationType): Sql {
   return sql`users.notification_types @> ${JSON.stringify({ [type]: false })}`;
 }
 
-export function getNotificationSettings({ db }: Context, userId: string): Promise<NotificationSettings> {
-  return db.queryOne(sql`SELECT ${settingsColumns} FROM users WHERE id = ${userId}`);
+export function getNotificationSettings(
+  { db }: Context,
+  userId: string,
+): Promise<NotificationSettings> {
+  return db.queryOne(
+    sql`SELECT ${settingsColumns} FROM users WHERE id = ${userId}`,
+  );
 }
 
 export function updateNotificationSettings(

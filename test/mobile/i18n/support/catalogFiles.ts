@@ -3,7 +3,10 @@ import path from 'node:path';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../../../mobile/src');
 const LOCALES_DIRECTORY = path.join(SOURCE_DIRECTORY, 'i18n/locales');
-const NOTIFICATION_TEXT_DIRECTORY = path.resolve(SOURCE_DIRECTORY, '../../contract/data/notificationText');
+const NOTIFICATION_TEXT_DIRECTORY = path.resolve(
+  SOURCE_DIRECTORY,
+  '../../contract/data/notificationText',
+);
 
 export const catalogLocales = readdirSync(LOCALES_DIRECTORY);
 
@@ -19,7 +22,10 @@ function flattenMessages(node: object, prefix: string): [string, string][] {
 }
 
 function readNamespace(namespace: string, filePath: string) {
-  return flattenMessages(JSON.parse(readFileSync(filePath, 'utf8')), `${namespace}:`);
+  return flattenMessages(
+    JSON.parse(readFileSync(filePath, 'utf8')),
+    `${namespace}:`,
+  );
 }
 
 export function readMessages(locale: string): Messages {
@@ -27,8 +33,16 @@ export function readMessages(locale: string): Messages {
   return Object.fromEntries([
     ...readdirSync(directory)
       .filter(fileName => fileName.endsWith('.json'))
-      .flatMap(fileName => readNamespace(path.basename(fileName, '.json'), path.join(directory, fileName))),
-    ...readNamespace('notificationText', path.join(NOTIFICATION_TEXT_DIRECTORY, `${locale}.json`)),
+      .flatMap(fileName =>
+        readNamespace(
+          path.basename(fileName, '.json'),
+          path.join(directory, fileName),
+        ),
+      ),
+    ...readNamespace(
+      'notificationText',
+      path.join(NOTIFICATION_TEXT_DIRECTORY, `${locale}.json`),
+    ),
   ]);
 }
 
