@@ -43,7 +43,7 @@ test('acceptance check 5: accepting a request gives both a chat, and notifies th
   await expect(getBubble(amaraPage, INTRODUCTION_NOTE)).toBeVisible();
 });
 
-test('acceptance check 11: a comment notification arrives live and opens its highlighted comment', async ({
+test('a comment notification arrives live and opens its highlighted comment', async ({
   openApp,
 }) => {
   const post = await createPost(amara);

@@ -78,7 +78,7 @@ test("tapping a message's push opens the conversation", async ({
   await expect(getBubble(page, INTRODUCTION_NOTE)).toBeVisible();
 });
 
-test('acceptance check 11: a tap that starts the app opens the 900th comment', async ({
+test('a tap that starts the app opens the 900th comment', async ({
   server,
   openApp,
 }) => {
@@ -141,7 +141,9 @@ test("tapping a withdrawn request's push says that it is no longer available", a
 }) => {
   const page = await openApp({ member: amara });
   const push = await capturePush(server, () => sendRequest(tunde, amara));
-  await tunde.api.request('POST /requests/:id/withdraw', { params: { id: push.data.targetId } });
+  await tunde.api.request('POST /requests/:id/withdraw', {
+    params: { id: push.data.targetId },
+  });
 
   await deliverPush(page, push);
   await getSystemBanner(page).click();

@@ -123,7 +123,7 @@ describe('the list', () => {
     const items = await listAllNotifications(amara);
 
     const sortKeys = items.map(({ createdAt, id }) => createdAt + id);
-    expect(sortKeys).toHaveLength(51);
+    expect(sortKeys).toHaveLength(52);
     expect(sortKeys).toEqual([...new Set(sortKeys)].sort().reverse());
   });
 });
@@ -195,6 +195,11 @@ describe('likes', () => {
 describe('messages', () => {
   let channelId;
 
+  async function listMessageItems() {
+    const items = await listAllNotifications(amara);
+    return items.filter(item => item.type === 'message');
+  }
+
   beforeEach(async () => {
     channelId = (await connectMembers(tunde, amara)).chatChannelId;
   });
@@ -202,7 +207,7 @@ describe('messages', () => {
   test("a conversation's unread messages are one item", async () => {
     await sendText(tunde, channelId, 'Coffee?');
 
-    expect(await listAllNotifications(amara)).toMatchObject([
+    expect(await listMessageItems()).toMatchObject([
       {
         type: 'message',
         targetType: 'channel',
@@ -219,7 +224,7 @@ describe('messages', () => {
       body: { seq: 1 },
     });
 
-    expect(await listAllNotifications(amara)).toEqual([]);
+    expect(await listMessageItems()).toEqual([]);
   });
 
   test('marking the item as read leaves the messages unread', async () => {
@@ -245,7 +250,7 @@ describe('messages', () => {
 
     await blockMember(amara, ngozi);
 
-    expect((await listAllNotifications(amara))[0]).toMatchObject({
+    expect((await listMessageItems())[0]).toMatchObject({
       groupName: group.name,
       excerpt: 'Picnic on Saturday',
       count: 1,

@@ -8,7 +8,6 @@ import { PermissionNotice } from '../../components/notifications/PermissionNotic
 import {
   Button,
   EmptyState,
-  getId,
   Header,
   IconButton,
   PagedList,
@@ -23,6 +22,10 @@ import {
   useUnreadNotificationCount,
 } from '../../queries/notifications/notifications';
 import { useHasNotificationPermission } from '../../queries/notifications/permission';
+
+function getNotificationId({ id }: NotificationItem) {
+  return id;
+}
 
 function renderNotification(notification: NotificationItem) {
   return <NotificationCard notification={notification} />;
@@ -71,7 +74,7 @@ export function NotificationsScreen({
     >
       <PagedList
         query={notifications}
-        getKey={getId}
+        getKey={getNotificationId}
         renderItem={renderNotification}
         header={
           (isPushBlocked || hasUnread) && (

@@ -1,5 +1,5 @@
+import notificationText from '@homefolk/contract/data/notificationText/ar.json' with { type: 'json' };
 import accounts from './accounts.json' with { type: 'json' };
-import notifications from './notifications.json' with { type: 'json' };
 import privacy from './privacy.json' with { type: 'json' };
 
-export const ar = { accounts, notifications, privacy };
+export const ar = { accounts, notificationText, privacy };

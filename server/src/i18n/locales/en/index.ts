@@ -1,5 +1,5 @@
+import notificationText from '@homefolk/contract/data/notificationText/en.json' with { type: 'json' };
 import accounts from './accounts.json' with { type: 'json' };
-import notifications from './notifications.json' with { type: 'json' };
 import privacy from './privacy.json' with { type: 'json' };
 
-export const en = { accounts, notifications, privacy };
+export const en = { accounts, notificationText, privacy };
