@@ -47,6 +47,7 @@ export const NOTIFICATION_EVENTS = {
   meetup_guest_approved: { type: 'meetup', targetType: 'post' },
   meetup_changed: { type: 'meetup', targetType: 'post' },
   meetup_cancelled: { type: 'meetup', targetType: 'post' },
+  meetup_abandoned: { type: 'meetup', targetType: 'post' },
   meetup_reminder: { type: 'meetup', targetType: 'post' },
   moderation_notice: { type: 'moderation', targetType: 'moderation_notice' },
   verification_approved: { type: 'moderation', targetType: 'verification' },

@@ -1,15 +1,17 @@
 import type { Message, NotificationItem } from '@homefolk/contract';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect, useReducer } from 'react';
 import {
   getRouteQueryKey,
+  invalidateResources,
   useMe,
   usePagedRouteQuery,
   useRouteMutation,
   useRouteQuery,
   useSocketEvent,
 } from '..';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { countsAsUnread, findListedChannel } from '../chat/channelCache';
-import { useBatchedRefetch } from '../chat/useChatSync';
 import { updateCachedPages } from '../feed/updateCachedQueries';
 
 const LIST_KEY = getRouteQueryKey('notifications', 'GET /notifications');
@@ -58,16 +60,23 @@ export function useMarkAllNotificationsRead() {
 export function useMessageNotificationSync(): void {
   const queryClient = useQueryClient();
   const viewerId = useMe().id;
-  const refetchNotifications = useBatchedRefetch(['notifications']);
+  const [changeCount, countChange] = useReducer(count => count + 1, 0);
+  const debouncedChangeCount = useDebouncedValue(changeCount);
+
+  useEffect(() => {
+    if (debouncedChangeCount > 0) {
+      invalidateResources(queryClient, ['notifications']);
+    }
+  }, [queryClient, debouncedChangeCount]);
 
   function handleMessage(message: Message) {
     const isMuted = findListedChannel(queryClient, message.channelId)?.isMuted;
     if (countsAsUnread(message, viewerId) && !isMuted) {
-      refetchNotifications();
+      countChange();
     }
   }
 
   useSocketEvent('message:new', handleMessage);
   useSocketEvent('message:deleted', handleMessage);
-  useSocketEvent('channel:unread', refetchNotifications);
+  useSocketEvent('channel:unread', countChange);
 }

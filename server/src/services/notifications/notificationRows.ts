@@ -50,6 +50,11 @@ function selectExcerpt(viewerId: string): Sql {
       WHERE comments.id = item.target_id
         AND ${isCommentVisible(viewerId, sql`comments`)} AND ${isPostVisible(viewerId)}
     )
+    -- The host deleted their account, which hides the post. Its guests still need its title.
+    WHEN item.event = 'meetup_abandoned' THEN (
+      SELECT title FROM meetups JOIN posts ON posts.id = post_id
+      WHERE post_id = item.target_id AND posts.status = 'visible'
+    )
     WHEN ${hasTargetType('post')} THEN (
       SELECT coalesce(meetups.title, posts.text) FROM posts LEFT JOIN meetups ON meetups.post_id = posts.id
       WHERE posts.id = item.target_id AND ${isPostVisible(viewerId)}

@@ -1,3 +1,4 @@
+import legal from '@homefolk/contract/data/legal/en.json';
 import notificationText from '@homefolk/contract/data/notificationText/en.json';
 import accounts from './accounts.json';
 import chat from './chat.json';
@@ -24,6 +25,7 @@ export const catalog = {
   errors,
   feed,
   groups,
+  legal,
   media,
   notifications,
   notificationText,
