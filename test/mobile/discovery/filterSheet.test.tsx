@@ -5,6 +5,8 @@ import { useSheets } from '../../../mobile/src/components/ui';
 import { renderHookWithProviders } from '../support/renderWithProviders';
 import { createSignedInPhone } from '../support/testPhone';
 
+jest.useFakeTimers();
+
 test.each(['Culture', 'Year of arrival', 'Profession', 'Recently active'])(
   'the locked filter "%s" leads a free member to Upgrade',
   async name => {
