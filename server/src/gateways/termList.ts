@@ -1,9 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { UNSPACED_LETTER } from '@homefolk/contract/rules/scripts';
 import { foldForSearch } from '@homefolk/contract/rules/search';
-import { getErrorCode } from '../runtime/errorCode';
-import { StartupError } from '../runtime/startupError';
-import type { Settings } from '../settings';
+import { loadSettingFile, type Settings } from '../settings';
 
 const UNSPACED_LETTERS = new RegExp(UNSPACED_LETTER, 'gu');
 const WORD = /[\p{L}\p{M}\p{N}]+|\p{Extended_Pictographic}/gu;
@@ -55,19 +52,8 @@ export function parseTermList(fileContent: string): TermList {
   };
 }
 
-export function loadTermList({
-  MODERATION_TERMS_FILE: path,
-}: Settings): TermList | undefined {
-  if (!path) {
-    return undefined;
-  }
-  try {
-    const decoder = new TextDecoder('utf-8', { fatal: true });
-    return parseTermList(decoder.decode(readFileSync(path)));
-  } catch (error) {
-    throw new StartupError(
-      `MODERATION_TERMS_FILE is not a readable UTF-8 file (${getErrorCode(error)}).`,
-      { cause: error },
-    );
-  }
+export function loadTermList(settings: Settings): TermList | undefined {
+  return loadSettingFile(settings, 'MODERATION_TERMS_FILE', content =>
+    parseTermList(new TextDecoder('utf-8', { fatal: true }).decode(content)),
+  );
 }
