@@ -2,6 +2,7 @@ import type { NewComment, PostComment } from '@homefolk/contract';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { createNotification } from '../notifications/createNotification';
+import { reportListedTerms } from '../safety/termScreening';
 import { getComment } from './commentRows';
 import { lockPostRow } from './postRows';
 import { requireVisiblePost } from './visibility';
@@ -55,6 +56,7 @@ export function createComment(
         ${text}, ${clock.now()}
       FROM nextval('comment_seq') AS seq
       RETURNING id`);
+    await reportListedTerms(transaction, 'comment', id, text);
     const comment = await loadComment(id);
     await notifyOfComment(
       transaction,

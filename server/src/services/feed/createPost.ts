@@ -4,9 +4,11 @@ import { ApiError } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { attachMedia } from '../media/attachments';
+import { reportListedTerms } from '../safety/termScreening';
 import { insertMeetup } from './meetups';
 import { indexPost } from './postIndex';
 import { getPost } from './postRows';
+import { getFullText } from './postText';
 
 export function requirePostContent(
   text: string,
@@ -76,6 +78,7 @@ export async function createPost(
     }
     const post = await getPost(transaction, authorId, postId);
     await indexPost(transaction, post);
+    await reportListedTerms(transaction, 'post', postId, getFullText(post));
     return post;
   });
 }

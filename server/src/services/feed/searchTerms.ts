@@ -1,8 +1,5 @@
+import { UNSPACED_LETTER } from '@homefolk/contract/rules/scripts';
 import { foldForSearch } from '@homefolk/contract/rules/search';
-
-/** A letter of a script that is written without spaces between words. */
-const UNSPACED_LETTER =
-  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 
 /** A run of unspaced letters, or a word of any other script. */
 const TOKEN = new RegExp(

@@ -2,6 +2,7 @@ import type { PostComment } from '@homefolk/contract';
 import { requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
+import { reportListedTerms } from '../safety/termScreening';
 import { getComment } from './commentRows';
 import { requireVisiblePost } from './visibility';
 
@@ -36,6 +37,7 @@ export function updateComment(
       await db.execute(
         sql`UPDATE comments SET text = ${text}, edited_at = ${clock.now()} WHERE id = ${commentId}`,
       );
+      await reportListedTerms(transaction, 'comment', commentId, text);
     }
     return getComment(transaction, authorId, previous);
   });

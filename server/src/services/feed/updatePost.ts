@@ -3,6 +3,7 @@ import { ApiError } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { restrictMedia } from '../media/attachments';
+import { reportListedTerms } from '../safety/termScreening';
 import { requirePostContent } from './createPost';
 import { updateMeetup } from './meetups';
 import { indexPost } from './postIndex';
@@ -73,6 +74,7 @@ export function updatePost(
 
     const post = await getPost(transaction, authorId, postId);
     await indexPost(transaction, post);
+    await reportListedTerms(transaction, 'post', postId, getFullText(post));
     return post;
   });
 }

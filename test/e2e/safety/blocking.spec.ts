@@ -1,0 +1,96 @@
+import { createPost } from '../../support/feed';
+import { blockMember } from '../../support/safety';
+import {
+  chooseChatAction,
+  chooseMessageAction,
+  getChatRow,
+  openChat,
+  sendText,
+} from '../chat/chatPage';
+import { test } from '../chat/directChat';
+import { chooseSheetAction, getArticle, getButton } from '../feed/feedPage';
+import { expect, openTab } from '../support/fixtures';
+import {
+  getVisibleText,
+  openSettingsRow,
+  submitReport,
+  submitSheet,
+} from './safetyPage';
+
+test("acceptance check 6: a blocked member leaves Discover, chats and the feed, and can't send", async ({
+  chat,
+  openApp,
+}) => {
+  await createPost(chat.tunde, { text: 'Five-a-side on Sunday?' });
+  const tundePage = await chat.openAsTunde();
+  const page = await openApp({ member: chat.amara });
+  const card = page.getByRole('button', { name: /Tunde, \d+/ });
+  await expect(card).toBeVisible();
+  await openTab(page, 'Feed');
+  await expect(getArticle(page, 'Five-a-side')).toBeVisible();
+  await openChat(page, 'Tunde');
+
+  await chooseChatAction(page, 'Block');
+  await page
+    .getByRole('dialog', { name: 'Block Tunde?' })
+    .getByRole('button', { name: 'Block' })
+    .click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Chats', exact: true }),
+  ).toBeVisible();
+  await expect(getChatRow(page, 'Tunde')).toBeHidden();
+  await openTab(page, 'Feed');
+  await expect(getArticle(page, 'Five-a-side')).toBeHidden();
+  await openTab(page, 'Discover');
+  await expect(getVisibleText(page, 'No one matches yet')).toBeVisible();
+
+  await sendText(tundePage, 'Are you there?');
+  await expect(getVisibleText(tundePage, "can't send").first()).toBeVisible();
+});
+
+test('blocking from a profile returns to Discover', async ({
+  chat,
+  openApp,
+}) => {
+  const page = await openApp({ member: chat.amara });
+  await page.getByRole('button', { name: /Tunde, \d+/ }).click();
+  await getButton(page, 'More options').click();
+  await chooseSheetAction(page, 'Block');
+  await page
+    .getByRole('dialog', { name: 'Block Tunde?' })
+    .getByRole('button', { name: 'Block' })
+    .click();
+
+  await expect(getVisibleText(page, 'No one matches yet')).toBeVisible();
+});
+
+test('unblocking in Settings brings the member back to Discover', async ({
+  chat,
+  openApp,
+}) => {
+  await blockMember(chat.amara, chat.tunde);
+  const page = await openApp({ member: chat.amara });
+  await openSettingsRow(page, 'Blocked members');
+
+  await getButton(page, 'Unblock').click();
+  await submitSheet(page, 'Unblock');
+
+  await expect(getVisibleText(page, 'Nobody is blocked')).toBeVisible();
+  await openTab(page, 'Discover');
+  await expect(page.getByRole('button', { name: /Tunde, \d+/ })).toBeVisible();
+});
+
+test('the report sheet of a message can also block its sender', async ({
+  chat,
+}) => {
+  await chat.sendAsTunde('I know where you live');
+  const page = await chat.openAsAmara();
+
+  await chooseMessageAction(page, 'I know where you live', 'Report');
+  await page.getByRole('switch', { name: 'Also block Tunde' }).click();
+  await submitReport(page, 'Harassment');
+
+  await openSettingsRow(page, 'Blocked members');
+  await expect(page.getByRole('group', { name: 'Tunde' })).toBeVisible();
+});

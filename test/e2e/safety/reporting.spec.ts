@@ -1,0 +1,158 @@
+import { createPost } from '../../support/feed';
+import {
+  createModerator,
+  getReportDetail,
+  resolveReport,
+  sendReport,
+} from '../../support/safety';
+import {
+  chooseSheetAction,
+  getArticle,
+  getButton,
+  openArticleMenu,
+} from '../feed/feedPage';
+import {
+  expect,
+  goOffline,
+  openTab,
+  restartApp,
+  test,
+} from '../support/fixtures';
+import {
+  getReportedContent,
+  getVisibleText,
+  openCase,
+  openModeration,
+  openSettingsRow,
+  submitReport,
+  submitSheet,
+} from './safetyPage';
+
+const POST_TEXT = 'Double your money by Friday';
+
+async function createSpamPost(server) {
+  const reporter = await server.createMember({ firstName: 'Amara' });
+  const author = await server.createMember({ firstName: 'Victor' });
+  return {
+    reporter,
+    author,
+    post: await createPost(author, { text: POST_TEXT }),
+  };
+}
+
+async function openReportSheet(page) {
+  await openTab(page, 'Feed');
+  await openArticleMenu(page, POST_TEXT);
+  await chooseSheetAction(page, 'Report');
+}
+
+async function openLatestNotice(page) {
+  await page.getByRole('button', { name: 'Notifications' }).click();
+  await page.getByRole('button', { name: 'moderators' }).click();
+}
+
+test('acceptance check 9: a reported post is hidden from the reporter, then removed for everyone', async ({
+  server,
+  openApp,
+}) => {
+  const { reporter } = await createSpamPost(server);
+  const moderator = await createModerator(server);
+  const readerPage = await openApp({ member: await server.createMember() });
+  await openTab(readerPage, 'Feed');
+
+  const reporterPage = await openApp({ member: reporter });
+  await openReportSheet(reporterPage);
+  await submitReport(reporterPage, 'Spam');
+  await expect(getArticle(reporterPage, POST_TEXT)).toBeHidden();
+  await expect(getArticle(readerPage, POST_TEXT)).toBeVisible();
+
+  const { items: reports } = await moderator.api.request(
+    'GET /moderation/reports',
+  );
+  const moderatorPage = await openApp({ member: moderator });
+  await openModeration(moderatorPage);
+  await openCase(moderatorPage, 'Victor');
+  await expect(getReportedContent(moderatorPage)).toContainText(POST_TEXT);
+  await getButton(moderatorPage, 'Take action').click();
+  await submitSheet(moderatorPage, 'Remove content');
+
+  await expect(
+    getVisibleText(moderatorPage, 'No reports are waiting'),
+  ).toBeVisible();
+  expect(await getReportDetail(moderator, reports[0])).toMatchObject({
+    status: 'actioned',
+  });
+  await restartApp(readerPage);
+  await openTab(readerPage, 'Feed');
+  await expect(getButton(readerPage, 'Invite a friend')).toBeVisible();
+  await expect(getArticle(readerPage, POST_TEXT)).toBeHidden();
+});
+
+test('a report that fails offline keeps what was typed', async ({
+  server,
+  openApp,
+}) => {
+  const { reporter } = await createSpamPost(server);
+  const page = await openApp({ member: reporter });
+  await openReportSheet(page);
+  const commentField = page.getByRole('textbox', { name: 'Tell us more' });
+  await commentField.fill('My cousin lost money');
+  await page.getByRole('radio', { name: 'Spam' }).click();
+
+  await goOffline(page);
+  await chooseSheetAction(page, 'Send report');
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
+    'No connection',
+  );
+  await expect(commentField).toHaveValue('My cousin lost money');
+});
+
+test('the hidden list shows a reported member again', async ({
+  server,
+  openApp,
+}) => {
+  const { reporter, post } = await createSpamPost(server);
+  await sendReport(reporter, 'post', post);
+  const page = await openApp({ member: reporter });
+  await openSettingsRow(page, 'Hidden members');
+
+  await getButton(page, 'Show again').click();
+  await submitSheet(page, 'Show again');
+
+  await openTab(page, 'Feed');
+  await expect(getArticle(page, POST_TEXT)).toBeVisible();
+});
+
+test('the reporter is told the outcome', async ({ server, openApp }) => {
+  const { reporter, post } = await createSpamPost(server);
+  const report = await sendReport(reporter, 'post', post);
+  await resolveReport(await createModerator(server), report, {
+    action: 'remove_content',
+    reason: 'No advertising',
+  });
+
+  const page = await openApp({ member: reporter });
+  await openLatestNotice(page);
+
+  await expect(getVisibleText(page, 'we took action')).toBeVisible();
+});
+
+test('the author is told what was removed and why', async ({
+  server,
+  openApp,
+}) => {
+  const { reporter, author, post } = await createSpamPost(server);
+  const report = await sendReport(reporter, 'post', post);
+  await resolveReport(await createModerator(server), report, {
+    action: 'remove_content',
+    reason: 'No advertising',
+  });
+
+  const page = await openApp({ member: author });
+  await openLatestNotice(page);
+
+  await expect(getVisibleText(page, POST_TEXT)).toBeVisible();
+  await expect(getVisibleText(page, 'No advertising')).toBeVisible();
+  await expect(getButton(page, 'Appeal this decision')).toBeVisible();
+});
