@@ -47,7 +47,10 @@ export async function loadDeliveries(
     SELECT audience.user_ids, membership.user_id AS viewer_id, ${messageColumn} AS message
     FROM messages AS message
     CROSS JOIN LATERAL (${audiences}) AS audience
-    JOIN channel_members AS membership ON membership.user_id = audience.user_ids[1] AND ${isMessageVisible}
+    JOIN LATERAL (
+      SELECT * FROM channel_members WHERE channel_id = message.channel_id AND user_id = audience.user_ids[1]
+      OFFSET 0 -- Fixes the join order, so that the audiences are not recomputed for every member.
+    ) AS membership ON ${isMessageVisible}
     WHERE message.id = ANY ((SELECT ${messageIds}::uuid[])::uuid[])
     ORDER BY message.seq`);
   return rows.map(({ userIds, viewerId, message }) => ({
