@@ -6,4 +6,5 @@ type CatalogLoader = () => Promise<{ catalog: ResourceLanguage }>;
 /** A catalog is evaluated only when its language is chosen. English is the fallback and is always loaded. */
 export const catalogLoaders: Partial<Record<AppLocale, CatalogLoader>> = {
   ar: () => import('./locales/ar'),
+  uk: () => import('./locales/uk'),
 };

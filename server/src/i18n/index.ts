@@ -3,10 +3,9 @@ import {
   type AppLocale,
 } from '@homefolk/contract/rules/locales';
 import { createInstance } from 'i18next';
-import { ar } from './locales/ar';
-import { en } from './locales/en';
+import { catalogs } from './catalogs';
 
-type Catalog = typeof en;
+type Catalog = typeof catalogs.en;
 
 type WithoutPluralSuffix<Key> =
   Key extends `${infer Stem}_${Intl.LDMLPluralRule}` ? Stem : Key;
@@ -24,7 +23,7 @@ export type TranslationKey = {
 
 const i18n = createInstance();
 await i18n.init({
-  resources: { en, ar },
+  resources: catalogs,
   fallbackLng: DEFAULT_LOCALE,
   interpolation: { escapeValue: false },
 });
