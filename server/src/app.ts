@@ -10,6 +10,7 @@ import {
 } from './middleware/errorHandler';
 import { createRequestLog } from './middleware/requestLog';
 import { apiRouters } from './routes';
+import { createPageRouter } from './routes/pages';
 
 const PREFLIGHT_MAX_AGE_SEC = 7200;
 
@@ -30,6 +31,7 @@ export function createApp(context: Context): Express {
     API_PREFIX,
     apiRouters.map(createRouter => createRouter(context)),
   );
+  app.use(createPageRouter(context));
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(context));
   return app;

@@ -1,3 +1,4 @@
 import type { Job } from '../db/jobQueue';
+import { enqueuePurgesJob, purgeMemberJob } from '../services/privacy/purge';
 
-export const privacyJobs: Job<unknown>[] = [];
+export const privacyJobs: Job<unknown>[] = [enqueuePurgesJob, purgeMemberJob];

@@ -4,12 +4,12 @@ import { useAppNavigation } from '../../navigation';
 import { SettingsRow } from '../ui';
 
 export function CommunityRulesRow() {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation('legal');
   const navigation = useAppNavigation();
   return (
     <SettingsRow
       icon={BookOpen}
-      title={t('documents.rules')}
+      title={t('titles.rules')}
       onPress={() => navigation.navigate('Legal', { document: 'rules' })}
     />
   );

@@ -1,6 +1,8 @@
+import type { LegalDocument } from '@homefolk/contract/rules/legal';
+
 export type PrivacyParams = {
   PrivacyControls: undefined;
   ExportData: undefined;
   DeleteAccount: undefined;
-  Legal: { document: 'rules' | 'privacy' | 'child_safety' | 'contact' };
+  Legal: { document: LegalDocument };
 };

@@ -33,7 +33,7 @@ const DOCUMENTS = [
 ] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'legal']);
   const { navigate } = navigation;
   const { isPremium } = useMe();
   const { appVersion } = useDevice().info;
@@ -98,7 +98,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <SettingsRow
             key={document}
             icon={icon}
-            title={t(`documents.${document}`)}
+            title={t(`legal:titles.${document}`)}
             onPress={() => navigate('Legal', { document })}
           />
         ))}

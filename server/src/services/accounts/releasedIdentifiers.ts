@@ -5,6 +5,20 @@ import { sql } from '../../db/sql';
 import { createSanctionError } from '../sessions/authorize';
 import { revokeAppleGrantsJob } from './appleGrants';
 import { hashIdentityKey, type IdentityKey } from './identifiers';
+import { lockKey } from './rollingLimits';
+
+/** Waits for sign-ins in progress, which would otherwise store an identity again after its release. */
+async function lockIdentityKeys(
+  transaction: Context,
+  userId: string,
+): Promise<void> {
+  const keys = await transaction.db.query<IdentityKey>(
+    sql`SELECT method, identifier FROM identities WHERE user_id = ${userId}`,
+  );
+  for (const key of keys) {
+    await lockKey(transaction, hashIdentityKey(transaction, key));
+  }
+}
 
 /**
  * Erases the identities of an account that is being deleted, and revokes its Apple tokens after the
@@ -15,6 +29,7 @@ export async function releaseIdentities(
   userId: string,
 ): Promise<void> {
   const { db } = transaction;
+  await lockIdentityKeys(transaction, userId);
   const keys = await db.query<IdentityKey>(
     sql`DELETE FROM identities WHERE user_id = ${userId} RETURNING method, identifier`,
   );

@@ -1,45 +1,11 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useMe } from '../../../queries';
-import { useUpdateMe } from '../../../queries/accounts/useUpdateMe';
-import { SettingsCard, SettingsRow, SwitchRow, useToast } from '../../ui';
-
-function PrivateBrowsingRow() {
-  const { t } = useTranslation('accounts');
-  const navigation = useAppNavigation();
-  const me = useMe();
-  const { showError } = useToast();
-  const updateMe = useUpdateMe({ onError: showError });
-  const content = {
-    icon: EyeOff,
-    tone: 'gold',
-    title: t('me.privateBrowsing'),
-    subtitle: t('me.privateBrowsingHint'),
-  } as const;
-
-  return me.isPremium ? (
-    <SwitchRow
-      {...content}
-      isOn={me.privateBrowsing}
-      isDisabled={updateMe.isPending}
-      onChange={privateBrowsing =>
-        updateMe.mutate({ body: { privateBrowsing } })
-      }
-    />
-  ) : (
-    <SettingsRow
-      {...content}
-      isLocked
-      onPress={() =>
-        navigation.navigate('Upgrade', { reason: 'private_browsing' })
-      }
-    />
-  );
-}
+import { PrivateBrowsingRow } from '../../privacy/PrivateBrowsingRow';
+import { SettingsCard, SettingsRow } from '../../ui';
 
 function BoostRow() {
   const { t } = useTranslation('accounts');
@@ -81,7 +47,7 @@ export function VisibilityCard() {
         subtitle={t(`me.verificationStatuses.${verification}`)}
         onPress={() => navigation.navigate('Verification')}
       />
-      <PrivateBrowsingRow />
+      <PrivateBrowsingRow subtitle={t('me.privateBrowsingHint')} />
       <BoostRow />
     </SettingsCard>
   );

@@ -23,7 +23,7 @@ function ContinueButton(props: Pick<ButtonProps, 'isLoading' | 'onPress'>) {
 }
 
 export function PersonStep() {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'legal']);
   const navigation = useAppNavigation();
   const { fields, submitStep } = useFormStep('person');
   return (
@@ -40,13 +40,17 @@ export function PersonStep() {
           {TERMS_DOCUMENTS.map(document => (
             <TextLink
               key={document}
-              label={t(`documents.${document}`)}
+              label={t(`legal:titles.${document}`)}
               color="brand"
               onPress={() => navigation.navigate('Legal', { document })}
             />
           ))}
         </Row>
       </Card>
+      <TextLink
+        label={t('settings.deleteAccount')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </StepLayout>
   );
 }
