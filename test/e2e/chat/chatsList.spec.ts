@@ -129,3 +129,19 @@ test('a blocked member keeps the chat, headed "Member unavailable"', async ({
 
   await expect(getComposer(page)).toBeEditable();
 });
+
+test('the badge clears when the sender of two unread messages deletes their account', async ({
+  chat,
+  openApp,
+}) => {
+  await chat.sendAsTunde('Hello');
+  await chat.sendAsTunde('Goodbye');
+  const page = await openApp({ member: chat.amara });
+  await page.getByRole('tab', { name: 'Chats, new: 2' }).waitFor();
+
+  await chat.tunde.api.request('DELETE /me');
+
+  await expect(
+    page.getByRole('tab', { name: 'Chats', exact: true }),
+  ).toBeVisible();
+});
