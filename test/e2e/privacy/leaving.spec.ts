@@ -16,7 +16,7 @@ import {
 import { expect, goOffline, test } from '../support/fixtures';
 
 async function confirmDeletion(page) {
-  await fillField(page, 'To confirm, type DELETE', ' delete ');
+  await fillField(page, 'To confirm, type “DELETE”', ' delete ');
   await pressButton(page, 'Delete my account');
 }
 
@@ -61,7 +61,7 @@ test('deletion is disabled until the word is typed', async ({
   const page = await openApp({ member: await server.createMember() });
   await openSettingsRow(page, 'Delete account');
 
-  await fillField(page, 'To confirm, type DELETE', 'delet');
+  await fillField(page, 'To confirm, type “DELETE”', 'delet');
 
   await expect(
     page.getByRole('button', { name: 'Delete my account' }),
