@@ -6,5 +6,8 @@ type CatalogLoader = () => Promise<{ catalog: ResourceLanguage }>;
 /** A catalog is evaluated only when its language is chosen. English is the fallback and is always loaded. */
 export const catalogLoaders: Partial<Record<AppLocale, CatalogLoader>> = {
   ar: () => import('./locales/ar'),
+  bn: () => import('./locales/bn'),
+  ru: () => import('./locales/ru'),
   uk: () => import('./locales/uk'),
+  zh: () => import('./locales/zh'),
 };
