@@ -1,17 +1,15 @@
 import type { Message, NotificationItem } from '@homefolk/contract';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { useEffect, useReducer } from 'react';
 import {
   getRouteQueryKey,
-  invalidateResources,
   useMe,
   usePagedRouteQuery,
   useRouteMutation,
   useRouteQuery,
   useSocketEvent,
 } from '..';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { countsAsUnread, findListedChannel } from '../chat/channelCache';
+import { useBatchedRefetch } from '../chat/useBatchedRefetch';
 import { updateCachedPages } from '../feed/updateCachedQueries';
 
 const LIST_KEY = getRouteQueryKey('notifications', 'GET /notifications');
@@ -60,23 +58,16 @@ export function useMarkAllNotificationsRead() {
 export function useMessageNotificationSync(): void {
   const queryClient = useQueryClient();
   const viewerId = useMe().id;
-  const [changeCount, countChange] = useReducer(count => count + 1, 0);
-  const debouncedChangeCount = useDebouncedValue(changeCount);
-
-  useEffect(() => {
-    if (debouncedChangeCount > 0) {
-      invalidateResources(queryClient, ['notifications']);
-    }
-  }, [queryClient, debouncedChangeCount]);
+  const refetchNotifications = useBatchedRefetch(['notifications']);
 
   function handleMessage(message: Message) {
     const isMuted = findListedChannel(queryClient, message.channelId)?.isMuted;
     if (countsAsUnread(message, viewerId) && !isMuted) {
-      countChange();
+      refetchNotifications();
     }
   }
 
   useSocketEvent('message:new', handleMessage);
   useSocketEvent('message:deleted', handleMessage);
-  useSocketEvent('channel:unread', countChange);
+  useSocketEvent('channel:unread', refetchNotifications);
 }
