@@ -1,9 +1,9 @@
 import type { ModerationDecision, PenaltyNotice } from '@homefolk/contract';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n';
 import { Card, Row, StatusBadge } from '../ui';
 import { LabeledText } from './LabeledText';
 import { TARGET_ICONS } from './safetyIcons';
+import { useTimestampFormatter } from './useTimestampFormatter';
 
 const APPEAL_TONES = {
   open: 'gold',
@@ -18,7 +18,7 @@ export function DecisionDetails({
   decision: PenaltyNotice | ModerationDecision;
 }) {
   const { t } = useTranslation('safety');
-  const { formatDateTime } = useFormatters();
+  const formatTimestamp = useTimestampFormatter();
   const { targetType, presetReason, suspendedUntil, liftedAt, appeal } =
     decision;
 
@@ -46,7 +46,7 @@ export function DecisionDetails({
         {suspendedUntil && !liftedAt && (
           <LabeledText
             label={t('decision.until')}
-            text={formatDateTime(suspendedUntil)}
+            text={formatTimestamp(suspendedUntil)}
           />
         )}
         {'moderatorName' in decision && (

@@ -1,5 +1,4 @@
 import type { ExcludedMember } from '@homefolk/contract';
-import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n';
 import {
@@ -9,11 +8,12 @@ import {
 import {
   Button,
   Card,
-  IconButton,
+  type ButtonProps,
   MemberRow,
   useSheets,
   useToast,
 } from '../ui';
+import { ButtonPair } from './ButtonPair';
 import { ReportSheet } from './ReportSheet';
 
 interface ExcludedMemberCardProps {
@@ -49,29 +49,30 @@ export function ExcludedMemberCard({ kind, member }: ExcludedMemberCardProps) {
     ));
   }
 
+  const undoButton: ButtonProps = {
+    label: t(`${kind}.undo`),
+    variant: 'tonal',
+    size: 'small',
+    isLoading: undoExclusion.isPending,
+    onPress: confirmUndo,
+  };
+  const reportButton: ButtonProps = {
+    label: t('report.action'),
+    size: 'small',
+    onPress: openReportSheet,
+  };
+
   return (
     <Card role="group" aria-label={firstName}>
       <MemberRow
         member={{ firstName, avatarUrl: null, isVerified: false }}
         subtitle={formatDate(member.createdAt)}
-        trailing={
-          kind === 'blocked' && (
-            <IconButton
-              icon={Flag}
-              color="inkSoft"
-              label={t('report.action')}
-              onPress={openReportSheet}
-            />
-          )
-        }
       />
-      <Button
-        label={t(`${kind}.undo`)}
-        variant="secondary"
-        size="small"
-        isLoading={undoExclusion.isPending}
-        onPress={confirmUndo}
-      />
+      {kind === 'blocked' ? (
+        <ButtonPair secondary={reportButton} primary={undoButton} />
+      ) : (
+        <Button {...undoButton} />
+      )}
     </Card>
   );
 }

@@ -35,7 +35,7 @@ export function useReportDetail(
 
 export function useResolveReport() {
   return useRouteMutation('POST /moderation/reports/:id/resolve', {
-    invalidates: [resource, 'posts', 'profiles', 'discover'],
+    invalidates: [resource, 'posts'],
   });
 }
 

@@ -9,6 +9,7 @@ import { CommunityRulesRow } from '../../components/safety/CommunityRulesRow';
 import { DecisionDetails } from '../../components/safety/DecisionDetails';
 import { LabeledText } from '../../components/safety/LabeledText';
 import { ACTION_ICON_PROPS } from '../../components/safety/safetyIcons';
+import { useTimestampFormatter } from '../../components/safety/useTimestampFormatter';
 import {
   Button,
   Card,
@@ -18,7 +19,7 @@ import {
   SettingsCard,
   SettingsRow,
 } from '../../components/ui';
-import { useErrorMessage, useFormatters } from '../../i18n';
+import { useErrorMessage } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useSession } from '../../queries';
 import { useSanctionNotice } from '../../queries/safety/notices';
@@ -27,7 +28,7 @@ import { useRestrictionCheck } from '../../queries/useRestrictionCheck';
 /** The reason and the end date from the server's refusal, which are also available offline. */
 function StoredRestriction() {
   const { t } = useTranslation('safety');
-  const { formatDateTime } = useFormatters();
+  const formatTimestamp = useTimestampFormatter();
   const { reason, until } = useSession().restriction ?? {};
 
   return reason || until ? (
@@ -35,7 +36,7 @@ function StoredRestriction() {
       <LabeledText label={t('decision.reason')} text={reason} />
       <LabeledText
         label={t('decision.until')}
-        text={until && formatDateTime(until)}
+        text={until && formatTimestamp(until)}
       />
     </Card>
   ) : null;

@@ -76,7 +76,8 @@ export function createReport(
       'Target',
     );
     const subjectId = snapshot.content.authorId;
-    if (subjectId === reporterId) {
+    // An owner may report their group, whose content any of its admins can change.
+    if (subjectId === reporterId && input.targetType !== 'group') {
       throw new ApiError(
         'invalid_input',
         'targetId must not name the caller or their own content',

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../queries';
 import { Button, useSheets } from '../../ui';
 import { StatementSheet } from '../StatementSheet';
-import { ButtonPair } from './ButtonPair';
+import { ButtonPair } from '../ButtonPair';
 
 type ReviewOutcome = AppealOutcome | 'lifted';
 

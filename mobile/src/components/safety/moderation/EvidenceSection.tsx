@@ -1,7 +1,6 @@
 import type { Evidence } from '@homefolk/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../../i18n';
 import { radii, spacing, useTheme } from '../../../theme';
 import { MediaGrid } from '../../media';
 import {
@@ -12,6 +11,7 @@ import {
   StatusBadge,
   Text,
 } from '../../ui';
+import { useTimestampFormatter } from '../useTimestampFormatter';
 
 interface EvidenceItemProps {
   evidence: Evidence;
@@ -27,7 +27,7 @@ function EvidenceItem({
 }: EvidenceItemProps) {
   const { t } = useTranslation('safety');
   const { colors } = useTheme();
-  const { formatDateTime } = useFormatters();
+  const formatTimestamp = useTimestampFormatter();
   const { authorNumber, title, text, media } = evidence;
 
   return (
@@ -46,7 +46,7 @@ function EvidenceItem({
             ? memberName
             : t('review.otherPerson', { number: authorNumber })}
         </Text>
-        <Text variant="secondary">{formatDateTime(evidence.createdAt)}</Text>
+        <Text variant="secondary">{formatTimestamp(evidence.createdAt)}</Text>
         {evidence.isDeleted && (
           <StatusBadge tone="alert" label={t('review.deleted')} />
         )}

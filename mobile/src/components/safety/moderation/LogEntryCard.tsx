@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation';
 import { MemberText } from '../../ui';
 import { ACTION_ICON_PROPS } from '../safetyIcons';
+import { useTimestampFormatter } from '../useTimestampFormatter';
 import { SummaryCard } from './SummaryCard';
 
 const EVENT_ICON_PROPS = {
@@ -26,6 +27,7 @@ const EVENT_ICON_PROPS = {
 
 export function LogEntryCard({ entry }: { entry: ModerationLogEntry }) {
   const { t } = useTranslation('safety');
+  const formatTimestamp = useTimestampFormatter();
   const navigation = useAppNavigation();
   const { event, reportId, reason } = entry;
   const isOperatorEvent = event === 'role_granted' || event === 'role_revoked';
@@ -33,12 +35,16 @@ export function LogEntryCard({ entry }: { entry: ModerationLogEntry }) {
     ? t('log.operator')
     : (entry.moderatorName ?? t('record.statuses.deleted'));
   const member = entry.memberName ?? t('record.statuses.deleted');
+  const subtitleLines = [
+    t('log.people', { member, moderator }),
+    formatTimestamp(entry.createdAt),
+  ];
 
   return (
     <SummaryCard
       {...EVENT_ICON_PROPS[event]}
       title={t(`events.${event}`)}
-      subtitle={t('log.people', { member, moderator })}
+      subtitle={subtitleLines.join('\n')}
       createdAt={entry.createdAt}
       onPress={
         reportId

@@ -5,7 +5,7 @@ import { invalidateResources } from '../../../queries';
 import { useResolveReport } from '../../../queries/safety/moderation';
 import { isApiError } from '../../../services/apiError';
 import { useSheets, useToast } from '../../ui';
-import { ButtonPair } from './ButtonPair';
+import { ButtonPair } from '../ButtonPair';
 import { PenaltySheet } from './PenaltySheet';
 
 interface ReportButtonsProps {

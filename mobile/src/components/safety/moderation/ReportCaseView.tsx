@@ -14,6 +14,7 @@ import {
 } from '../../ui';
 import { DecisionDetails } from '../DecisionDetails';
 import { ACTION_ICON_PROPS } from '../safetyIcons';
+import { useTimestampFormatter } from '../useTimestampFormatter';
 import { EvidenceSection } from './EvidenceSection';
 import { MemberRecordCard } from './MemberRecordCard';
 
@@ -35,7 +36,7 @@ function ReportLine({ report }: { report: ModerationReport }) {
 
 export function ReportCaseView({ detail }: { detail: ReportDetail }) {
   const { t } = useTranslation('safety');
-  const { formatDateTime } = useFormatters();
+  const formatTimestamp = useTimestampFormatter();
   const { content, revisions, member, decision } = detail;
   const { before, after } = detail.context;
   const memberName = member.firstName;
@@ -47,7 +48,7 @@ export function ReportCaseView({ detail }: { detail: ReportDetail }) {
           <Notice
             {...ACTION_ICON_PROPS[decision.action]}
             title={t(`events.${decision.action}`)}
-            message={formatDateTime(decision.createdAt)}
+            message={formatTimestamp(decision.createdAt)}
           />
           <DecisionDetails decision={decision} />
         </>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button, Row, type ButtonProps } from '../../ui';
+import { Button, Row, type ButtonProps } from '../ui';
 
 interface ButtonPairProps {
   secondary: ButtonProps;
