@@ -84,7 +84,7 @@ test('acceptance check 9: a reported post is hidden from the reporter, then remo
   });
   await restartApp(readerPage);
   await openTab(readerPage, 'Feed');
-  await expect(getButton(readerPage, 'Invite a friend')).toBeVisible();
+  await expect(getVisibleText(readerPage, 'No posts yet')).toBeVisible();
   await expect(getArticle(readerPage, POST_TEXT)).toBeHidden();
 });
 

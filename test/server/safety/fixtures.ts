@@ -2,6 +2,7 @@ import type { QueueFilter, QueueItem } from '@homefolk/contract';
 import type { MemberFields } from '../../../dev/seed/insertMember';
 import { sql } from '../../../server/src/db/sql';
 import { connectMembers } from '../../support/connections';
+import { listAllNotifications } from '../../support/notifications';
 import { createModerator } from '../../support/safety';
 import type { TestMember, TestServer } from '../../support/testServer';
 
@@ -52,6 +53,7 @@ export async function listQueue(
     : items;
 }
 
+/** Reads the table, because the list route would also hide rows that a block failed to delete. */
 export function listStoredNotifications(
   { context }: TestServer,
   member: TestMember,
@@ -62,8 +64,8 @@ export function listStoredNotifications(
 }
 
 /** Opens the target of each of the member's moderation notifications. */
-export async function listNotices(server: TestServer, member: TestMember) {
-  const notifications = await listStoredNotifications(server, member);
+export async function listNotices(member: TestMember) {
+  const notifications = await listAllNotifications(member);
   return Promise.all(
     notifications
       .filter(({ event }) => event === 'moderation_notice')

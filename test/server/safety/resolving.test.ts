@@ -2,8 +2,15 @@ import { SECOND_MS } from '@homefolk/contract/rules/time';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sendMessage } from '../../support/chat';
 import { createGroup, sendRequest } from '../../support/connections';
-import { createComment, createPost, getPost } from '../../support/feed';
+import {
+  createComment,
+  createMeetup,
+  createPost,
+  getPost,
+  joinMeetup,
+} from '../../support/feed';
 import { createJpeg } from '../../support/mediaFiles';
+import { listAllNotifications } from '../../support/notifications';
 import {
   createModerator,
   getReportDetail,
@@ -40,10 +47,10 @@ async function reportAndResolve(targetType, target, resolution) {
 test('a dismissal reaches the reporter and not the member', async () => {
   await reportAndResolve('user', subject, DISMISSAL);
 
-  expect(await listNotices(server, reporter)).toMatchObject([
+  expect(await listNotices(reporter)).toMatchObject([
     { kind: 'report_outcome', status: 'dismissed' },
   ]);
-  expect(await listNotices(server, subject)).toEqual([]);
+  expect(await listNotices(subject)).toEqual([]);
 });
 
 test('a warning reaches the member with its reason', async () => {
@@ -53,7 +60,7 @@ test('a warning reaches the member with its reason', async () => {
     WARNING,
   );
 
-  expect(await listNotices(server, subject)).toMatchObject([
+  expect(await listNotices(subject)).toMatchObject([
     {
       kind: 'penalty',
       ...WARNING,
@@ -68,7 +75,7 @@ test('the notice about a message identifies neither the message, the reporter no
   const message = await sendMessage(socket, channelId, 'A threat');
   await reportAndResolve('message', message, WARNING);
 
-  const json = JSON.stringify(await listNotices(server, subject));
+  const json = JSON.stringify(await listNotices(subject));
   for (const secret of [
     'A threat',
     message.id,
@@ -94,7 +101,7 @@ test('one decision closes every report on the target', async () => {
   await sendReport(otherReporter, 'user', subject);
   await reportAndResolve('user', subject, WARNING);
 
-  expect(await listNotices(server, otherReporter)).toMatchObject([
+  expect(await listNotices(otherReporter)).toMatchObject([
     { status: 'actioned' },
   ]);
 });
@@ -135,7 +142,7 @@ test('of two moderators who resolve one case at once, one succeeds', async () =>
   expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
     { reason: { code: 'already_resolved' } },
   ]);
-  expect(await listNotices(server, subject)).toHaveLength(1);
+  expect(await listNotices(subject)).toHaveLength(1);
 });
 
 test.each([
@@ -178,6 +185,17 @@ describe('remove_content', () => {
       action: 'remove_content',
     });
     expect((await fetch(photo.url)).status).toBe(404);
+  });
+
+  test("tells a meetup's guests that it is cancelled", async () => {
+    const meetup = await createMeetup(subject);
+    const guest = await server.createMember();
+    await joinMeetup(guest, meetup.id);
+    await reportAndResolve('post', meetup, REMOVAL);
+
+    expect(await listAllNotifications(guest)).toMatchObject([
+      { event: 'meetup_cancelled' },
+    ]);
   });
 
   test('removes a comment', async () => {

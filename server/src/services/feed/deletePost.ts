@@ -42,7 +42,17 @@ export function deletePost(
 
 /** Removes a post for everyone, on a moderator's decision. Does nothing if it is already gone. */
 export function removePost(context: Context, postId: string): Promise<void> {
-  return runInTransaction(context, transaction =>
-    unpublishPost(transaction, postId, 'removed'),
-  );
+  return runInTransaction(context, async transaction => {
+    const upcomingMeetup = await transaction.db.queryOptional<{
+      id: string;
+      authorId: string;
+    }>(sql`
+      SELECT id, author_id FROM posts
+      JOIN meetups ON meetups.post_id = posts.id
+      WHERE id = ${postId} AND NOT is_cancelled AND starts_at > ${transaction.clock.now()}`);
+    if (upcomingMeetup) {
+      await notifyGuests(transaction, upcomingMeetup, 'meetup_cancelled');
+    }
+    await unpublishPost(transaction, postId, 'removed');
+  });
 }
