@@ -7,6 +7,10 @@ type CatalogLoader = () => Promise<{ catalog: ResourceLanguage }>;
 export const catalogLoaders: Partial<Record<AppLocale, CatalogLoader>> = {
   ar: () => import('./locales/ar'),
   bn: () => import('./locales/bn'),
+  es: () => import('./locales/es'),
+  fil: () => import('./locales/fil'),
+  fr: () => import('./locales/fr'),
+  pt: () => import('./locales/pt'),
   ru: () => import('./locales/ru'),
   uk: () => import('./locales/uk'),
   zh: () => import('./locales/zh'),
