@@ -1,8 +1,6 @@
 import { DAY_MS } from '@homefolk/contract/rules/time';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { sql } from '../../../server/src/db/sql';
-import { releaseIdentities } from '../../../server/src/services/accounts/releasedIdentifiers';
 import { createMemberWithEmail, signInByEmail } from '../../support/accounts';
 import { ApiClient } from '../../support/apiClient';
 import { sendMessage } from '../../support/chat';
@@ -247,10 +245,7 @@ describe('after the reported member deletes their account', () => {
 
   beforeEach(async () => {
     report = await sendReport(await server.createMember(), 'user', member);
-    await server.context.db.execute(
-      sql`UPDATE users SET status = 'deleted' WHERE id = ${member.id}`,
-    );
-    await releaseIdentities(server.context, member.id);
+    await member.api.request('DELETE /me');
   });
 
   test('a ban refuses their e-mail address', async () => {
