@@ -8,10 +8,13 @@ export const catalogLoaders: Partial<Record<AppLocale, CatalogLoader>> = {
   ar: () => import('./locales/ar'),
   bn: () => import('./locales/bn'),
   es: () => import('./locales/es'),
+  fa: () => import('./locales/fa'),
   fil: () => import('./locales/fil'),
   fr: () => import('./locales/fr'),
+  hi: () => import('./locales/hi'),
   pt: () => import('./locales/pt'),
   ru: () => import('./locales/ru'),
   uk: () => import('./locales/uk'),
+  ur: () => import('./locales/ur'),
   zh: () => import('./locales/zh'),
 };
