@@ -6,8 +6,6 @@ import { CountBadge, Icon, Text, Touchable } from '../components/ui';
 import { sizes, spacing, useTheme } from '../theme';
 import { TABS, type Tab } from './tabs';
 
-const MAX_LABEL_SCALE = 1.2;
-
 function useNoBadge() {
   return 0;
 }
@@ -42,12 +40,11 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
         </View>
       </View>
       <Text
-        variant="caption"
+        variant="tabLabel"
         color={color}
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >
         {label}
       </Text>

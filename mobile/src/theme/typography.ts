@@ -75,9 +75,12 @@ const definitions = {
   caption: {
     fontSize: 11,
     lineHeight: 16,
-    fontWeight: '600',
+    fontWeight: '500',
     color: 'inkSoft',
   },
+  segment: { fontSize: 14, lineHeight: 20, fontWeight: '700', maxScale: 1.4 },
+  tabLabel: { fontSize: 11, lineHeight: 16, fontWeight: '600', maxScale: 1.2 },
+  count: { fontSize: 11, lineHeight: 16, fontWeight: '700', maxScale: 1.3 },
 } satisfies Record<string, TextVariantDefinition>;
 
 export type TextVariant = keyof typeof definitions;
@@ -85,35 +88,42 @@ export type TextVariant = keyof typeof definitions;
 export const TEXT_VARIANTS: Record<TextVariant, TextVariantDefinition> =
   definitions;
 
+/** Applies to a variant that has no `maxScale`. */
+export const MAX_TEXT_SCALE = 2;
+
 const CASELESS_LINE_HEIGHT_RATIO = 1.5;
 
 /** Caseless scripts have no condensed face, so their titles are set smaller to take the same room. */
 const CASELESS_TITLE_SCALE = 0.82;
+
+export function getTextMetrics(
+  { font, fontSize, lineHeight }: TextVariantDefinition,
+  hasCapitals: boolean,
+) {
+  if (hasCapitals) {
+    return { fontSize, lineHeight };
+  }
+  const caselessSize =
+    font === 'title' ? Math.round(fontSize * CASELESS_TITLE_SCALE) : fontSize;
+  return {
+    fontSize: caselessSize,
+    lineHeight: Math.round(caselessSize * CASELESS_LINE_HEIGHT_RATIO),
+  };
+}
 
 export function getTextStyle(
   variant: TextVariant,
   fonts: Fonts,
   hasCapitals: boolean,
 ): TextStyle {
-  const {
-    font = 'body',
-    fontSize,
-    lineHeight,
+  const definition = TEXT_VARIANTS[variant];
+  const { font = 'body', fontWeight, capitalSpacing } = definition;
+  const style = {
+    fontFamily: fonts[font],
     fontWeight,
-    capitalSpacing,
-  } = TEXT_VARIANTS[variant];
-  const style = { fontFamily: fonts[font], fontSize, lineHeight, fontWeight };
-
-  if (!hasCapitals) {
-    const caselessSize =
-      font === 'title' ? Math.round(fontSize * CASELESS_TITLE_SCALE) : fontSize;
-    return {
-      ...style,
-      fontSize: caselessSize,
-      lineHeight: Math.round(caselessSize * CASELESS_LINE_HEIGHT_RATIO),
-    };
-  }
-  return capitalSpacing === undefined
-    ? style
-    : { ...style, letterSpacing: capitalSpacing, textTransform: 'uppercase' };
+    ...getTextMetrics(definition, hasCapitals),
+  };
+  return hasCapitals && capitalSpacing !== undefined
+    ? { ...style, letterSpacing: capitalSpacing, textTransform: 'uppercase' }
+    : style;
 }

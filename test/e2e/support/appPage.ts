@@ -23,6 +23,7 @@ export interface AppOptions {
   appearance?: 'light' | 'dark';
   width?: number;
   height?: number;
+  pixelRatio?: number;
   simulation?: Partial<Simulation>;
 }
 
@@ -59,6 +60,7 @@ export async function createAppPage(
     timezoneId: options.timeZone ?? 'Europe/London',
     colorScheme: options.appearance ?? 'light',
     viewport: { width: options.width ?? 390, height: options.height ?? 844 },
+    deviceScaleFactor: options.pixelRatio,
     reducedMotion: 'reduce',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
@@ -77,6 +79,15 @@ export async function createAppPage(
 export async function openTab(page: Page, name: TabName): Promise<void> {
   const tabBar = page.getByTestId('tab-bar');
   await tabBar.getByRole('tab').nth(TAB_NAMES.indexOf(name)).click();
+}
+
+/** Waits until the fonts have loaded and the latest change is drawn. */
+export function waitForPaint(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    await document.fonts.ready;
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
 }
 
 /** Cuts the network. The app's own files stay available, as they do on a phone. */

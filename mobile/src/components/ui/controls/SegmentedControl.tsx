@@ -39,10 +39,9 @@ export function SegmentedControl<Value extends string>({
               ]}
             >
               <Text
-                variant="bodyStrong"
+                variant="segment"
                 color={isSelected ? 'ink' : 'inkSoft'}
                 align="center"
-                maxFontSizeMultiplier={1.4}
                 style={styles.label}
               >
                 {option.label}

@@ -28,13 +28,7 @@ export function CountBadge({ count, isMuted, style }: CountBadgeProps) {
         style,
       ]}
     >
-      <Text
-        variant="badge"
-        color="onBrand"
-        align="center"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-      >
+      <Text variant="count" color="onBrand" align="center" numberOfLines={1}>
         {count > MAX_DISPLAYED_COUNT
           ? t('countOverflow', { max: MAX_DISPLAYED_COUNT })
           : formatNumber(count)}

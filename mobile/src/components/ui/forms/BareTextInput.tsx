@@ -5,7 +5,7 @@ import {
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useDirection } from '../../../i18n';
-import { useTheme } from '../../../theme';
+import { MAX_TEXT_SCALE, useTheme } from '../../../theme';
 
 export interface BareTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -30,7 +30,7 @@ export function BareTextInput({
       placeholderTextColor={colors.inkSoft}
       cursorColor={colors.brand}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...props}
       style={[
         styles.input,

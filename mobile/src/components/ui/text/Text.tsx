@@ -6,6 +6,7 @@ import {
 import { LOCALE_DETAILS, useDirection, useLocale } from '../../../i18n';
 import {
   getTextStyle,
+  MAX_TEXT_SCALE,
   TEXT_VARIANTS,
   useTheme,
   type ColorName,
@@ -20,8 +21,6 @@ export interface TextProps extends NativeTextProps {
   /** The direction of the paragraph. Defaults to the layout direction. */
   direction?: TextDirection;
 }
-
-const DEFAULT_MAX_SCALE = 2;
 
 export function Text({
   variant = 'body',
@@ -39,7 +38,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={definition.maxScale ?? DEFAULT_MAX_SCALE}
+      maxFontSizeMultiplier={definition.maxScale ?? MAX_TEXT_SCALE}
       {...props}
       style={[
         getTextStyle(variant, fonts, hasCapitals),
