@@ -40,7 +40,6 @@ export function ConnectionList({ renderConnection }: ConnectionListProps) {
     >
       <Button
         label={t('findPeople')}
-        variant="tonal"
         onPress={() => navigation.navigate('Discover')}
       />
     </EmptyState>

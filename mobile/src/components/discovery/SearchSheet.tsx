@@ -4,7 +4,13 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
-import { EmptyState, Row, SearchField, Sheet } from '../ui';
+import {
+  EmptyState,
+  Row,
+  SearchField,
+  Sheet,
+  LIST_KEYBOARD_PROPS,
+} from '../ui';
 
 interface SearchSheetProps {
   title: string;
@@ -64,7 +70,7 @@ export function SearchResults<Item>({
       ref={listRef}
       data={items}
       renderItem={({ item }) => renderItem(item)}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_KEYBOARD_PROPS}
       maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
         <EmptyState

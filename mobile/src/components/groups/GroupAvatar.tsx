@@ -12,11 +12,6 @@ export function GroupAvatar({
   size,
 }: GroupAvatarProps) {
   return (
-    <Avatar
-      name={name}
-      url={photo?.thumbnailUrl}
-      size={size}
-      icon={name ? undefined : Users}
-    />
+    <Avatar name={name} url={photo?.thumbnailUrl} size={size} icon={Users} />
   );
 }

@@ -19,7 +19,7 @@ function MembershipAction({ group }: { group: OpenGroup }) {
       <Button
         label={t('open.openChat')}
         icon={MessageCircle}
-        variant="tonal"
+        variant="secondary"
         size="small"
         onPress={() =>
           navigation.navigate('Conversation', { channelId: group.id })
@@ -42,6 +42,7 @@ function MembershipAction({ group }: { group: OpenGroup }) {
   return (
     <NewRequestButton
       label={t('join.action')}
+      variant="tonal"
       size="small"
       renderSheet={callbacks => <JoinGroupSheet {...callbacks} group={group} />}
     />

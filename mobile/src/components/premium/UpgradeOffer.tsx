@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Billing } from '../../device';
 import { useAppNavigation } from '../../navigation';
 import { useIsOnline, useOutboxEntries } from '../../queries';
@@ -9,11 +10,13 @@ import {
   usePurchase,
   useRestorePurchases,
 } from '../../queries/premium/useBilling';
+import { TextLink } from '../accounts/TextLink';
 import {
   Button,
   Header,
   ListSkeleton,
   QueryView,
+  Row,
   Screen,
   Text,
   useToast,
@@ -121,18 +124,20 @@ export function UpgradeOffer({
         {products.data?.length === 0 ? t('unavailable') : t('renewalTerms')}
       </Text>
       <RestoreButton billing={billing} />
-      <Button
-        label={t('terms')}
-        variant="plain"
-        size="small"
-        onPress={() => navigate('Legal', { document: 'rules' })}
-      />
-      <Button
-        label={t('privacy')}
-        variant="plain"
-        size="small"
-        onPress={() => navigate('Legal', { document: 'privacy' })}
-      />
+      <Row canWrap style={styles.links}>
+        <TextLink
+          label={t('terms')}
+          onPress={() => navigate('Legal', { document: 'rules' })}
+        />
+        <TextLink
+          label={t('privacy')}
+          onPress={() => navigate('Legal', { document: 'privacy' })}
+        />
+      </Row>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'center' },
+});

@@ -31,6 +31,8 @@ export * from './layout/Header';
 export * from './layout/LargeHeader';
 export * from './layout/Row';
 export * from './layout/Screen';
+export { LIST_KEYBOARD_PROPS } from './layout/keyboardDismissal';
+export { useSurface } from './layout/surface';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export type { ConfirmOptions } from './overlays/ConfirmSheet';
 export { SheetProvider } from './overlays/SheetProvider';

@@ -67,5 +67,5 @@ export function SelfieConfirmation({
 }
 
 const styles = StyleSheet.create({
-  selfie: { borderRadius: radii.card },
+  selfie: { marginBottom: 'auto', borderRadius: radii.card },
 });

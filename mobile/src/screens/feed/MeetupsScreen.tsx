@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { PostList } from '../../components/feed/post/PostList';
 import {
   Button,
-  Chip,
-  ChipGroup,
   EmptyState,
   FloatingButton,
   Header,
   Screen,
+  SegmentedControl,
 } from '../../components/ui';
 import type { ScreenProps } from '../../navigation';
 import { useMeetups } from '../../queries/feed/useMeetups';
@@ -28,17 +27,14 @@ export function MeetupsScreen({ navigation }: ScreenProps<'Meetups'>) {
       <PostList
         query={meetups}
         header={
-          <ChipGroup role="radiogroup" label={t('meetups.title')} isScrollable>
-            {MEETUP_SCOPES.map(option => (
-              <Chip
-                key={option}
-                role="radio"
-                label={t(`scopes.${option}`)}
-                isSelected={option === scope}
-                onPress={() => setScope(option)}
-              />
-            ))}
-          </ChipGroup>
+          <SegmentedControl
+            options={MEETUP_SCOPES.map(value => ({
+              value,
+              label: t(`scopes.${value}`),
+            }))}
+            value={scope}
+            onChange={setScope}
+          />
         }
         empty={
           <EmptyState

@@ -11,6 +11,7 @@ import {
   useToast,
 } from '../../components/ui';
 import { useFormatters } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
 import { cacheMe, useIsOnline, useMe, useRouteMutation } from '../../queries';
 
 function getBoostState({ boostUntil, paused, privateBrowsing }: Me) {
@@ -24,7 +25,8 @@ function getBoostState({ boostUntil, paused, privateBrowsing }: Me) {
 }
 
 export function BoostScreen() {
-  const { t } = useTranslation('premium');
+  const { t } = useTranslation(['premium', 'discovery']);
+  const { navigate } = useAppNavigation();
   const { formatDateTime } = useFormatters();
   const { showError } = useToast();
   const queryClient = useQueryClient();
@@ -65,9 +67,17 @@ export function BoostScreen() {
       <EmptyState
         icon={Zap}
         tone="gold"
+        avatar={{ name: me.firstName, url: me.photos[0]?.previewUrl }}
         title={t(`boost.states.${state}`)}
         message={messages[state]}
-      />
+      >
+        {state === 'hidden' && (
+          <Button
+            label={t('discovery:paused.action')}
+            onPress={() => navigate('PrivacyControls')}
+          />
+        )}
+      </EmptyState>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import type { PremiumStatus } from '@homefolk/contract';
-import Crown from 'lucide-react-native/icons/crown';
 import { useTranslation } from 'react-i18next';
 import { BenefitsCard } from '../../components/premium/BenefitsCard';
 import { ManageSubscriptionButton } from '../../components/premium/ManageSubscriptionButton';
+import { PremiumBanner } from '../../components/premium/PremiumBanner';
 import { UpgradeOffer } from '../../components/premium/UpgradeOffer';
 import { Header, Notice, QueryView, Screen } from '../../components/ui';
 import { useDevice } from '../../device';
@@ -27,8 +27,7 @@ function SubscriptionNotice({
       message={t('grace.message', { date })}
     />
   ) : (
-    <Notice
-      icon={Crown}
+    <PremiumBanner
       title={t('active.title')}
       message={t('active.message', { date })}
     />
@@ -42,13 +41,16 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
   const status = usePremiumStatus();
   const deviceStore = info.platform === 'ios' ? 'apple' : 'google';
   const reason = route.params?.reason;
-  const reasonNotice = reason && (
-    <Notice tone="gold" message={t(`reasons.${reason}`)} />
+  const banner = (
+    <PremiumBanner
+      title={t('premiumTitle')}
+      message={reason && t(`reasons.${reason}`)}
+    />
   );
 
   // A member must not pay for a receipt that this server cannot check.
   if (!isPremium && billing && status.data?.stores.includes(deviceStore)) {
-    return <UpgradeOffer billing={billing} introduction={reasonNotice} />;
+    return <UpgradeOffer billing={billing} introduction={banner} />;
   }
   return (
     <Screen
@@ -64,7 +66,7 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
         )
       }
     >
-      {!isPremium && reasonNotice}
+      {!isPremium && banner}
       <QueryView query={status}>
         {({ entitlement }) => (
           <>

@@ -16,13 +16,13 @@ import { usePagedRouteQuery } from '../../queries';
 
 function RequestCard({ id, firstName, createdAt }: VerificationSummary) {
   const { navigate } = useAppNavigation();
-  const { formatDateTime } = useFormatters();
+  const { formatRelativeTime } = useFormatters();
   return (
     <SettingsCard>
       <SettingsRow
         leading={<Avatar name={firstName} url={null} size={44} />}
         title={firstName}
-        subtitle={formatDateTime(createdAt)}
+        subtitle={formatRelativeTime(createdAt)}
         onPress={() => navigate('VerificationReview', { requestId: id })}
       />
     </SettingsCard>

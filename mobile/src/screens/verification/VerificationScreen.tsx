@@ -16,7 +16,7 @@ import {
 } from '../../components/ui';
 import { useDevice } from '../../device';
 import type { ScreenProps } from '../../navigation';
-import { useIsOnline, useRouteQuery } from '../../queries';
+import { useIsOnline, useMe, useRouteQuery } from '../../queries';
 
 const STATUS_APPEARANCES = {
   none: { icon: ScanFace, tone: 'brand' },
@@ -31,6 +31,7 @@ export function VerificationScreen({
   const { t } = useTranslation('verification');
   const { selfieCamera } = useDevice();
   const explainPermission = usePermissionExplanation();
+  const me = useMe();
   const isOnline = useIsOnline();
   const verification = useRouteQuery({
     resource: 'me',
@@ -68,6 +69,7 @@ export function VerificationScreen({
           <>
             <EmptyState
               {...STATUS_APPEARANCES[status]}
+              avatar={{ name: me.firstName, url: me.photos[0]?.previewUrl }}
               title={t(`statusTitles.${status}`)}
               message={
                 reason ? t(`reasons.${reason}`) : t(`statusMessages.${status}`)

@@ -57,7 +57,9 @@ export function CodeField({ code, hasError, onChange }: CodeFieldProps) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
+        // `caretHidden` would also disable Android's Paste menu.
+        cursorColor="transparent"
+        selectionColor="transparent"
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

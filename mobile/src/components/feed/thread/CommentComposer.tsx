@@ -5,7 +5,7 @@ import {
 } from '@homefolk/contract/rules/text';
 import Reply from 'lucide-react-native/icons/reply';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import type { Ref } from 'react';
+import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useOutbox } from '../../../queries';
@@ -19,7 +19,7 @@ import { ComposerPlate } from '../../chat/composer/ComposerPlate';
 import { IconButton, useToast } from '../../ui';
 
 interface CommentComposerProps {
-  inputRef: Ref<TextInput>;
+  inputRef: RefObject<TextInput | null>;
   postId: string;
   replyTarget: ReplyTarget | null;
   onCancelReply: () => void;
@@ -43,6 +43,7 @@ export function CommentComposer({
   const [text, setText, clearText] = useDraft(`comment:${postId}`, '');
 
   async function sendComment() {
+    inputRef.current?.clear();
     clearText();
     try {
       const payload = { postId, text: normalizeText(text), replyTarget };

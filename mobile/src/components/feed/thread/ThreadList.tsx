@@ -16,6 +16,7 @@ import {
   QueryPlaceholder,
   SectionLabel,
   useToast,
+  LIST_KEYBOARD_PROPS,
 } from '../../ui';
 import { CommentItem } from './CommentItem';
 import { UnsentComment } from './UnsentComment';
@@ -143,7 +144,7 @@ export function ThreadList({
       onLoad={() => setIsListMeasured(true)}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_KEYBOARD_PROPS}
       refreshing={isRefreshing && query.isFetching}
       onRefresh={refreshThread}
       ListHeaderComponent={header}

@@ -47,6 +47,7 @@ export function Avatar({ name, url, size = 48, icon }: AvatarProps) {
         <Image
           key={url}
           source={{ uri: url }}
+          resizeMethod="resize"
           style={StyleSheet.absoluteFill}
         />
       ) : null}

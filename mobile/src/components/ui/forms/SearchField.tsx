@@ -28,7 +28,10 @@ export function SearchField({
           styles.outlined,
           { backgroundColor: colors.canvas, borderColor: colors.line },
         ]
-      : [styles.raised, { backgroundColor: colors.card }];
+      : [
+          styles.raised,
+          { backgroundColor: colors.card, borderColor: colors.line },
+        ];
 
   return (
     <View style={[styles.field, surfaceStyle, containerStyle]}>
@@ -63,7 +66,7 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
     borderRadius: radii.button,
   },
-  raised: { boxShadow: shadows.card },
+  raised: { borderWidth: StyleSheet.hairlineWidth, boxShadow: shadows.card },
   outlined: { borderWidth: 1 },
   input: { flex: 1, minHeight: sizes.search, paddingHorizontal: spacing.md },
 });

@@ -36,6 +36,7 @@ export function Card({ onPress, onLongPress, style, ...props }: CardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
-  raised: { boxShadow: shadows.card },
+  // Android 8 and older draw no boxShadow.
+  raised: { borderWidth: StyleSheet.hairlineWidth, boxShadow: shadows.card },
   outlined: { borderWidth: 1 },
 });

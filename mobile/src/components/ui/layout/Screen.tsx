@@ -7,6 +7,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../../theme';
 import { OfflineBanner } from '../states/OfflineBanner';
+import { useFooterDivider } from './useFooterDivider';
 
 /** The room kept below a focused field for its error and counter. */
 const FIELD_NOTES_CLEARANCE = 48;
@@ -36,6 +37,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { dividerStyle, scrollViewProps } = useFooterDivider(barColor);
 
   return (
     <KeyboardAvoidingView
@@ -61,8 +63,10 @@ export function Screen({
         >
           {isScrollable ? (
             <KeyboardAwareScrollView
+              {...scrollViewProps}
               bottomOffset={footerHeight + FIELD_NOTES_CLEARANCE}
               keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
               tabIndex={0}
               contentContainerStyle={[styles.scrollContent, contentStyle]}
             >
@@ -75,7 +79,7 @@ export function Screen({
         {footer ? (
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, footerStyle]}
+            style={[styles.footer, isScrollable && dividerStyle, footerStyle]}
           >
             {footer}
           </View>

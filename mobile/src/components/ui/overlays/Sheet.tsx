@@ -10,6 +10,7 @@ import { radii, spacing, useTheme } from '../../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Row';
 import { SurfaceContext } from '../layout/surface';
+import { useFooterDivider } from '../layout/useFooterDivider';
 import { Text } from '../text/Text';
 import { Overlay } from './Overlay';
 import { useSheetLayer } from './SheetProvider';
@@ -40,6 +41,7 @@ export function Sheet({
   const { close } = useSheetLayer();
   const requestClose = onRequestClose ?? close;
   const { dragGesture, dragStyle } = useDragToClose(requestClose);
+  const { dividerStyle, scrollViewProps } = useFooterDivider('card');
 
   return (
     <Overlay
@@ -84,14 +86,18 @@ export function Sheet({
               <View style={styles.fill}>{children}</View>
             ) : (
               <ScrollView
+                {...scrollViewProps}
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="interactive"
                 contentContainerStyle={styles.content}
               >
                 {children}
               </ScrollView>
             )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              <View style={[styles.footer, dividerStyle]}>{footer}</View>
+            ) : null}
           </SurfaceContext>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -122,7 +128,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
 });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../../theme';
+import { BadgedAvatar } from '../display/BadgedAvatar';
 import { IconTile } from '../display/IconTile';
 import { Text } from '../text/Text';
 
@@ -10,6 +11,8 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   tone?: Tone;
+  /** For a state of a member. The icon becomes a badge on their portrait. */
+  avatar?: { name: string; url?: string | null };
   /** Buttons for the next step. */
   children?: ReactNode;
 }
@@ -19,11 +22,16 @@ export function EmptyState({
   title,
   message,
   tone,
+  avatar,
   children,
 }: EmptyStateProps) {
   return (
     <View style={styles.state}>
-      <IconTile icon={icon} tone={tone} size={72} />
+      {avatar ? (
+        <BadgedAvatar {...avatar} icon={icon} tone={tone} />
+      ) : (
+        <IconTile icon={icon} tone={tone} size={72} />
+      )}
       <Text
         variant="heading"
         role="heading"

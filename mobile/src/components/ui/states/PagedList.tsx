@@ -9,6 +9,7 @@ import {
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../../../theme';
 import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingButton';
+import { LIST_KEYBOARD_PROPS } from '../layout/keyboardDismissal';
 import { createListRows, type ListRow } from './listRows';
 import { PagedListFooter } from './PagedListFooter';
 import {
@@ -113,7 +114,7 @@ export function PagedList<Item>({
       onEndReachedThreshold={1}
       // New items belong in view at the top, not above the first visible row.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_KEYBOARD_PROPS}
       refreshControl={
         <RefreshControl
           refreshing={isPulled && query.isFetching}
