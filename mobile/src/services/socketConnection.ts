@@ -34,6 +34,8 @@ export type SocketFactory = (options: SocketOptions) => ClientSocket;
 export interface SocketConnection {
   open(token: string): void;
   close(): void;
+  /** Replaces an open socket that may have died without an event. Does nothing while closed. */
+  reconnect(): void;
   isConnected(): boolean;
   /** Returns the function that removes `listener`. */
   on<Name extends SocketEventName>(
@@ -59,6 +61,7 @@ export function createSocketConnection(
   const subscriptions = new Set<Subscription>();
   let socket: ClientSocket | null = null;
   let isConnected = false;
+  let currentToken: string | null = null;
   let lastConnectedToken: string | null = null;
 
   function notifyListeners(name: SocketEventName, event?: unknown) {
@@ -77,27 +80,36 @@ export function createSocketConnection(
   function close() {
     socket?.close();
     socket = null;
+    currentToken = null;
     handleDisconnect();
   }
 
+  function open(token: string) {
+    close();
+    currentToken = token;
+    socket = createSocket({
+      serverUrl,
+      token,
+      onConnect() {
+        const isReconnect = lastConnectedToken === token;
+        lastConnectedToken = token;
+        isConnected = true;
+        notifyListeners('connected', { isReconnect });
+      },
+      onDisconnect: handleDisconnect,
+      onRefusal: () => notifyListeners('refused'),
+      onEvent: notifyListeners,
+    });
+  }
+
   return {
-    open(token) {
-      close();
-      socket = createSocket({
-        serverUrl,
-        token,
-        onConnect() {
-          const isReconnect = lastConnectedToken === token;
-          lastConnectedToken = token;
-          isConnected = true;
-          notifyListeners('connected', { isReconnect });
-        },
-        onDisconnect: handleDisconnect,
-        onRefusal: () => notifyListeners('refused'),
-        onEvent: notifyListeners,
-      });
-    },
+    open,
     close,
+    reconnect() {
+      if (currentToken !== null) {
+        open(currentToken);
+      }
+    },
     isConnected: () => isConnected,
     on(name, listener) {
       const subscription: Subscription = { name, listener };

@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { MINUTE_MS, SECOND_MS } from '@homefolk/contract/rules/time';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 import { useMe, useRouteMutation } from '../../../mobile/src/queries';
 import { renderHookWithProviders } from '../support/renderWithProviders';
@@ -58,4 +59,48 @@ test('a mutation fails instead of pausing while offline', async () => {
   await waitFor(() =>
     expect(result.current.error).toMatchObject({ code: 'network' }),
   );
+});
+
+describe('returning to the foreground', () => {
+  async function startApp() {
+    const phone = await createSignedInPhone();
+    const createSocket = jest.spyOn(phone.dependencies, 'createSocket');
+    await renderHookWithProviders(useMe, phone);
+    createSocket.mockClear();
+    return { phone, createSocket };
+  }
+
+  async function backgroundApp(durationMs: number) {
+    await act(async () => focusManager.setFocused(false));
+    const resumedAt = Date.now() + durationMs;
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(resumedAt);
+    await act(async () => focusManager.setFocused(true));
+    nowSpy.mockRestore();
+  }
+
+  test('replaces the socket after a minute', async () => {
+    const { phone, createSocket } = await startApp();
+
+    await backgroundApp(MINUTE_MS);
+
+    expect(createSocket).toHaveBeenCalledTimes(1);
+    expect(phone.socketServer.listConnectedTokens()).toEqual([phone.token]);
+  });
+
+  test('keeps the socket after a second', async () => {
+    const { createSocket } = await startApp();
+
+    await backgroundApp(SECOND_MS);
+
+    expect(createSocket).not.toHaveBeenCalled();
+  });
+
+  test('opens no socket while offline', async () => {
+    const { phone, createSocket } = await startApp();
+    await act(async () => phone.device.network.setOnline(false));
+
+    await backgroundApp(MINUTE_MS);
+
+    expect(createSocket).not.toHaveBeenCalled();
+  });
 });
