@@ -91,7 +91,6 @@ export function NotificationsScreen({
             message={t('emptyMessage')}
           >
             <Button
-              variant="tonal"
               label={t('findPeople')}
               onPress={() => navigation.navigate('Discover')}
             />
