@@ -4,6 +4,7 @@ import { truncateText } from '@homefolk/contract/rules/text';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../../device';
+import { useAppNavigation } from '../../../navigation';
 import { useReplyDraft } from '../../../queries/chat/drafts';
 import { spacing, useTheme } from '../../../theme';
 import { Screen, useSheets } from '../../ui';
@@ -49,6 +50,7 @@ export function Conversation({
   jumpRequest,
 }: ConversationProps) {
   const { colors } = useTheme();
+  const navigation = useAppNavigation();
   const { haptics } = useDevice();
   const { showSheet } = useSheets();
   const listRef = useRef<MessageListHandle>(null);
@@ -78,11 +80,14 @@ export function Conversation({
             message={message}
             onReply={selectReplyTarget}
             onEdit={setEditedMessage}
+            onSenderHidden={
+              channel.kind === 'direct' ? navigation.goBack : undefined
+            }
           />
         ));
       },
     };
-  }, [haptics, jumpTo, setReplyTo, showSheet]);
+  }, [channel.kind, haptics, jumpTo, navigation, setReplyTo, showSheet]);
 
   return (
     <ConversationContext value={actions}>

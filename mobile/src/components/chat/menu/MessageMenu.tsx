@@ -16,9 +16,16 @@ interface MessageMenuProps {
   message: Message;
   onReply: (message: Message) => void;
   onEdit: (message: Message) => void;
+  /** Called after the viewer reports or blocks the sender. */
+  onSenderHidden?: () => void;
 }
 
-export function MessageMenu({ message, onReply, onEdit }: MessageMenuProps) {
+export function MessageMenu({
+  message,
+  onReply,
+  onEdit,
+  onSenderHidden,
+}: MessageMenuProps) {
   const { t } = useTranslation(['chat', 'common']);
   const { showSheet } = useSheets();
   const isOwn = message.senderId === useMe().id;
@@ -28,6 +35,7 @@ export function MessageMenu({ message, onReply, onEdit }: MessageMenuProps) {
     targetType: 'message',
     targetId: message.id,
     member: { id: message.senderId, firstName: message.senderName },
+    onHidden: onSenderHidden,
   });
 
   if (message.deleted) {
