@@ -19,6 +19,8 @@ export type SeedTarget =
 export interface SeedCase {
   author: string;
   ageHours: number;
+  /** For a target that is older than the case. */
+  targetAgeDays?: number;
   target: SeedTarget;
   reports: [reporter: string, reason: ReportReason, comment?: string][];
   /** Without one, the case stays in the queue. */
@@ -128,6 +130,7 @@ export const SEED_CASES: SeedCase[] = [
   {
     author: 'victor',
     ageHours: 6,
+    targetAgeDays: 45,
     target: {
       type: 'group',
       name: 'Naija Wealth Circle',

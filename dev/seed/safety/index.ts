@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@homefolk/contract/rules/time';
+import { DAY_MS, HOUR_MS } from '@homefolk/contract/rules/time';
 import type { Context } from '../../../server/src/context';
 import { getReportDetail } from '../../../server/src/services/safety/moderation/reportDetail';
 import { resolveReport } from '../../../server/src/services/safety/moderation/resolveReport';
@@ -16,12 +16,23 @@ import { seedReportedMembers } from './reportedMembers';
 async function seedCase(
   context: Context,
   ids: SeedIds,
-  { author, ageHours, target, reports, resolution, appeal }: SeedCase,
+  {
+    author,
+    ageHours,
+    targetAgeDays,
+    target,
+    reports,
+    resolution,
+    appeal,
+  }: SeedCase,
 ): Promise<void> {
   const getContextAt = (hour: number) =>
     createPastContext(context, (ageHours - hour) * HOUR_MS);
   const authorId = ids.get(author);
-  const targetId = await createTarget(getContextAt(0), ids, authorId, target);
+  const targetContext = targetAgeDays
+    ? createPastContext(context, targetAgeDays * DAY_MS)
+    : getContextAt(0);
+  const targetId = await createTarget(targetContext, ids, authorId, target);
 
   const reportIds = [];
   for (const [reporter, reason, comment = ''] of reports) {

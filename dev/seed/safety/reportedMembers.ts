@@ -54,7 +54,7 @@ export const seedReportedMembers: SeedStep = async (context, ids) => {
       .filter(row => row.name === portraitOf)
       .map(row => drawPortrait({ ...row, name }));
     const birthTime = addMilliseconds(context.clock.now(), -age * 366 * DAY_MS);
-    const id = await insertMember(createPastContext(context, 20 * DAY_MS), {
+    const id = await insertMember(createPastContext(context, 60 * DAY_MS), {
       firstName,
       bio,
       birthDate: birthTime.toISOString().slice(0, 10),
