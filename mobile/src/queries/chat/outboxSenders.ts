@@ -47,10 +47,11 @@ function sendMessage(
   const cleanups: (() => void)[] = [];
   return new Promise<void>((resolve, reject) => {
     const handleDisconnect = () => reject(new ApiError(DISCONNECTED));
-    const timer = setTimeout(
-      () => reject(new ApiError(TIMED_OUT)),
-      REQUEST_TIMEOUT_MS,
-    );
+    const timer = setTimeout(() => {
+      reject(new ApiError(TIMED_OUT));
+      // A socket that died in a network handover still looks connected.
+      socket.reconnect();
+    }, REQUEST_TIMEOUT_MS);
     signal.addEventListener('abort', handleDisconnect);
     cleanups.push(
       () => clearTimeout(timer),

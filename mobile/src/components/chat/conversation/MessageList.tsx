@@ -13,7 +13,7 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTimelinePaging } from '../../../queries/chat/useTimelinePaging';
 import { shadows, spacing } from '../../../theme';
 import { IconButton } from '../../ui';
@@ -136,6 +136,8 @@ export function MessageList({
         onViewableItemsChanged={handleViewableRows}
         {...listHandlers}
         keyboardShouldPersistTaps="handled"
+        // iOS has no Back button to hide the keyboard.
+        keyboardDismissMode={Platform.select({ ios: 'on-drag' })}
         ListHeaderComponent={
           hasOlder ? <PagingIndicator paging={older} /> : null
         }
