@@ -175,6 +175,16 @@ describe('privacy', () => {
     });
   });
 
+  test("an outsider's block does not change the count that they see", async () => {
+    const post = await createMeetup(host);
+    await joinMeetup(guest, post.id);
+    await stranger.api.request('PUT /blocks/:userId', {
+      params: { userId: guest.id },
+    });
+
+    expect((await getMeetup(stranger, post)).goingCount).toBe(1);
+  });
+
   test('a hidden guest shows to the host alone', async () => {
     const hiddenGuest = await server.createMember({ paused: true });
     const post = await createMeetup(host);

@@ -14,6 +14,7 @@ import {
   Card,
   EmptyState,
   Header,
+  Notice,
   QueryView,
   Row,
   Screen,
@@ -47,6 +48,9 @@ function NoticeContent({ notice }: { notice: ModerationNotice }) {
             />
           )}
         </View>
+        {notice.liftedAt && notice.isContentRemoved && (
+          <Notice tone="neutral" message={t('notice.notRestored')} />
+        )}
         <DecisionDetails decision={notice} />
       </>
     );

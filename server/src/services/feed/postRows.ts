@@ -33,6 +33,13 @@ function selectVisibleGuestCount(viewerId: string, status: Sql): Sql {
   )`;
 }
 
+/** The same for every outsider, who could otherwise block a member and see the count drop. */
+const publicGuestCount = sql`(
+  SELECT count(*) FROM meetup_guests AS guest
+  JOIN users AS guest_user ON guest_user.id = guest.user_id
+  WHERE guest.post_id = posts.id AND guest.status = 'going' AND guest_user.status = 'active' AND NOT guest_user.is_hidden
+)`;
+
 function selectMeetup(viewerId: string): Sql {
   const isHost = sql`posts.author_id = ${viewerId}`;
   return sql`(
@@ -47,7 +54,10 @@ function selectMeetup(viewerId: string): Sql {
       'isFull', guest_limit IS NOT NULL AND guest_limit <= (
         SELECT count(*) FROM meetup_guests WHERE post_id = posts.id AND status = 'going'
       ),
-      'goingCount', ${selectVisibleGuestCount(viewerId, sql`'going'`)},
+      'goingCount', CASE WHEN ${isHost} OR attendance.status = 'going'
+        THEN ${selectVisibleGuestCount(viewerId, sql`'going'`)}
+        ELSE ${publicGuestCount}
+      END,
       'requestedCount', CASE WHEN ${isHost} THEN ${selectVisibleGuestCount(viewerId, sql`'requested'`)} ELSE 0 END,
       'viewerStatus', CASE WHEN ${isHost} THEN 'host' ELSE attendance.status END
     )
