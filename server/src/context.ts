@@ -33,13 +33,14 @@ export async function runInTransaction<Result>(
   context: Context,
   work: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
-  const deferredCalls: (() => void)[] = [];
-  const realtime = createDeferredRealtime(context.realtime, call =>
-    deferredCalls.push(call),
-  );
-  const result = await context.db.runTransaction(db =>
-    work({ ...context, db, realtime }),
-  );
-  deferredCalls.forEach(call => call());
-  return result;
+  const committed = await context.db.runTransaction(async db => {
+    // One list per attempt, so that an attempt lost to a deadlock emits nothing.
+    const deferredCalls: (() => void)[] = [];
+    const realtime = createDeferredRealtime(context.realtime, call =>
+      deferredCalls.push(call),
+    );
+    return { result: await work({ ...context, db, realtime }), deferredCalls };
+  });
+  committed.deferredCalls.forEach(call => call());
+  return committed.result;
 }

@@ -21,7 +21,8 @@ import { messageSchema, seqSchema } from './message';
 const channelEventSchema = z.object({ channelId: idSchema });
 
 const sendBaseSchema = channelEventSchema.extend({
-  clientId: idSchema,
+  // Not lower-cased, because the acknowledgement echoes it.
+  clientId: z.uuid(),
   replyToId: idSchema.nullish(),
 });
 

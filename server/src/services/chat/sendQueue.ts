@@ -35,7 +35,7 @@ function estimateBytes({ body, poll }: MessageDraft): number {
 }
 
 function getIdempotencyKey({ senderId, clientId }: MessageDraft): string {
-  return senderId + clientId;
+  return senderId + clientId.toLowerCase();
 }
 
 /** A send that is repeated within a batch is stored once. */
