@@ -2,29 +2,8 @@ import type { Page } from '@playwright/test';
 import { generateEmail, readCode } from '../../support/accounts';
 import { createJpeg } from '../../support/mediaFiles';
 import type { TestServer } from '../../support/testServer';
-import { expect, openTab } from '../support/fixtures';
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function fillField(
-  page: Page,
-  name: string,
-  text: string,
-): Promise<void> {
-  return page.getByRole('textbox', { name }).fill(text);
-}
-
-export function expectHeading(page: Page, name: string): Promise<void> {
-  return expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
-}
-
-export async function openSettingsRow(page: Page, name: string) {
-  await openTab(page, 'Me');
-  await pressButton(page, 'Settings');
-  await page.getByRole('button', { name }).click();
-}
+import { expectHeading, fillField, pressButton } from '../support/controls';
+import { expect } from '../support/fixtures';
 
 /** Goes from Welcome to the code screen, and returns the code that arrived over SMTP. */
 export async function requestCode(

@@ -1,11 +1,9 @@
 import { sql } from '../../../server/src/db/sql';
 import { signInByEmail } from '../../support/accounts';
+import { expectHeading, fillField, pressButton } from '../support/controls';
 import { expect, openTab, restartApp, test } from '../support/fixtures';
 import {
   addPhoto,
-  expectHeading,
-  fillField,
-  pressButton,
   signInOnPage,
   signUpOnPage,
   submitHomeStep,

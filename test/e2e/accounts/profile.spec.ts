@@ -1,6 +1,7 @@
 import { createJpeg } from '../../support/mediaFiles';
+import { expectHeading, fillField, pressButton } from '../support/controls';
 import { expect, openTab, test } from '../support/fixtures';
-import { addPhoto, expectHeading, fillField, pressButton } from './journeys';
+import { addPhoto } from './journeys';
 
 async function openEditor({ server, openApp }, fields = {}) {
   const member = await server.createMember({

@@ -5,15 +5,14 @@ import {
   generateEmail,
   readCode,
 } from '../../support/accounts';
-import { expect, openTab, restartApp, test } from '../support/fixtures';
 import {
   expectHeading,
   fillField,
   openSettingsRow,
   pressButton,
-  requestCode,
-  signInOnPage,
-} from './journeys';
+} from '../support/controls';
+import { expect, openTab, restartApp, test } from '../support/fixtures';
+import { requestCode, signInOnPage } from './journeys';
 
 const PHONE = '+447700900123';
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { chooseSheetAction, getButton } from '../feed/feedPage';
+import { chooseSheetAction, getButton } from '../support/controls';
 import { openTab } from '../support/appPage';
 
 /** The row of the chats list for a member's or a group's `name`. */

@@ -4,7 +4,7 @@ import {
   chooseSheetAction,
   getButton,
   waitForStoredText,
-} from '../feed/feedPage';
+} from '../support/controls';
 import { expect, openTab, restartApp } from '../support/fixtures';
 import {
   chooseChatAction,

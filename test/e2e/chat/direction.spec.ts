@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from '../feed/feedPage';
+import { getButton } from '../support/controls';
 import { expect, openTab } from '../support/fixtures';
 import { getChatRow, getComposer } from './chatPage';
 import { test } from './directChat';

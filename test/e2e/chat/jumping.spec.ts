@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { createJpeg } from '../../support/mediaFiles';
-import { getButton } from '../feed/feedPage';
+import { getButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { getBubble, listMessageNumbers, sendText } from './chatPage';
 import { test, type DirectChat } from './directChat';
-import { holdRequests } from './holdRequests';
+import { holdRequests } from '../support/holdRequests';
 
 function getHighlightedMessage(page: Page) {
   return page.getByTestId('highlighted-message');

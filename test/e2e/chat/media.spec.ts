@@ -4,7 +4,7 @@ import {
   chooseSheetAction,
   getButton,
   waitForStoredText,
-} from '../feed/feedPage';
+} from '../support/controls';
 import { expect, goOffline, goOnline, restartApp } from '../support/fixtures';
 import {
   chooseChatAction,
@@ -15,7 +15,7 @@ import {
   sendText,
 } from './chatPage';
 import { test } from './directChat';
-import { holdRequests } from './holdRequests';
+import { holdRequests } from '../support/holdRequests';
 
 async function chooseFile(page: Page, mimeType: string, buffer: Buffer) {
   await getButton(page, 'Add a photo or video').click();

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-import { fillField } from '../accounts/journeys';
-import { chooseSheetAction, getButton } from '../feed/feedPage';
+import { chooseSheetAction, fillField, getButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { chooseMessageAction, getBubble } from './chatPage';
 import { test, type DirectChat } from './directChat';

@@ -1,6 +1,6 @@
 import { sendMessage } from '../../support/chat';
 import { createGroup } from '../../support/connections';
-import { getButton } from '../feed/feedPage';
+import { getButton } from '../support/controls';
 import { expect, openTab } from '../support/fixtures';
 import {
   getBubble,

@@ -1,11 +1,11 @@
 import { sql } from '../../../server/src/db/sql';
 import { connectMembers, INTRODUCTION_NOTE } from '../../support/connections';
+import { signUpOnPage } from '../accounts/journeys';
 import {
   chooseSheetAction,
   getButton,
   waitForStoredText,
-} from '../feed/feedPage';
-import { signUpOnPage } from '../accounts/journeys';
+} from '../support/controls';
 import {
   expect,
   goOffline,

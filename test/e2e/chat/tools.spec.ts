@@ -1,5 +1,5 @@
 import { createGroup } from '../../support/connections';
-import { chooseSheetAction, getButton } from '../feed/feedPage';
+import { chooseSheetAction, getButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import {
   chooseMessageAction,

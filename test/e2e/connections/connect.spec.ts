@@ -1,8 +1,12 @@
 import { sql } from '../../../server/src/db/sql';
 import { INTRODUCTION_NOTE, sendRequest } from '../../support/connections';
+import {
+  chooseSheetAction,
+  getButton,
+  getVisibleText,
+} from '../support/controls';
 import { expect, goOffline, goOnline, test } from '../support/fixtures';
-import { chooseSheetAction, getButton } from '../feed/feedPage';
-import { getNoteField, getVisibleText, openProfile } from './helpers';
+import { getNoteField, openProfile } from './connectionsPage';
 
 let amara;
 let tunde;

@@ -1,8 +1,8 @@
 import { connectMembers } from '../../support/connections';
 import { createJpeg } from '../../support/mediaFiles';
+import { chooseSheetAction, getButton } from '../support/controls';
 import { expect, openTab, test } from '../support/fixtures';
-import { chooseSheetAction, getButton } from '../feed/feedPage';
-import { openProfile } from './helpers';
+import { openProfile } from './connectionsPage';
 
 let amara;
 let tunde;

@@ -1,8 +1,11 @@
 import { INTRODUCTION_NOTE, sendRequest } from '../../support/connections';
+import {
+  chooseSheetAction,
+  getButton,
+  getVisibleText,
+} from '../support/controls';
 import { expect, openTab, test } from '../support/fixtures';
 import { getComposer } from '../chat/chatPage';
-import { chooseSheetAction, getButton } from '../feed/feedPage';
-import { getVisibleText } from './helpers';
 
 let senderPage;
 let recipientPage;
@@ -22,7 +25,7 @@ async function openOutgoingRequests(page) {
   await page.getByRole('tab', { name: 'Outgoing' }).click();
 }
 
-test('acceptance check 5: accepting gives both members a direct chat', async () => {
+test('accepting opens a direct chat that starts with the introduction', async () => {
   await openTab(senderPage, 'Chats');
 
   await getButton(recipientPage, 'Accept').click();

@@ -1,7 +1,7 @@
 import { BERLIN } from '../../support/discovery';
 import { createPost } from '../../support/feed';
+import { getArticle, getButton } from '../support/controls';
 import { expect, openTab, test } from '../support/fixtures';
-import { getArticle, getButton } from './feedPage';
 
 test('scope, topic and verified-only narrow the feed', async ({
   server,

@@ -1,21 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createJpeg } from '../../support/mediaFiles';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** The post or comment that contains `text`, on the screen that is in front. */
-export function getArticle(page: Page, text: string | RegExp) {
-  return page.getByRole('article').filter({ hasText: text });
-}
-
-export async function chooseSheetAction(page: Page, name: string) {
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .click();
-}
+import { chooseSheetAction, getArticle, getButton } from '../support/controls';
 
 export async function openArticleMenu(page: Page, text: string) {
   await getArticle(page, text)
@@ -50,12 +35,4 @@ export async function addPhotos(page: Page, count: number) {
 export async function sendComment(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Write a comment' }).fill(text);
   await getButton(page, 'Send').click();
-}
-
-/** Waits until the app has written `text` to the phone's storage. */
-export async function waitForStoredText(page: Page, text: string) {
-  await page.waitForFunction(
-    expected => JSON.stringify(sessionStorage).includes(expected),
-    text,
-  );
 }

@@ -4,13 +4,9 @@ import {
   joinMeetup,
   listFeedPostIds,
 } from '../../support/feed';
+import { chooseSheetAction, getArticle, getButton } from '../support/controls';
 import { expect, openTab, test } from '../support/fixtures';
-import {
-  chooseSheetAction,
-  getArticle,
-  getButton,
-  openArticleMenu,
-} from './feedPage';
+import { openArticleMenu } from './feedPage';
 
 async function openMeetups(page) {
   await openTab(page, 'Feed');

@@ -1,5 +1,11 @@
 import { createPost, getPost, listFeedPostIds } from '../../support/feed';
 import {
+  chooseSheetAction,
+  getArticle,
+  getButton,
+  waitForStoredText,
+} from '../support/controls';
+import {
   expect,
   goOffline,
   goOnline,
@@ -7,15 +13,7 @@ import {
   restartApp,
   test,
 } from '../support/fixtures';
-import {
-  addPhotos,
-  chooseSheetAction,
-  getArticle,
-  getButton,
-  openArticleMenu,
-  waitForStoredText,
-  writePost,
-} from './feedPage';
+import { addPhotos, openArticleMenu, writePost } from './feedPage';
 
 test('a post with photos reaches another member', async ({
   server,

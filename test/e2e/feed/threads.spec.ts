@@ -4,6 +4,7 @@ import {
   insertComments,
   listFeedPostIds,
 } from '../../support/feed';
+import { chooseSheetAction, getArticle, getButton } from '../support/controls';
 import {
   expect,
   goOffline,
@@ -11,14 +12,7 @@ import {
   openTab,
   test,
 } from '../support/fixtures';
-import {
-  chooseSheetAction,
-  getArticle,
-  getButton,
-  openArticleMenu,
-  openPost,
-  sendComment,
-} from './feedPage';
+import { openArticleMenu, openPost, sendComment } from './feedPage';
 
 const GOLD_WASH = 'rgb(254, 243, 199)';
 

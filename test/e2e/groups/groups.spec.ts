@@ -1,9 +1,12 @@
 import { connectMembers, createGroup } from '../../support/connections';
 import { createJpeg } from '../../support/mediaFiles';
+import {
+  chooseSheetAction,
+  getButton,
+  getVisibleText,
+} from '../support/controls';
 import { expect, openTab, test } from '../support/fixtures';
 import { getComposer, openChat, sendText } from '../chat/chatPage';
-import { chooseSheetAction, getButton } from '../feed/feedPage';
-import { getVisibleText } from '../connections/helpers';
 
 const GROUP_NAME = 'Sunday lunch';
 

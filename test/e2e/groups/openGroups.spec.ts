@@ -1,8 +1,8 @@
 import { INTRODUCTION_NOTE } from '../../support/connections';
+import { getButton } from '../support/controls';
 import { expect, openTab, test } from '../support/fixtures';
 import { getComposer } from '../chat/chatPage';
-import { getButton } from '../feed/feedPage';
-import { getNoteField } from '../connections/helpers';
+import { getNoteField } from '../connections/connectionsPage';
 
 test('a member starts an open group, and a newcomer joins it', async ({
   server,

@@ -3,7 +3,7 @@ import { createComment, createPost, likePost } from '../../support/feed';
 import { signUpMember } from '../../support/accounts';
 import { MANCHESTER } from '../../support/discovery';
 import { getBubble, getChatRow } from '../chat/chatPage';
-import { getArticle, getButton } from '../feed/feedPage';
+import { getArticle, getButton } from '../support/controls';
 import { expect, goOffline, openTab, test } from '../support/fixtures';
 import {
   getBell,

@@ -11,7 +11,7 @@ import { createComment, createPost, insertComments } from '../../support/feed';
 import { getUnreadCount } from '../../support/notifications';
 import { waitUntil } from '../../support/waitUntil';
 import { getBubble, openChat } from '../chat/chatPage';
-import { getArticle, getButton } from '../feed/feedPage';
+import { getArticle, getButton } from '../support/controls';
 import {
   expect,
   foregroundApp,

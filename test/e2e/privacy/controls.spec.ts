@@ -1,6 +1,6 @@
 import { listDiscoverNames } from '../../support/discovery';
 import { sendRequest } from '../../support/connections';
-import { expectHeading, openSettingsRow } from '../accounts/journeys';
+import { expectHeading, openSettingsRow } from '../support/controls';
 import { expect, goOffline, openTab, test } from '../support/fixtures';
 
 test('pausing hides the member and closes their own Discover', async ({

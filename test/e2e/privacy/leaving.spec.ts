@@ -12,7 +12,7 @@ import {
   fillField,
   openSettingsRow,
   pressButton,
-} from '../accounts/journeys';
+} from '../support/controls';
 import { expect, goOffline, test } from '../support/fixtures';
 
 async function confirmDeletion(page) {

@@ -2,7 +2,7 @@ import {
   expectHeading,
   openSettingsRow,
   pressButton,
-} from '../accounts/journeys';
+} from '../support/controls';
 import { expect, goOffline, test } from '../support/fixtures';
 
 test.use({

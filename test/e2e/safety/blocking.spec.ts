@@ -8,14 +8,15 @@ import {
   sendText,
 } from '../chat/chatPage';
 import { test } from '../chat/directChat';
-import { chooseSheetAction, getArticle, getButton } from '../feed/feedPage';
-import { expect, openTab } from '../support/fixtures';
 import {
+  chooseSheetAction,
+  getArticle,
+  getButton,
   getVisibleText,
   openSettingsRow,
-  submitReport,
-  submitSheet,
-} from './safetyPage';
+} from '../support/controls';
+import { expect, openTab } from '../support/fixtures';
+import { submitReport, submitSheet } from './safetyPage';
 
 test("acceptance check 6: a blocked member leaves Discover, chats and the feed, and can't send", async ({
   chat,

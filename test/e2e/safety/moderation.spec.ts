@@ -5,11 +5,14 @@ import {
   resolveReport,
   sendReport,
 } from '../../support/safety';
-import { chooseSheetAction, getButton } from '../feed/feedPage';
+import {
+  chooseSheetAction,
+  getButton,
+  getVisibleText,
+} from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   getReportedContent,
-  getVisibleText,
   openCase,
   openModeration,
   submitSheet,

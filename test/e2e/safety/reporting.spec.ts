@@ -5,12 +5,14 @@ import {
   resolveReport,
   sendReport,
 } from '../../support/safety';
+import { openArticleMenu } from '../feed/feedPage';
 import {
   chooseSheetAction,
   getArticle,
   getButton,
-  openArticleMenu,
-} from '../feed/feedPage';
+  getVisibleText,
+  openSettingsRow,
+} from '../support/controls';
 import {
   expect,
   goOffline,
@@ -20,10 +22,8 @@ import {
 } from '../support/fixtures';
 import {
   getReportedContent,
-  getVisibleText,
   openCase,
   openModeration,
-  openSettingsRow,
   submitReport,
   submitSheet,
 } from './safetyPage';

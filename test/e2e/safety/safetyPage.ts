@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
-import { chooseSheetAction, getButton } from '../feed/feedPage';
+import { chooseSheetAction } from '../support/controls';
 import { openTab } from '../support/appPage';
-
-export function getVisibleText(page: Page, text: string) {
-  return page.getByText(text).filter({ visible: true });
-}
 
 export function getReportedContent(page: Page) {
   return page.getByRole('group', { name: 'Reported content' });
@@ -18,12 +14,6 @@ export async function openModeration(page: Page) {
 /** Opens the first item of a moderation list that is about `memberName`. */
 export async function openCase(page: Page, memberName: string) {
   await page.getByRole('button', { name: memberName }).first().click();
-}
-
-export async function openSettingsRow(page: Page, name: string) {
-  await openTab(page, 'Me');
-  await getButton(page, 'Settings').click();
-  await getButton(page, name).click();
 }
 
 /** Presses a sheet's button and waits until the sheet has closed. */

@@ -4,14 +4,13 @@ import {
   penalizeMember,
   SUSPENSION,
 } from '../../support/safety';
-import { chooseSheetAction, getButton } from '../feed/feedPage';
-import { expect, test } from '../support/fixtures';
 import {
+  chooseSheetAction,
+  getButton,
   getVisibleText,
-  openCase,
-  openModeration,
-  submitSheet,
-} from './safetyPage';
+} from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import { openCase, openModeration, submitSheet } from './safetyPage';
 
 function getHeading(page, name) {
   return page.getByRole('heading', { name, exact: true });

@@ -1,15 +1,10 @@
 it('selects Ukrainian plural forms on an engine without Intl.PluralRules', async () => {
   Reflect.deleteProperty(Intl, 'PluralRules');
   const { i18n, changeLocale } = await import('../../../mobile/src/i18n');
-  i18n.addResourceBundle('uk', 'sample', {
-    comments_one: '{{count}} коментар',
-    comments_few: '{{count}} коментарі',
-    comments_many: '{{count}} коментарів',
-  });
 
   await changeLocale('uk');
 
   expect(
-    [1, 2, 5, 21].map(count => i18n.t('sample:comments', { count })),
+    [1, 2, 5, 21].map(count => i18n.t('feed:commentCount', { count })),
   ).toEqual(['1 коментар', '2 коментарі', '5 коментарів', '21 коментар']);
 });
