@@ -9,6 +9,7 @@ import servePreviewBuild from '../../test/e2e/support/globalSetup';
 import { captureScenes } from './captureScenes';
 import { readOptions, type Options } from './options';
 import { writeReadmePicture } from './readmePicture';
+import { createTextScaleCss } from './textScale';
 import { startSeededServer, type TourEnvironment } from './tourRunner';
 
 const OUTPUT_ROOT = fileURLToPath(
@@ -31,10 +32,11 @@ async function writeScreenshots(
     `${locale}-${appearance}-${width}-x${textScale}`,
   );
   await mkdir(outputDirectory, { recursive: true });
+  const extraCss = textScale > 1 ? createTextScaleCss(textScale, locale) : '';
   let fileCount = 0;
   await captureScenes(
     environment,
-    { locale, appearance, width, height, textScale },
+    { locale, appearance, width, height, extraCss },
     new RegExp(options.scene),
     async (png, name) => {
       await writeFile(join(outputDirectory, `${name}.png`), png);

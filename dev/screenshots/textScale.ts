@@ -1,5 +1,4 @@
 import type { AppLocale } from '@homefolk/contract/rules/locales';
-import type { Page } from '@playwright/test';
 import { LOCALE_DETAILS } from '../../mobile/src/i18n/localeDetails';
 import {
   getTextMetrics,
@@ -7,8 +6,11 @@ import {
   TEXT_VARIANTS,
 } from '../../mobile/src/theme/typography';
 
-/** Each text variant is recognised by its inline style, and grows up to its `maxScale`. */
-function createTextScaleCss(textScale: number, locale: AppLocale): string {
+/**
+ * Emulates the phone's text size setting, which a browser lacks.
+ * Each text variant is recognised by its inline style, and grows up to its `maxScale`.
+ */
+export function createTextScaleCss(textScale: number, locale: AppLocale): string {
   const { hasCapitals } = LOCALE_DETAILS[locale];
   const rules = Object.values(TEXT_VARIANTS).map(variant => {
     const { fontSize, lineHeight } = getTextMetrics(variant, hasCapitals);
@@ -18,22 +20,6 @@ function createTextScaleCss(textScale: number, locale: AppLocale): string {
       line-height: ${lineHeight * scale}px !important;
     }`;
   });
-  const inputRule = `input, textarea { font-size: ${textScale}rem !important; }`;
+  const inputRule = `input, textarea { font-size: ${textScale}rem !important; line-height: 1.4 !important; }`;
   return [...rules, inputRule].join('\n');
-}
-
-/** Emulates the phone's text size setting, which a browser lacks. */
-export async function emulateTextScale(
-  page: Page,
-  textScale: number,
-  locale: AppLocale,
-): Promise<void> {
-  await page.addInitScript(
-    css => {
-      const styleSheet = new CSSStyleSheet();
-      styleSheet.replaceSync(css);
-      document.adoptedStyleSheets = [styleSheet];
-    },
-    createTextScaleCss(textScale, locale),
-  );
 }

@@ -12,14 +12,13 @@ import { createLocalReceiptGateways } from '../standIns/localReceiptGateways';
 import { createLocalSignInGateways } from '../standIns/localSignInGateways';
 import { AppDriver } from './AppDriver';
 import type { Scene, Tour } from './scene';
-import { emulateTextScale } from './textScale';
 
 export interface PhoneOptions extends Pick<
   AppOptions,
   'appearance' | 'width' | 'height' | 'pixelRatio'
 > {
   locale: AppLocale;
-  textScale?: number;
+  extraCss?: string;
 }
 
 export interface TourEnvironment {
@@ -73,9 +72,11 @@ export async function runTour(
   const page = await createAppPage(browser, server.url, { ...phone, member });
   const app = new AppDriver(page, server, phone.locale);
   try {
-    if (phone.textScale && phone.textScale > 1) {
-      await emulateTextScale(page, phone.textScale, phone.locale);
-    }
+    await page.addInitScript(css => {
+      const styleSheet = new CSSStyleSheet();
+      styleSheet.replaceSync(css);
+      document.adoptedStyleSheets = [styleSheet];
+    }, phone.extraCss ?? '');
     await app.start();
     for (const scene of tour.scenes) {
       await scene.open?.(app).catch(async error => {
