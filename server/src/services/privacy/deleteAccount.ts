@@ -77,8 +77,6 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     // This finds the member's groups, so it precedes leaveAllGroups. Its events follow the commit.
     await notifyChannelPeers(transaction, userId);
     await cancelMemberRequests(transaction, userId);
-    await leaveAllGroups(transaction, userId);
-    await removeGroupPhotos(transaction, userId);
     await cancelHostedMeetups(transaction, userId);
     await releaseIdentities(transaction, userId);
     if (account.status === 'banned') {
@@ -86,6 +84,9 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     }
     await revokeSessions(transaction, userId);
     await markAccountDeleted(transaction, userId);
+    // These come last, because their channel locks delay other members' messages until the commit.
+    await leaveAllGroups(transaction, userId);
+    await removeGroupPhotos(transaction, userId);
   });
 }
 
