@@ -155,8 +155,8 @@ export class AppDriver {
   async refuseRequests(apiPath: string): Promise<void> {
     await this.page.route(`${this.server.url}/api${apiPath}*`, route =>
       route.fulfill({
-        status: 400,
-        json: { error: { code: 'invalid_input', message: 'Refused' } },
+        status: 403,
+        json: { error: { code: 'forbidden', message: 'Refused' } },
       }),
     );
   }

@@ -13,9 +13,14 @@ export function useReferenceNames() {
   return useMemo(() => {
     const createNameGetter = (kind: NameKind) => (code: string) =>
       names?.[kind][code] ?? ENGLISH_NAMES[kind][code] ?? code;
+    const getRunningLanguageName = createNameGetter('languages');
     return {
       getCountryName: createNameGetter('countries'),
-      getLanguageName: createNameGetter('languages'),
+      // CLDR gives the form for running text, which is lower case in many languages.
+      getLanguageName: (code: string) =>
+        getRunningLanguageName(code).replace(/^./, initial =>
+          initial.toUpperCase(),
+        ),
       getCultureTagName: createNameGetter('cultureTags'),
     };
   }, [names]);

@@ -9,6 +9,7 @@ import { useLocale } from './useLocale';
 type Instant = Date | string | number;
 
 const DAYS_PER_WEEK = 7;
+const MAX_DAYS_WITHOUT_YEAR = 180;
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 const LONG_DATE = { day: 'numeric', month: 'long', year: 'numeric' } as const;
 const SHORT_DATE = { day: 'numeric', month: 'short' } as const;
@@ -38,9 +39,11 @@ export function createFormatters(locale: AppLocale) {
   /** "8 Jan", with the year unless it is the current one. */
   function formatShortDate(instant: Instant, now = new Date()) {
     const isCurrentYear = new Date(instant).getFullYear() === now.getFullYear();
+    const isRecent =
+      Math.abs(countCalendarDays(instant, now)) <= MAX_DAYS_WITHOUT_YEAR;
     return formatInstant(instant, {
       ...SHORT_DATE,
-      year: isCurrentYear ? undefined : 'numeric',
+      year: isCurrentYear || isRecent ? undefined : 'numeric',
     });
   }
 

@@ -29,6 +29,12 @@ it('shows the year only for a date in another year', () => {
   );
 });
 
+it('omits the year of a recent date from last year', () => {
+  expect(formatters.formatShortDate(new Date(2026, 11, 19), now)).not.toContain(
+    '2026',
+  );
+});
+
 it('keeps the day of a calendar date', () => {
   expect(createFormatters('es').formatCalendarDate('2000-01-01')).toBe(
     '1 de enero de 2000',

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../queries';
-import { Button, Row, type ButtonProps } from '../ui';
+import { ButtonPair, type ButtonProps } from '../ui';
 
 interface AnswerButtonsProps {
   size?: ButtonProps['size'];
@@ -20,27 +19,23 @@ export function AnswerButtons({
 }: AnswerButtonsProps) {
   const { t } = useTranslation('connections');
   const isDisabled = !useIsOnline() || isAccepting || isDeclining;
-  const sharedProps = { size, isDisabled, style: styles.button };
 
   return (
-    <Row canWrap>
-      <Button
-        {...sharedProps}
-        label={t('requests.decline')}
-        variant="secondary"
-        isLoading={isDeclining}
-        onPress={onDecline}
-      />
-      <Button
-        {...sharedProps}
-        label={t('requests.accept')}
-        isLoading={isAccepting}
-        onPress={onAccept}
-      />
-    </Row>
+    <ButtonPair
+      secondary={{
+        label: t('requests.decline'),
+        size,
+        isDisabled,
+        isLoading: isDeclining,
+        onPress: onDecline,
+      }}
+      primary={{
+        label: t('requests.accept'),
+        size,
+        isDisabled,
+        isLoading: isAccepting,
+        onPress: onAccept,
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '45%' },
-});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDiscoverCards } from '../../queries/discovery/useDiscover';
 import { useFilters } from '../../queries/discovery/useFilters';
 import { sizes, spacing } from '../../theme';
-import { PagedList, SectionLabel } from '../ui';
+import { PagedList, SectionLabel, useLayoutDensity } from '../ui';
 import { FirstDayActions } from './FirstDayActions';
 import { MemberCard, MemberGridSkeleton } from './MemberCard';
 import { NoMatches } from './NoMatches';
@@ -31,6 +31,7 @@ function EndOfResults() {
 }
 
 export function MemberGrid() {
+  const { hasLargeText } = useLayoutDensity();
   const cards = useDiscoverCards();
   const { data: filters } = useFilters();
   const hasReachedEnd = Boolean(cards.data?.items.length) && !cards.hasNextPage;
@@ -38,7 +39,7 @@ export function MemberGrid() {
   return (
     <PagedList
       query={cards}
-      columnCount={2}
+      columnCount={hasLargeText ? 1 : 2}
       getKey={getCardKey}
       renderItem={renderCard}
       header={

@@ -97,15 +97,28 @@ export function UpgradeOffer({
   const products = useProducts(billing);
   const [chosenId, setChosenId] = useState<string>();
   const selectedId = chosenId ?? products.data?.[0]?.productId;
+  const selectedProduct = products.data?.find(
+    ({ productId }) => productId === selectedId,
+  );
 
   return (
     <Screen
       isScrollable
       header={<Header title={t('upgradeTitle')} />}
       footer={
-        selectedId ? (
-          <PurchaseButton billing={billing} productId={selectedId} />
-        ) : null
+        selectedProduct && (
+          <>
+            <Text variant="secondaryStrong" align="center">
+              {t(`plans.prices.${selectedProduct.period}`, {
+                price: selectedProduct.priceText,
+              })}
+            </Text>
+            <PurchaseButton
+              billing={billing}
+              productId={selectedProduct.productId}
+            />
+          </>
+        )
       }
     >
       <ReceiptNotices />

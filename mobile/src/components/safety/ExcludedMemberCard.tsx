@@ -6,6 +6,7 @@ import {
   type ExclusionKind,
 } from '../../queries/safety/exclusions';
 import {
+  ButtonPair,
   Button,
   Card,
   type ButtonProps,
@@ -13,7 +14,6 @@ import {
   useSheets,
   useToast,
 } from '../ui';
-import { ButtonPair } from './ButtonPair';
 import { ReportSheet } from './ReportSheet';
 
 interface ExcludedMemberCardProps {

@@ -1,4 +1,5 @@
 export * from './controls/Button';
+export { ButtonPair } from './controls/ButtonPair';
 export * from './controls/Chip';
 export * from './controls/ChipGroup';
 export * from './controls/ChoiceIndicator';
@@ -33,6 +34,7 @@ export * from './layout/Row';
 export * from './layout/Screen';
 export { LIST_KEYBOARD_PROPS } from './layout/keyboardDismissal';
 export { useSurface } from './layout/surface';
+export { useLayoutDensity } from './layout/useLayoutDensity';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export type { ConfirmOptions } from './overlays/ConfirmSheet';
 export { SheetProvider } from './overlays/SheetProvider';

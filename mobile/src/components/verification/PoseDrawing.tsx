@@ -1,7 +1,10 @@
 import type { PoseCode } from '@homefolk/contract/rules/verification';
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { useTheme } from '../../theme';
+import { lightColors } from '../../theme';
+
+/** In dark colours, the face would look like a negative. */
+const colors = lightColors;
 
 /** Each hand is drawn upright, with the centre of its wrist at the origin. */
 const HAND_SHAPES = {
@@ -45,7 +48,6 @@ const HANDS: Partial<
 };
 
 function Head({ poseCode }: { poseCode: PoseCode }) {
-  const { colors } = useTheme();
   return (
     <G transform={`rotate(${poseCode === 'tilt_head' ? 25 : 0} 58 80)`}>
       <Ellipse cx={58} cy={54} rx={22} ry={26} />
@@ -75,7 +77,6 @@ export function PoseDrawing({
   poseCode: PoseCode;
   size: number;
 }) {
-  const { colors } = useTheme();
   const hand = HANDS[poseCode];
   return (
     <View aria-hidden>

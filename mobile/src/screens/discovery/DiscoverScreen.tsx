@@ -16,6 +16,7 @@ export function DiscoverScreen() {
 
   return (
     <Screen
+      isScrollable={paused}
       header={
         <TabHeader
           title={t('shell:tabs.discover')}

@@ -1,9 +1,10 @@
 import type { ReportDetail } from '@homefolk/contract';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { DecisionButtons } from '../../components/safety/moderation/DecisionButtons';
 import { ReportButtons } from '../../components/safety/moderation/ReportButtons';
 import { ReportCaseView } from '../../components/safety/moderation/ReportCaseView';
-import { Button, Header, QueryView, Screen } from '../../components/ui';
+import { Header, IconButton, QueryView, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation';
 import { useReportDetail } from '../../queries/safety/moderation';
 
@@ -45,10 +46,10 @@ export function ReportReviewScreen({
           title={detail && t(`targets.${detail.targetType}`)}
           actions={
             nextReportId && (
-              <Button
+              <IconButton
+                icon={ArrowRight}
                 label={t('review.skip')}
-                variant="plain"
-                size="small"
+                color="brand"
                 onPress={openNextReport}
               />
             )

@@ -1,11 +1,14 @@
 import type { VerificationDecision } from '@homefolk/contract';
 import { REJECTION_REASONS } from '@homefolk/contract/rules/verification';
-import X from 'lucide-react-native/icons/x';
+import Hand from 'lucide-react-native/icons/hand';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MediaGrid } from '../../components/media';
 import {
-  Button,
+  ButtonPair,
   Header,
   QueryView,
   Screen,
@@ -17,6 +20,13 @@ import { PoseCard } from '../../components/verification/PoseCard';
 import type { ScreenProps } from '../../navigation';
 import { useRouteMutation, useRouteQuery } from '../../queries';
 import { spacing } from '../../theme';
+
+const REASON_ICONS = {
+  face_unclear: ScanFace,
+  wrong_pose: Hand,
+  different_person: UserX,
+  no_face_in_photos: ImageOff,
+};
 
 export function VerificationReviewScreen({
   route,
@@ -50,26 +60,25 @@ export function VerificationReviewScreen({
       title: t('review.reasonTitle'),
       actions: REJECTION_REASONS.map(reason => ({
         label: t(`reasons.${reason}`),
-        icon: X,
+        icon: REASON_ICONS[reason],
         onPress: () => sendDecision({ status: 'rejected', reason }),
       })),
     });
   }
 
   const decisionButtons = (
-    <>
-      <Button
-        label={t('review.approve')}
-        isDisabled={resolution.isPending}
-        onPress={() => sendDecision({ status: 'approved' })}
-      />
-      <Button
-        label={t('review.reject')}
-        variant="destructiveTonal"
-        isDisabled={resolution.isPending}
-        onPress={chooseRejectionReason}
-      />
-    </>
+    <ButtonPair
+      secondary={{
+        label: t('review.reject'),
+        isDisabled: resolution.isPending,
+        onPress: chooseRejectionReason,
+      }}
+      primary={{
+        label: t('review.approve'),
+        isDisabled: resolution.isPending,
+        onPress: () => sendDecision({ status: 'approved' }),
+      }}
+    />
   );
 
   return (

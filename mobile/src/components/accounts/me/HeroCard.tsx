@@ -5,7 +5,7 @@ import { getCountryFlag, useReferenceNames } from '../../../data';
 import { useAppNavigation } from '../../../navigation';
 import { useMe } from '../../../queries';
 import { spacing } from '../../../theme';
-import { Avatar, Card, Icon, MemberName, Text } from '../../ui';
+import { Avatar, Card, Icon, Row, Text, VerifiedMark } from '../../ui';
 
 function joinLabels(labels: (string | null)[]): string {
   return labels.filter(Boolean).join(' · ');
@@ -27,11 +27,12 @@ export function HeroCard() {
     >
       <Avatar name={firstName} url={me.photos[0]?.thumbnailUrl} size={64} />
       <View style={styles.details}>
-        <MemberName
-          name={nameAndAge}
-          isVerified={me.verification === 'approved'}
-          variant="heading"
-        />
+        <Row gap="xs">
+          <Text variant="heading" style={styles.name}>
+            {nameAndAge}
+          </Text>
+          {me.verification === 'approved' && <VerifiedMark />}
+        </Row>
         <Text variant="secondaryStrong" color="brand" numberOfLines={2}>
           {joinLabels([
             homeCountry &&
@@ -53,5 +54,6 @@ export function HeroCard() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.xl },
+  name: { flexShrink: 1 },
   details: { flex: 1 },
 });

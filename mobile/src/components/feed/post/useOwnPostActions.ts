@@ -42,6 +42,7 @@ export function useOwnPostActions(
       title: t('meetup.cancelTitle'),
       message: t('meetup.cancelMessage'),
       confirmLabel: t('meetup.cancel'),
+      cancelLabel: t('common:back'),
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -18,6 +18,7 @@ interface CommentBubbleProps {
   isHighlighted?: boolean;
   isHelpful?: boolean;
   onPressAuthor?: () => void;
+  menuButton?: ReactNode;
   /** The controls under the text. */
   children: ReactNode;
 }
@@ -31,12 +32,13 @@ export function CommentBubble({
   isHighlighted,
   isHelpful,
   onPressAuthor,
+  menuButton,
   children,
 }: CommentBubbleProps) {
   const { t } = useTranslation('feed');
   const { colors } = useTheme();
   const identity = (
-    <Row style={styles.identity}>
+    <Row style={styles.shrinkable}>
       <Avatar
         name={author.firstName}
         url={author.avatarUrl}
@@ -76,7 +78,7 @@ export function CommentBubble({
         {onPressAuthor ? (
           <Touchable
             hitSlop={spacing.sm}
-            style={styles.identity}
+            style={styles.shrinkable}
             onPress={onPressAuthor}
           >
             {identity}
@@ -84,7 +86,10 @@ export function CommentBubble({
         ) : (
           identity
         )}
-        <Text variant="secondary">{details}</Text>
+        <Text variant="secondary" style={styles.shrinkable}>
+          {details}
+        </Text>
+        <View style={styles.menuButton}>{menuButton}</View>
       </Row>
       {replyLabel ? <Text variant="secondary">{replyLabel}</Text> : null}
       <MemberText hasLinks selectable>
@@ -105,5 +110,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.bubble,
   },
   nested: { marginStart: spacing.gutter },
-  identity: { flexShrink: 1 },
+  menuButton: {
+    marginStart: 'auto',
+    marginEnd: -spacing.sm,
+    marginVertical: -spacing.sm,
+  },
+  shrinkable: { flexShrink: 1 },
 });

@@ -92,6 +92,14 @@ export const CommentItem = memo(function SentComment({
       isHighlighted={isHighlighted}
       isHelpful={isHelpful}
       onPressAuthor={openProfile}
+      menuButton={
+        <IconButton
+          icon={Ellipsis}
+          label={t('common:more')}
+          color="inkSoft"
+          onPress={showMenu}
+        />
+      }
     >
       <Row canWrap gap="xs" style={styles.actions}>
         <Touchable style={styles.action} onPress={() => onReply(comment)}>
@@ -103,13 +111,6 @@ export const CommentItem = memo(function SentComment({
         {canMarkHelpful && (
           <HelpfulToggle comment={comment} isHelpful={isHelpful} />
         )}
-        <IconButton
-          icon={Ellipsis}
-          label={t('common:more')}
-          color="inkSoft"
-          style={styles.moreButton}
-          onPress={showMenu}
-        />
       </Row>
     </CommentBubble>
   );
@@ -124,5 +125,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
   },
-  moreButton: { marginStart: 'auto' },
 });

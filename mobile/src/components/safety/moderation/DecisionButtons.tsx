@@ -5,9 +5,8 @@ import {
 } from '@homefolk/contract/rules/moderation';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../queries';
-import { Button, useSheets } from '../../ui';
+import { ButtonPair, Button, useSheets } from '../../ui';
 import { StatementSheet } from '../StatementSheet';
-import { ButtonPair } from '../ButtonPair';
 
 type ReviewOutcome = AppealOutcome | 'lifted';
 

@@ -45,7 +45,6 @@ export function LogEntryCard({ entry }: { entry: ModerationLogEntry }) {
       {...EVENT_ICON_PROPS[event]}
       title={t(`events.${event}`)}
       subtitle={subtitleLines.join('\n')}
-      createdAt={entry.createdAt}
       onPress={
         reportId
           ? () => navigation.navigate('ReportReview', { reportId })

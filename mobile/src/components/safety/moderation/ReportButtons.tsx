@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { invalidateResources } from '../../../queries';
 import { useResolveReport } from '../../../queries/safety/moderation';
 import { isApiError } from '../../../services/apiError';
-import { useSheets, useToast } from '../../ui';
-import { ButtonPair } from '../ButtonPair';
+import { ButtonPair, useSheets, useToast } from '../../ui';
 import { PenaltySheet } from './PenaltySheet';
 
 interface ReportButtonsProps {

@@ -10,7 +10,7 @@ interface SummaryCardProps {
   tone?: Tone;
   title: string;
   subtitle: string;
-  createdAt: string;
+  createdAt?: string;
   onPress?: () => void;
   children?: ReactNode;
 }
@@ -36,7 +36,9 @@ export function SummaryCard({
           </MemberText>
           <Text variant="secondary">{subtitle}</Text>
         </View>
-        <Text variant="secondary">{formatRelativeTime(createdAt)}</Text>
+        {createdAt ? (
+          <Text variant="secondary">{formatRelativeTime(createdAt)}</Text>
+        ) : null}
       </Row>
       {children}
     </Card>

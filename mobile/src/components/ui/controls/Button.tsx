@@ -8,6 +8,7 @@ import {
   type ColorName,
 } from '../../../theme';
 import { Icon } from '../display/Icon';
+import { useControlColor } from '../layout/surface';
 import { Text } from '../text/Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -24,7 +25,7 @@ const VARIANT_COLORS: Record<
   { foreground: ColorName; background?: ColorName; border?: ColorName }
 > = {
   primary: { foreground: 'onBrand', background: 'brand' },
-  secondary: { foreground: 'ink', background: 'card', border: 'line' },
+  secondary: { foreground: 'ink', border: 'line' },
   tonal: { foreground: 'brand', background: 'brandWash' },
   plain: { foreground: 'brand' },
   destructive: { foreground: 'onAlert', background: 'alert' },
@@ -56,6 +57,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
+  const controlColor = useControlColor();
   const { foreground, background, border } = VARIANT_COLORS[variant];
 
   return (
@@ -68,7 +70,10 @@ export function Button({
         styles.button,
         styles[size],
         background && { backgroundColor: colors[background] },
-        border && [styles.bordered, { borderColor: colors[border] }],
+        border && [
+          styles.bordered,
+          { backgroundColor: controlColor, borderColor: colors[border] },
+        ],
         style,
       ]}
     >

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
 import { Icon } from '../display/Icon';
+import { useControlColor } from '../layout/surface';
 import { Text } from '../text/Text';
 import { SelectionTouchable } from './SelectionTouchable';
 
@@ -27,6 +28,7 @@ export function Chip({
   ...props
 }: ChipProps) {
   const { colors } = useTheme();
+  const controlColor = useControlColor();
   const foreground = isSelected ? 'onBrand' : 'ink';
   const leadingIcon = role === 'checkbox' && isSelected ? Check : icon;
 
@@ -42,7 +44,7 @@ export function Chip({
         style={[
           styles.pill,
           {
-            backgroundColor: isSelected ? colors.brand : colors.card,
+            backgroundColor: isSelected ? colors.brand : controlColor,
             borderColor: isSelected ? colors.brand : colors.line,
           },
         ]}

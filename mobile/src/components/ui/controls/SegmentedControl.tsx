@@ -15,12 +15,15 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // The selected segment is the lighter one in both appearances.
+  const trackColor = isDark ? colors.card : colors.line;
+  const selectedColor = isDark ? colors.line : colors.card;
 
   return (
     <View
       role="tablist"
-      style={[styles.track, { backgroundColor: colors.line }]}
+      style={[styles.track, { backgroundColor: trackColor }]}
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -35,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             <View
               style={[
                 styles.segment,
-                isSelected && { backgroundColor: colors.card },
+                isSelected && { backgroundColor: selectedColor },
               ]}
             >
               <Text
@@ -57,7 +60,12 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.field },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    padding: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type Tone } from '../../../theme';
 import { IconTile } from '../display/IconTile';
+import { useLayoutDensity } from '../layout/useLayoutDensity';
 import { Text } from '../text/Text';
 
 export interface RowContentProps {
@@ -25,9 +26,16 @@ export function RowContent({
   leading,
   trailing,
 }: RowContentProps) {
+  const { isNarrow, hasLargeText } = useLayoutDensity();
+  const isCompact = isNarrow || hasLargeText;
+
   return (
-    <View style={styles.row}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+    <View style={[styles.row, isCompact && styles.compactRow]}>
+      {icon ? (
+        <IconTile icon={icon} tone={tone} size={isCompact ? 32 : 44} />
+      ) : (
+        leading
+      )}
       <View style={styles.text}>
         <Text variant="rowTitle" color={tone === 'alert' ? 'alert' : 'ink'}>
           {title}
@@ -47,5 +55,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     paddingVertical: 10,
   },
+  compactRow: { gap: spacing.sm },
   text: { flex: 1 },
 });

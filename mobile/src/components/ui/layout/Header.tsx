@@ -31,6 +31,8 @@ export function Header({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useContext(NavigationContext);
+  // Equal sides keep the title centred.
+  const spacer = <View style={styles.side} />;
   const sideStyle = [styles.side, !children && styles.balancedSide];
 
   return (
@@ -42,7 +44,9 @@ export function Header({
       ]}
     >
       <View style={sideStyle}>
-        {backButton !== 'none' && (
+        {backButton === 'none' ? (
+          spacer
+        ) : (
           <IconButton
             icon={backButton === 'close' ? X : ChevronLeft}
             label={t(backButton)}
@@ -63,7 +67,7 @@ export function Header({
           {title}
         </Text>
       )}
-      <View style={[sideStyle, styles.actions]}>{actions}</View>
+      <View style={[sideStyle, styles.actions]}>{actions || spacer}</View>
     </View>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { Text } from '../text/Text';
 import { Row } from './Row';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { useLayoutDensity } from './useLayoutDensity';
 
 interface LargeHeaderProps {
   title: string;
@@ -14,7 +13,7 @@ interface LargeHeaderProps {
 
 /** The header of a tab's first screen. The actions move above a title that leaves them no room. */
 export function LargeHeader({ title, subtitle, actions }: LargeHeaderProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useLayoutDensity();
 
   return (
     <View style={styles.header}>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Button, Row, type ButtonProps } from '../ui';
+import { Row } from '../layout/Row';
+import { Button, type ButtonProps } from './Button';
 
 interface ButtonPairProps {
   secondary: ButtonProps;
@@ -16,4 +17,4 @@ export function ButtonPair({ secondary, primary }: ButtonPairProps) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '40%' } });
