@@ -1,4 +1,8 @@
 import type { AppLocale } from '@homefolk/contract/rules/locales';
+import { Platform } from 'react-native';
+
+/** These default to the Solar Hijri or the Islamic calendar. Members abroad use the Gregorian one. */
+const NON_GREGORIAN_TAG_PATTERN = /^(fa|ar-SA)\b/;
 
 /** Keeps the phone's region when it has the app's language, so that en-GB shows 14:00 and en-US 2:00 PM. */
 function getRegionalTag(locale: AppLocale): string {
@@ -30,8 +34,28 @@ export const getNumberFormat = memoizeFormat(
     new Intl.NumberFormat(languageTag, options),
 );
 
-export const getDateTimeFormat = memoizeFormat(
-  (languageTag, options?: Intl.DateTimeFormatOptions) =>
-    // Persian defaults to the Solar Hijri calendar; members abroad live by the Gregorian one.
-    new Intl.DateTimeFormat(languageTag, { calendar: 'gregory', ...options }),
-);
+/** Hermes passes the name unchanged to NSCalendar, which has `iso8601` but no `gregory`. */
+function getGregorianCalendarName(languageTag: string): string {
+  return Platform.OS === 'ios' && NON_GREGORIAN_TAG_PATTERN.test(languageTag)
+    ? 'iso8601'
+    : 'gregory';
+}
+
+function createDateTimeFormat(
+  languageTag: string,
+  { timeZone, ...fields }: Intl.DateTimeFormatOptions = {},
+): Intl.DateTimeFormat {
+  const options = {
+    calendar: getGregorianCalendarName(languageTag),
+    ...fields,
+  };
+  try {
+    return new Intl.DateTimeFormat(languageTag, { ...options, timeZone });
+  } catch {
+    // Hermes uses the phone's zone database, which can predate a `timeZone` from another member's
+    // phone, such as Europe/Kyiv. The phone's own zone still shows the correct instant.
+    return new Intl.DateTimeFormat(languageTag, options);
+  }
+}
+
+export const getDateTimeFormat = memoizeFormat(createDateTimeFormat);
