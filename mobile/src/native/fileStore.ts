@@ -15,6 +15,9 @@ import { generateUuid } from './uuid';
 const MEDIA_DIRECTORY_NAME = 'pending-media';
 const MEDIA_DIRECTORY = `${DocumentDirectoryPath}/${MEDIA_DIRECTORY_NAME}`;
 
+/** These hold picked files, selfies and the image and HTTP caches. */
+const TEMPORARY_DIRECTORIES = [CachesDirectoryPath, TemporaryDirectoryPath];
+
 function getFileName(uri: string): string {
   return uri.slice(uri.lastIndexOf('/') + 1);
 }
@@ -26,6 +29,12 @@ function getExtension(uri: string): string {
 /** The pickers return percent-encoded URIs, and the file system library does not decode them. */
 function getPath(uri: string): string {
   return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+}
+
+/** On iOS, /var is a symbolic link to /private/var, and the libraries use both forms. */
+function isInDirectory(path: string, directory: string): boolean {
+  const normalizePath = (value: string) => value.replace(/^\/private\//, '/');
+  return normalizePath(path).startsWith(normalizePath(directory));
 }
 
 function getPersistedUri(fileName: string): string {
@@ -50,6 +59,14 @@ async function clearCacheDirectory(directory: string): Promise<void> {
   await Promise.allSettled(entries.map(entry => unlink(entry.path)));
 }
 
+/** Deletes the file at `uri` only if it is one of the app's temporary files. */
+export async function removeTemporaryFile(uri: string): Promise<void> {
+  const path = getPath(uri);
+  if (TEMPORARY_DIRECTORIES.some(directory => isInDirectory(path, directory))) {
+    await removeIfPresent(path);
+  }
+}
+
 export const fileStore: FileStore = {
   resolveUri,
   exportFile,
@@ -62,10 +79,10 @@ export const fileStore: FileStore = {
   },
   removeMedia: media => removeIfPresent(getPath(resolveUri(media.uri))),
   async clearAll() {
-    await removeIfPresent(MEDIA_DIRECTORY);
-    // These hold picked files, selfies and the image and HTTP caches.
-    await clearCacheDirectory(CachesDirectoryPath);
-    await clearCacheDirectory(TemporaryDirectoryPath);
+    await Promise.all([
+      removeIfPresent(MEDIA_DIRECTORY),
+      ...TEMPORARY_DIRECTORIES.map(clearCacheDirectory),
+    ]);
   },
   async createUploadBody(media) {
     const uri = resolveUri(media.uri);

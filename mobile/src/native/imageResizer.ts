@@ -1,6 +1,7 @@
 import NativeImageResizer from '@bam.tech/react-native-image-resizer';
 import { MAX_IMAGE_EDGE_PX } from '@homefolk/contract/rules/media';
 import type { ImageResizer, LocalMedia } from '../device';
+import { removeTemporaryFile } from './fileStore';
 
 const JPEG_QUALITY_PERCENT = 85;
 /** The library applies the EXIF orientation itself. */
@@ -9,6 +10,7 @@ const ROTATION_DEGREES = 0;
 const OUTPUT_DIRECTORY = null;
 const SHOULD_KEEP_METADATA = false;
 
+/** Deletes a temporary source file, which is large and can hold the position where it was taken. */
 export async function createUploadableJpeg(uri: string): Promise<LocalMedia> {
   const jpeg = await NativeImageResizer.createResizedImage(
     uri,
@@ -21,6 +23,7 @@ export async function createUploadableJpeg(uri: string): Promise<LocalMedia> {
     SHOULD_KEEP_METADATA,
     { mode: 'contain', onlyScaleDown: true },
   );
+  await removeTemporaryFile(uri);
   return {
     kind: 'image',
     uri: jpeg.uri,

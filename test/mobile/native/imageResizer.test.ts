@@ -1,4 +1,5 @@
 import { imageResizer } from '../../../mobile/src/native/imageResizer';
+import { CONTAINER_DIRECTORY, phoneFiles } from './support/fileSystemModule';
 import { createNativeError, nativeModules } from './support/nativeModules';
 
 const { createResizedImage } = nativeModules.ImageResizer;
@@ -70,4 +71,25 @@ test('a photo that cannot be decoded is rejected', async () => {
   await expect(imageResizer.resizeToJpeg(smallPhoto)).rejects.toThrow(
     'Error decoding image data',
   );
+});
+
+test.each([
+  `${CONTAINER_DIRECTORY}/Caches/picked.jpg`,
+  `${CONTAINER_DIRECTORY}/tmp/picked.jpg`,
+  `/private${CONTAINER_DIRECTORY}/tmp/selfie.jpg`,
+])('the temporary original %s is deleted', async filePath => {
+  phoneFiles.set(filePath, 'photo with GPS tags');
+
+  await imageResizer.resizeToJpeg({ ...smallPhoto, uri: `file://${filePath}` });
+
+  expect(phoneFiles.has(filePath)).toBe(false);
+});
+
+test("an original in the member's own library is kept", async () => {
+  const filePath = '/storage/DCIM/photo.jpg';
+  phoneFiles.set(filePath, 'photo');
+
+  await imageResizer.resizeToJpeg({ ...smallPhoto, uri: `file://${filePath}` });
+
+  expect(phoneFiles.has(filePath)).toBe(true);
 });
