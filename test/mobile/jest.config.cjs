@@ -61,6 +61,11 @@ module.exports = {
         defaultPlatform: platform,
         platforms: ['android', 'ios', 'native'],
       },
+      // Metro applies engine.io-client's `browser` field, which Jest ignores.
+      moduleNameMapper: {
+        '^(\\.{1,2}/(transports/)?(globals|polling-xhr|websocket))\\.node\\.js$':
+          '$1.js',
+      },
       testMatch: ['<rootDir>/test/mobile/native/*.test.{ts,tsx}'],
       setupFilesAfterEnv: [
         '<rootDir>/test/mobile/native/support/setup.ts',

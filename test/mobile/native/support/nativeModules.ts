@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { fileSystemModule, phoneFiles } from './fileSystemModule';
 import {
   asyncStorageModule,
@@ -18,6 +19,7 @@ const eventEmitterMethods = { addListener: noop, removeListeners: noop };
 /** A phone that is online, grants each permission and has none of the optional settings. */
 const defaultModules = {
   FaceDetection: { detect: async () => [] },
+  FileReaderModule: {},
   ImagePicker: {
     launchCamera: (_options, callback) => callback({ didCancel: true }),
     launchImageLibrary: (_options, callback) => callback({ didCancel: true }),
@@ -44,6 +46,7 @@ const defaultModules = {
     setAttribute: asyncNoop,
     setUserId: asyncNoop,
   },
+  Networking: { ...eventEmitterMethods, abortRequest: noop, sendRequest: noop },
   NotifeeApiModule: {
     ...eventEmitterMethods,
     ANDROID_API_LEVEL: 35,
@@ -91,6 +94,9 @@ const defaultModules = {
     saveDocument: async options => options,
     writeDocuments: async () => [{ uri: 'content://downloads/1', error: null }],
   },
+  RNGetRandomValues: {
+    getRandomBase64: byteCount => randomBytes(byteCount).toString('base64'),
+  },
   RNGoogleSignin: {
     getConstants: () => ({ SIGN_IN_CANCELLED: 'SIGN_IN_CANCELLED' }),
     configure: asyncNoop,
@@ -108,6 +114,12 @@ const defaultModules = {
   // The camera mock in setup.ts returns this object from `usePhotoOutput`.
   VisionCameraPhotoOutput: {
     capturePhotoToFile: async () => ({ filePath: '/tmp/selfie.jpg' }),
+  },
+  WebSocketModule: {
+    ...eventEmitterMethods,
+    close: noop,
+    connect: noop,
+    send: noop,
   },
 };
 

@@ -1,4 +1,5 @@
 import { NativeModules } from 'react-native';
+import { installHermesGlobals } from './hermesGlobals';
 import { nativeModules, resetNativeModules } from './nativeModules';
 
 // The camera library consists of C++ objects, so it has no native module to replace.
@@ -9,26 +10,12 @@ jest.mock('react-native-vision-camera', () => ({
     jest.requireActual('./nativeModules').nativeModules.VisionCameraPhotoOutput,
 }));
 
-const INTL_APIS_MISSING_FROM_HERMES = [
-  'DisplayNames',
-  'ListFormat',
-  'Locale',
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
-  'supportedValuesOf',
-];
-INTL_APIS_MISSING_FROM_HERMES.forEach(name => delete Intl[name]);
-
-// Unlike Node's, React Native's FormData takes a file as `{ uri, name, type }`.
-global.FormData = jest.requireActual(
-  'react-native/Libraries/Network/FormData',
-).default;
-
 Object.assign(NativeModules, nativeModules);
 
 // Libraries read their native constants on import, before the first test.
 resetNativeModules();
+installHermesGlobals();
+
 beforeEach(() => {
   resetNativeModules();
   global.fetch = jest.fn(async () => ({ ok: true }));
