@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { checkAutolinking, listNativePackages } from './native/autolinking';
 import { checkBundleContents } from './native/bundleContents';
-import { describeBundleSize } from './native/bundleSize';
+import { checkBundleSize, describeBundleSize } from './native/bundleSize';
 import { checkCodegen } from './native/codegen';
 import { PLATFORMS } from './native/reactNativeCli';
 import { buildReleaseBundle, compileWithHermes } from './native/releaseBundle';
@@ -23,6 +23,7 @@ try {
     checkBundleContents(bundle);
     await compileWithHermes(bundle);
     console.log(`${platform}: ${describeBundleSize(bundle)}`);
+    checkBundleSize(bundle);
   }
 } finally {
   await rm(outputDirectory, { recursive: true });

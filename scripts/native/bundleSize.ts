@@ -1,6 +1,7 @@
+import assert from 'node:assert/strict';
 import type { BundleModule, ReleaseBundle } from './releaseBundle';
 
-const MAX_CODE_BYTES = 4_300_000;
+export const MAX_CODE_BYTES = 4_300_000;
 
 /** Cities, place and language names, and translations. */
 const DATA_PATH_PATTERN = /^(contract\/data|mobile\/src\/i18n\/locales)\//;
@@ -16,16 +17,24 @@ function formatMegabytes(bytes: number): string {
   return `${(bytes / 1_000_000).toFixed(2)} MB`;
 }
 
-export function describeBundleSize({
-  sizeBytes,
-  modules,
-}: ReleaseBundle): string {
-  const dataBytes = sumSizes(modules, DATA_PATH_PATTERN);
+export function getCodeBytes({ sizeBytes, modules }: ReleaseBundle): number {
+  return sizeBytes - sumSizes(modules, DATA_PATH_PATTERN);
+}
+
+export function describeBundleSize(bundle: ReleaseBundle): string {
+  const { sizeBytes, modules } = bundle;
+  const codeBytes = getCodeBytes(bundle);
   const libraryBytes = sizeBytes - sumSizes(modules, APP_PATH_PATTERN);
-  const codeBytes = sizeBytes - dataBytes;
-  const verdict = codeBytes <= MAX_CODE_BYTES ? 'within' : 'OVER';
   return (
-    `${formatMegabytes(codeBytes)} of code, ${verdict} the limit of ${formatMegabytes(MAX_CODE_BYTES)} ` +
-    `(libraries: ${formatMegabytes(libraryBytes)}), plus ${formatMegabytes(dataBytes)} of city and language data`
+    `${formatMegabytes(codeBytes)} of code (libraries: ${formatMegabytes(libraryBytes)}), ` +
+    `plus ${formatMegabytes(sizeBytes - codeBytes)} of city and language data`
+  );
+}
+
+export function checkBundleSize(bundle: ReleaseBundle): void {
+  const codeBytes = getCodeBytes(bundle);
+  assert(
+    codeBytes <= MAX_CODE_BYTES,
+    `The release bundle has ${codeBytes} bytes of code, over the limit of ${MAX_CODE_BYTES}`,
   );
 }
