@@ -1,12 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@homefolk/contract/rules/time';
-import { describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { sql } from '../../../server/src/db/sql';
-import {
-  issueCode,
-  verifyCode,
-} from '../../../server/src/services/accounts/codes';
 import { deleteExpiredSignInDataJob } from '../../../server/src/services/accounts/expiry';
 import { findUserIdByIdentity } from '../../../server/src/services/accounts/identities';
+import { issueCode } from '../../../server/src/services/accounts/issueCode';
+import { verifyCode } from '../../../server/src/services/accounts/verifyCode';
 import {
   createMemberWithEmail,
   generateEmail,
@@ -256,6 +254,37 @@ describe('limits on an address', () => {
     });
   });
 
+  test("one network address cannot use up an address's codes", async () => {
+    const email = generateEmail();
+    const scope = { purpose: 'sign_in', networkAddress: '192.0.2.1' } as const;
+
+    await Promise.allSettled(
+      Array.from({ length: 40 }, () =>
+        issueCode(server.context, { email }, scope),
+      ),
+    );
+
+    await expect(signInByEmail(server, email)).resolves.toHaveProperty('token');
+  });
+
+  test('many network addresses send thirty mails in an hour', async () => {
+    const email = generateEmail();
+
+    await Promise.allSettled(
+      Array.from({ length: 35 }, (_, index) =>
+        issueCode(
+          server.context,
+          { email },
+          { purpose: 'sign_in', networkAddress: `192.0.2.${index}` },
+        ),
+      ),
+    );
+
+    expect(server.inbox.mails.filter(mail => mail.to === email)).toHaveLength(
+      30,
+    );
+  });
+
   test('twenty concurrent requests send ten mails', async () => {
     const email = generateEmail();
 
@@ -281,6 +310,58 @@ describe('limits on an address', () => {
     await expect(postCodeRequest({ email })).resolves.toHaveProperty(
       'challengeId',
     );
+  });
+});
+
+describe('an address at its failure limit', () => {
+  let email;
+
+  function attemptSignIn() {
+    return signInByEmail(server, email).then(
+      () => 'signed_in',
+      error => error.code,
+    );
+  }
+
+  beforeEach(async () => {
+    email = generateEmail();
+    await exhaustHourlyFailures(email);
+  });
+
+  test('admits its owner with a second correct code', async () => {
+    await attemptSignIn();
+
+    expect(await attemptSignIn()).toBe('signed_in');
+  });
+
+  test('needs two more codes for the next sign-in', async () => {
+    await attemptSignIn();
+    await attemptSignIn();
+
+    expect(await attemptSignIn()).toBe('rate_limited');
+  });
+
+  test('does not count a wrong guess as the first code', async () => {
+    await sendWrongGuesses(await requestEmailCode(server, email), 1);
+
+    expect(await attemptSignIn()).toBe('rate_limited');
+  });
+
+  test('does not count a wrong guess as the second code', async () => {
+    await attemptSignIn();
+
+    expect(
+      await sendWrongGuesses(await requestEmailCode(server, email), 1),
+    ).toEqual(['rate_limited']);
+  });
+
+  test('does not count one code twice', async () => {
+    const proof = await requestEmailCode(server, email);
+    await Promise.allSettled([postProof(proof)]);
+
+    await expect(postProof(proof)).rejects.toMatchObject({
+      code: 'code_expired',
+    });
   });
 });
 

@@ -51,6 +51,8 @@ CREATE TABLE code_challenges (
   identifier text NOT NULL,
   code_hash text NOT NULL,
   attempt_count smallint NOT NULL DEFAULT 0,
+  -- The correct code was given while the address was at its failure limit.
+  is_matched boolean NOT NULL DEFAULT false,
   expires_at timestamptz(3) NOT NULL
 );
 

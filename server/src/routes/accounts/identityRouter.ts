@@ -1,14 +1,15 @@
 import { identityRoutes } from '@homefolk/contract';
-import { issueCode, verifyCode } from '../../services/accounts/codes';
 import {
   addIdentity,
   listIdentities,
   removeIdentity,
 } from '../../services/accounts/identities';
+import { issueCode } from '../../services/accounts/issueCode';
 import {
   verifyAppleProof,
   verifyGoogleProof,
 } from '../../services/accounts/providerProofs';
+import { verifyCode } from '../../services/accounts/verifyCode';
 import { defineResourceRouter } from '../resourceRouter';
 
 const purpose = 'add_identity';

@@ -1,11 +1,12 @@
 import { signInRoutes } from '@homefolk/contract';
-import { issueCode, verifyCode } from '../../services/accounts/codes';
+import { issueCode } from '../../services/accounts/issueCode';
 import { listSignInMethods } from '../../services/accounts/methods';
 import {
   verifyAppleProof,
   verifyGoogleProof,
 } from '../../services/accounts/providerProofs';
 import { signInWithIdentity } from '../../services/accounts/signIn';
+import { verifyCode } from '../../services/accounts/verifyCode';
 import { defineResourceRouter } from '../resourceRouter';
 
 const purpose = 'sign_in';

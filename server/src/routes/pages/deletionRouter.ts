@@ -10,7 +10,7 @@ import { parseInput, toApiError } from '../../apiError';
 import type { Context } from '../../context';
 import type { TranslationKey } from '../../i18n';
 import { getNetworkAddress, guardRoute } from '../../middleware/routeGuard';
-import { issueCode } from '../../services/accounts/codes';
+import { issueCode } from '../../services/accounts/issueCode';
 import { deleteAccountByCode } from '../../services/privacy/deleteAccount';
 import {
   createCodePage,

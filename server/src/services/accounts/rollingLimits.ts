@@ -33,6 +33,36 @@ function createLimitError(limit: RollingLimit, retryAfterMs: number): ApiError {
   );
 }
 
+function hashLimitKey(
+  { secretKeys }: Context,
+  limit: RollingLimit,
+  subject: string,
+): string {
+  return computeHmac(secretKeys.identifierHash, `${limit.name}:${subject}`);
+}
+
+/** Returns the error of the first of `limits` that `subject` has exhausted. It holds until the transaction ends. */
+export async function findLimitError(
+  transaction: Context,
+  subject: string,
+  limits: readonly RollingLimit[],
+): Promise<ApiError | undefined> {
+  const now = transaction.clock.now();
+  for (const limit of limits) {
+    const keyHash = hashLimitKey(transaction, limit, subject);
+    await lockKey(transaction, keyHash);
+    const event = await transaction.db.queryOptional<{ expiresAt: Date }>(sql`
+      SELECT expires_at FROM rolling_limit_events
+      WHERE key_hash = ${keyHash} AND expires_at > ${now}
+      ORDER BY expires_at DESC
+      OFFSET ${limit.maxCount - 1} LIMIT 1`);
+    if (event) {
+      return createLimitError(limit, event.expiresAt.getTime() - now.getTime());
+    }
+  }
+  return undefined;
+}
+
 /**
  * Counts one action by `subject` against each of `limits`, and throws if one is exhausted.
  * Returns the event ids for `refundRollingLimits`.
@@ -42,33 +72,19 @@ export async function consumeRollingLimits(
   subject: string,
   limits: readonly RollingLimit[],
 ): Promise<number[]> {
-  const { db, clock, secretKeys } = transaction;
-  const now = clock.now();
-  const eventIds: number[] = [];
-  for (const limit of limits) {
-    const keyHash = computeHmac(
-      secretKeys.identifierHash,
-      `${limit.name}:${subject}`,
-    );
-    await lockKey(transaction, keyHash);
-    const blockingEvent = await db.queryOptional<{ expiresAt: Date }>(sql`
-      SELECT expires_at FROM rolling_limit_events
-      WHERE key_hash = ${keyHash} AND expires_at > ${now}
-      ORDER BY expires_at DESC
-      OFFSET ${limit.maxCount - 1} LIMIT 1`);
-    if (blockingEvent) {
-      throw createLimitError(
-        limit,
-        blockingEvent.expiresAt.getTime() - now.getTime(),
-      );
-    }
-    const event = await db.queryOne<{ id: number }>(sql`
-      INSERT INTO rolling_limit_events (key_hash, expires_at)
-      VALUES (${keyHash}, ${addMilliseconds(now, limit.windowMs)})
-      RETURNING id`);
-    eventIds.push(event.id);
+  const limitError = await findLimitError(transaction, subject, limits);
+  if (limitError) {
+    throw limitError;
   }
-  return eventIds;
+  const now = transaction.clock.now();
+  const events = await transaction.db.query<{ id: number }>(sql`
+    INSERT INTO rolling_limit_events (key_hash, expires_at)
+    SELECT * FROM unnest(
+      ${limits.map(limit => hashLimitKey(transaction, limit, subject))}::text[],
+      ${limits.map(limit => addMilliseconds(now, limit.windowMs))}::timestamptz[]
+    )
+    RETURNING id`);
+  return events.map(event => event.id);
 }
 
 export async function refundRollingLimits(

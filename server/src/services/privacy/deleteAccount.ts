@@ -2,12 +2,12 @@ import type { CodeProof } from '@homefolk/contract';
 import type { AccountStatus } from '@homefolk/contract/rules/profile';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
-import { verifyCode } from '../accounts/codes';
 import { findUserIdByIdentity } from '../accounts/identities';
 import {
   banReleasedIdentifiers,
   releaseIdentities,
 } from '../accounts/releasedIdentifiers';
+import { verifyCode } from '../accounts/verifyCode';
 import { notifyChannelPeers } from '../chat/channelMembership';
 import { cancelMemberRequests } from '../connections/severPair';
 import { isPostVisible } from '../feed/visibility';

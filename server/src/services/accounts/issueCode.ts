@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { CodeProof, CodeRequest } from '@homefolk/contract';
+import type { CodeRequest } from '@homefolk/contract';
 import { DEFAULT_LOCALE } from '@homefolk/contract/rules/locales';
 import { CODE_LENGTH } from '@homefolk/contract/rules/signIn';
 import {
@@ -11,22 +11,21 @@ import {
 import { ApiError } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
-import { computeHmac, verifyHmac } from '../../runtime/secretKeys';
+import { computeHmac } from '../../runtime/secretKeys';
 import { deliverCode, type CodePurpose } from './codeDelivery';
-import { toCodeAddress, type CodeAddress } from './identifiers';
+import { toCodeAddress } from './identifiers';
 import { requireSignInGateway } from './methods';
 import { consumeRollingLimits, refundRollingLimits } from './rollingLimits';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
-const MAX_ATTEMPTS_PER_CODE = 5;
 
-const ADDRESS_CODE_LIMITS = [
-  { name: 'hourly_address_codes', maxCount: 10, windowMs: HOUR_MS },
-  { name: 'daily_address_codes', maxCount: 30, windowMs: DAY_MS },
+/** For one address from one network address. They are below the address's own limit, which its owner needs. */
+const REQUESTER_CODE_LIMITS = [
+  { name: 'hourly_requester_codes', maxCount: 10, windowMs: HOUR_MS },
+  { name: 'daily_requester_codes', maxCount: 30, windowMs: DAY_MS },
 ];
-const ADDRESS_FAILURE_LIMITS = [
-  { name: 'hourly_address_failures', maxCount: 15, windowMs: HOUR_MS },
-  { name: 'daily_address_failures', maxCount: 30, windowMs: DAY_MS },
+const ADDRESS_CODE_LIMITS = [
+  { name: 'hourly_address_codes', maxCount: 30, windowMs: HOUR_MS },
 ];
 /** Stops one network address from using up `SMS_PER_DAY` for everyone. */
 const NETWORK_SMS_LIMITS = [
@@ -34,14 +33,10 @@ const NETWORK_SMS_LIMITS = [
 ];
 
 /** A code is valid only in the scope for which it was issued. */
-interface CodeScope {
+export interface CodeScope {
   purpose: CodePurpose;
   /** The signed-in member, for `add_identity`. */
   userId?: string;
-}
-
-interface ChallengeRow extends CodeAddress {
-  codeHash: string;
 }
 
 function generateCode(): string {
@@ -70,7 +65,7 @@ export async function issueCode(
   const challengeId = randomUUID();
   const code = generateCode();
 
-  const addressEventIds = await runInTransaction(context, async transaction => {
+  const limitEventIds = await runInTransaction(context, async transaction => {
     const { db, clock, secretKeys } = transaction;
     if (address.method === 'phone') {
       await consumeSmsLimits(transaction, networkAddress);
@@ -82,11 +77,17 @@ export async function issueCode(
         ${computeHmac(secretKeys.signInCode, `${challengeId}:${code}`)},
         ${addMilliseconds(clock.now(), CODE_LIFETIME_MS)}
       )`);
-    return consumeRollingLimits(
+    const requesterEventIds = await consumeRollingLimits(
+      transaction,
+      `${address.identifier} ${networkAddress}`,
+      REQUESTER_CODE_LIMITS,
+    );
+    const addressEventIds = await consumeRollingLimits(
       transaction,
       address.identifier,
       ADDRESS_CODE_LIMITS,
     );
+    return [...requesterEventIds, ...addressEventIds];
   });
 
   try {
@@ -95,59 +96,8 @@ export async function issueCode(
   } catch (error) {
     context.logger.warn({ error }, `${address.method} code delivery failed`);
     // Retries during an outage must not lock the address out after it.
-    await refundRollingLimits(context, addressEventIds);
+    await refundRollingLimits(context, limitEventIds);
     throw new ApiError('delivery_failed', 'The code could not be sent');
   }
   return { challengeId };
-}
-
-/** Returns the challenge's address if `code` matches. Otherwise it records the failure. */
-async function attemptChallenge(
-  transaction: Context,
-  { challengeId, code }: CodeProof,
-  { purpose, userId }: CodeScope,
-): Promise<CodeAddress | undefined> {
-  const { db, clock, secretKeys } = transaction;
-  const challenge = await db.queryOptional<ChallengeRow>(sql`
-    UPDATE code_challenges SET attempt_count = attempt_count + 1
-    WHERE id = ${challengeId} AND purpose = ${purpose} AND user_id IS NOT DISTINCT FROM ${userId}
-      AND expires_at > ${clock.now()} AND attempt_count < ${MAX_ATTEMPTS_PER_CODE}
-    RETURNING method, identifier, code_hash`);
-  if (!challenge) {
-    throw new ApiError(
-      'code_expired',
-      'challengeId is unknown, expired, used or out of attempts',
-    );
-  }
-  const { codeHash, ...address } = challenge;
-  // The attempt counts as a failure first, so that an exhausted limit also refuses a correct guess.
-  const failureEventIds = await consumeRollingLimits(
-    transaction,
-    address.identifier,
-    ADDRESS_FAILURE_LIMITS,
-  );
-  if (!verifyHmac(secretKeys.signInCode, `${challengeId}:${code}`, codeHash)) {
-    return undefined;
-  }
-  await refundRollingLimits(transaction, failureEventIds);
-  await db.execute(sql`DELETE FROM code_challenges WHERE id = ${challengeId}`);
-  return address;
-}
-
-/**
- * Uses up a code and returns the address that it proves. It creates no account. Call it outside
- * a transaction: a rollback would erase the record of a failed attempt.
- */
-export async function verifyCode(
-  context: Context,
-  proof: CodeProof,
-  scope: CodeScope,
-): Promise<CodeAddress> {
-  const address = await runInTransaction(context, transaction =>
-    attemptChallenge(transaction, proof, scope),
-  );
-  if (!address) {
-    throw new ApiError('invalid_code', 'code does not match challengeId');
-  }
-  return address;
 }
