@@ -11,6 +11,15 @@ import {
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const timestampSchema = z.iso.datetime({ offset: true });
+/** Converted to UTC and limited in range, because PostgreSQL refuses year 0 and offsets from 16 hours. */
+export const timestampInputSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite(timestamp => new Date(timestamp).toISOString())
+  .refine(
+    timestamp => timestamp >= '1970' && timestamp < '3000',
+    'out_of_range',
+  );
+
 export const appLocaleSchema = z.enum(APP_LOCALES);
 
 /** A machine-generated string, such as a token or a cursor: printable ASCII only. */

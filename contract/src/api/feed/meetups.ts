@@ -15,7 +15,7 @@ import {
   idParamsSchema,
   idSchema,
   pageQuerySchema,
-  timestampSchema,
+  timestampInputSchema,
   timeZoneSchema,
 } from '../../schemas/common';
 import { memberSummarySchema } from '../../schemas/memberSummary';
@@ -23,7 +23,7 @@ import { postSchema } from './postSchema';
 
 export const meetupInputSchema = z.object({
   title: createNameSchema(MEETUP_TITLE_LIMITS),
-  startsAt: timestampSchema,
+  startsAt: timestampInputSchema,
   timeZone: timeZoneSchema,
   place: createTextSchema(MEETUP_PLACE_LIMITS),
   limit: z

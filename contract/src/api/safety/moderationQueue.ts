@@ -16,6 +16,7 @@ import {
   idParamsSchema,
   idSchema,
   pageQuerySchema,
+  timestampInputSchema,
   timestampSchema,
 } from '../../schemas/common';
 import { mediaKeySchema, mediaRefSchema } from '../../schemas/mediaRef';
@@ -127,7 +128,7 @@ const penaltyInputSchema = z.object({
     .describe(
       'What to remove from a reported profile. By default, the bio and every photo',
     ),
-  lastReportedAt: timestampSchema
+  lastReportedAt: timestampInputSchema
     .optional()
     .describe(
       'The time of the newest report that the moderator read. Later ones stay open',
