@@ -152,6 +152,16 @@ describe('decisions', () => {
     ).rejects.toMatchObject({ code: 'own_case' });
   });
 
+  test('a request whose photos were all replaced cannot be approved', async () => {
+    const applicant = await createApplicant();
+    const { key } = await applicant.api.uploadMedia(await createJpeg());
+    await applicant.api.request('PATCH /me', { body: { photoKeys: [key] } });
+
+    await expect(decideRequest(applicant)).rejects.toMatchObject({
+      code: 'conflict',
+    });
+  });
+
   test('only one of two concurrent decisions succeeds', async () => {
     const applicant = await createApplicant();
 

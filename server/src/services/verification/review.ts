@@ -138,11 +138,17 @@ export async function decideVerification(
   const { status } = decision;
   const event = `verification_${status}` as const;
   await runInTransaction(context, async transaction => {
-    const { userId, selfie } = await loadPendingRequest(
+    const { userId, selfie, photos } = await loadPendingRequest(
       transaction,
       moderatorId,
       requestId,
     );
+    if (status === 'approved' && photos.length === 0) {
+      throw new ApiError(
+        'conflict',
+        'No photo from the time of the request is left on the profile',
+      );
+    }
     const { photoKeys } = await transaction.db.queryOne<{
       photoKeys: string[];
     }>(sql`
