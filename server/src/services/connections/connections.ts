@@ -111,9 +111,9 @@ export async function requireConnections(
 
 export function notifyConnectionChanged(
   { realtime }: Context,
-  pair: [string, string],
+  userIds: string[],
 ): void {
-  realtime.notifyDataChanged(pair, [
+  realtime.notifyDataChanged(userIds, [
     'connections',
     'profiles',
     'channels',
@@ -121,16 +121,24 @@ export function notifyConnectionChanged(
   ]);
 }
 
-/** Idempotent. The direct channel stays readable, and is reused if the two connect again. */
+/** Returns whether the two were connected. Their direct channel stays, and is reused if they connect again. */
+export async function deleteConnection(
+  { db }: Context,
+  userId: string,
+  otherId: string,
+): Promise<boolean> {
+  const deletedCount = await db.execute(sql`
+    DELETE FROM connections
+    WHERE (user_a, user_b) IN ((${userId}, ${otherId}), (${otherId}, ${userId}))`);
+  return deletedCount > 0;
+}
+
+/** Idempotent. The caller always gets the event, since its absence would tell a block from a suspension. */
 export async function removeConnection(
   context: Context,
   userId: string,
   otherId: string,
 ): Promise<void> {
-  const removedCount = await context.db.execute(sql`
-    DELETE FROM connections
-    WHERE (user_a, user_b) IN ((${userId}, ${otherId}), (${otherId}, ${userId}))`);
-  if (removedCount > 0) {
-    notifyConnectionChanged(context, [userId, otherId]);
-  }
+  const isDeleted = await deleteConnection(context, userId, otherId);
+  notifyConnectionChanged(context, isDeleted ? [userId, otherId] : [userId]);
 }

@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
-import { removeConnection } from './connections';
+import { deleteConnection } from './connections';
 import { lockMembers } from './memberLock';
 import { isAddressedTo } from './requestQueries';
 import { cancelRequests, setRequestStatus } from './requestStatus';
@@ -15,7 +15,7 @@ export async function severPair(
   otherId: string,
 ): Promise<void> {
   await lockMembers(transaction, [userId, otherId]);
-  await removeConnection(transaction, userId, otherId);
+  await deleteConnection(transaction, userId, otherId);
   await cancelRequests(
     transaction,
     'withdrawn',
