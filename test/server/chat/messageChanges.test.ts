@@ -5,6 +5,7 @@ import { setUpServer } from '../setUpServer';
 import {
   createDirectChat,
   createGroupChat,
+  hideMember,
   openDevice,
   purgeMember,
 } from './chatFixtures';
@@ -183,6 +184,17 @@ describe('polls', () => {
     });
   });
 
+  test('hiding a voter does not reveal their anonymous vote', async () => {
+    const { amara, tunde } = await createGroupChat(server);
+    const { id } = await amara.startPoll({ isAnonymous: true });
+    await tunde.setVote(id, [1]);
+    const { poll } = await amara.getMessage(id);
+
+    await hideMember(server, amara.id, tunde.id);
+
+    expect((await amara.getMessage(id)).poll).toEqual(poll);
+  });
+
   test('an anonymous poll never names a voter', async () => {
     const { amara, tunde } = await createGroupChat(server);
     const { id } = await amara.startPoll({ isAnonymous: true });
@@ -312,5 +324,17 @@ describe('forwarding', () => {
     await expect(forwardMessage(id, { channelId })).rejects.toMatchObject({
       code: 'cannot_send',
     });
+  });
+});
+
+test('a message takes at most 20 edits, so that its report stays readable', async () => {
+  const { amara } = await createDirectChat(server);
+  const { id } = await amara.sendMessage('Version 0');
+  for (let version = 1; version <= 20; version += 1) {
+    await amara.editMessage(id, `Version ${version}`);
+  }
+
+  await expect(amara.editMessage(id, 'Version 21')).rejects.toMatchObject({
+    code: 'change_limit',
   });
 });

@@ -10,7 +10,7 @@ import {
   lockChannelOfMessage,
   publishChange,
 } from './messageChanges';
-import { saveRevision } from './revisions';
+import { enforceEditLimit, saveRevision } from './revisions';
 
 export function editMessage(
   context: Context,
@@ -37,6 +37,7 @@ export function editMessage(
         );
       }
       if (body !== message.body) {
+        await enforceEditLimit(transaction, messageId);
         await saveRevision(transaction, messageId);
         await transaction.db.execute(sql`
           UPDATE messages SET body = ${body}, search_text = ${foldForSearch(body)}, edited_at = ${transaction.clock.now()}

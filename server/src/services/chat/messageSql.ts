@@ -52,7 +52,9 @@ export const messageColumn = sql`json_strip_nulls(json_build_object(
   'votes', (
     SELECT json_agg(json_build_object('userId', vote.user_id, 'optionIndexes', vote.option_indexes) ORDER BY vote.user_id)
     FROM poll_votes AS vote
-    WHERE message.poll IS NOT NULL AND vote.message_id = message.id AND ${isMemberVisible(sql`vote.user_id`)}
+    WHERE message.poll IS NOT NULL AND vote.message_id = message.id
+      -- An anonymous poll counts every vote. Otherwise blocking a voter would show their choice.
+      AND ((message.poll -> 'isAnonymous')::boolean OR ${isMemberVisible(sql`vote.user_id`)})
   ),
   'reactions', (
     SELECT json_agg(json_build_object('userId', reaction.user_id, 'emoji', reaction.emoji) ORDER BY reaction.user_id)
