@@ -96,10 +96,16 @@ describe('listing', () => {
     expect(await findListing(newcomer)).toBeUndefined();
   });
 
-  test('its count leaves out a member who blocked the viewer', async () => {
-    await blockMember(member, newcomer);
+  test("an outsider's block does not reveal a member through the count", async () => {
+    await blockMember(newcomer, member);
 
-    expect(await findListing(newcomer)).toMatchObject({ memberCount: 1 });
+    expect(await findListing(newcomer)).toMatchObject({ memberCount: 2 });
+  });
+
+  test("a member's count leaves out someone who blocked them", async () => {
+    await blockMember(member, owner);
+
+    expect(await findListing(owner)).toMatchObject({ memberCount: 1 });
   });
 
   test('it is hidden from a member who reported it', async () => {

@@ -73,6 +73,7 @@ export function createPrivateProbes(ids) {
       body: { isAdmin: true },
     },
     'DELETE /groups/:id/members/:userId': { params: groupMember },
+    'DELETE /groups/:id/unavailable-members': createInput(ids.group),
     'GET /groups/:id/blocked-members': createInput(ids.group),
     'POST /group-invitations/:id/accept': createInput(ids.invitation),
     'POST /group-invitations/:id/decline': createInput(ids.invitation),

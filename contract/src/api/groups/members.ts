@@ -40,6 +40,12 @@ export const groupMemberRoutes = defineRoutes({
     access: 'member',
     params: memberParamsSchema,
   },
+  'DELETE /groups/:id/unavailable-members': {
+    summary:
+      'Remove every member who is unavailable to the caller, without revealing whether there were any (admins)',
+    access: 'member',
+    params: idParamsSchema,
+  },
   'GET /groups/:id/blocked-members': {
     summary:
       'Members of the group whom this admin blocked or hid, and can still remove',

@@ -6,6 +6,7 @@ import { GroupExitCard } from '../../components/groups/GroupExitCard';
 import { GroupHero } from '../../components/groups/GroupHero';
 import { GroupMemberList } from '../../components/groups/GroupMemberList';
 import { JoinRequestList } from '../../components/groups/JoinRequestList';
+import { UnavailableMembersCard } from '../../components/groups/UnavailableMembersCard';
 import {
   getVisibleData,
   Header,
@@ -55,6 +56,7 @@ export function GroupInfoScreen({
           {isAdmin && <JoinRequestList groupId={group.id} />}
           <GroupMemberList group={group} />
           {isAdmin && <BlockedGroupMembers groupId={group.id} />}
+          {isAdmin && <UnavailableMembersCard groupId={group.id} />}
           <GroupExitCard group={group} />
         </>
       ) : (

@@ -2,6 +2,7 @@ import { groupMemberRoutes } from '@homefolk/contract';
 import {
   leaveGroup,
   removeGroupMember,
+  removeUnavailableMembers,
 } from '../../services/groups/departures';
 import {
   addGroupMembers,
@@ -23,6 +24,8 @@ export const groupMemberRouter = defineResourceRouter(groupMemberRoutes, {
     params.userId === viewer.id
       ? leaveGroup(context, viewer.id, params.id)
       : removeGroupMember(context, viewer.id, params.id, params.userId),
+  'DELETE /groups/:id/unavailable-members': ({ context, viewer, params }) =>
+    removeUnavailableMembers(context, viewer.id, params.id),
   'GET /groups/:id/blocked-members': ({ context, viewer, params }) =>
     listBlockedGroupMembers(context, viewer.id, params.id),
 });

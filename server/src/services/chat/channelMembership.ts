@@ -18,17 +18,17 @@ export async function addChannelMembers(
   realtime.notifyDataChanged(userIds, ['channels', 'messages']);
 }
 
-/** Takes the channel's lock, so that no send that commits later reaches the member. */
-export async function removeChannelMember(
+/** Takes the channel's lock, so that no send that commits later reaches these members. */
+export async function removeChannelMembers(
   { db, realtime }: Context,
   channelId: string,
-  userId: string,
+  userIds: readonly string[],
 ): Promise<void> {
   await db.execute(sql`
     DELETE FROM channel_members
-    WHERE user_id = ${userId}
+    WHERE user_id = ANY (${userIds})
       AND channel_id = (SELECT id FROM channels WHERE id = ${channelId} FOR NO KEY UPDATE)`);
-  realtime.notifyDataChanged([userId], ['channels', 'messages']);
+  realtime.notifyDataChanged(userIds, ['channels', 'messages']);
 }
 
 /**

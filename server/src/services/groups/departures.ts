@@ -1,8 +1,9 @@
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
-import { removeChannelMember } from '../chat/channelMembership';
+import { removeChannelMembers } from '../chat/channelMembership';
 import { writeSystemLines } from '../chat/systemLines';
 import { restrictMedia } from '../media/attachments';
+import { isUnavailableTo } from '../members/exclusions';
 import {
   lockGroup,
   lockGroupAsAdmin,
@@ -11,7 +12,7 @@ import {
   type LockedGroup,
 } from './groupLock';
 import { removeListing } from './listings';
-import { requireManageableMember, transferOwnership } from './roles';
+import { rejectOwner, transferOwnership } from './roles';
 
 /** The database deletes a channel, and so its group, with the last member. */
 async function removeLastMember(
@@ -23,7 +24,7 @@ async function removeLastMember(
   if (group.photoKey) {
     await restrictMedia(transaction, [group.photoKey]);
   }
-  await removeChannelMember(transaction, group.id, userId);
+  await removeChannelMembers(transaction, group.id, [userId]);
 }
 
 async function leaveLockedGroup(
@@ -36,7 +37,7 @@ async function leaveLockedGroup(
     await removeLastMember(transaction, group, userId);
     return;
   }
-  await removeChannelMember(transaction, group.id, userId);
+  await removeChannelMembers(transaction, group.id, [userId]);
   await transaction.db.execute(
     sql`INSERT INTO group_departures (group_id, user_id) VALUES (${group.id}, ${userId})`,
   );
@@ -80,7 +81,23 @@ export async function leaveAllGroups(
   }
 }
 
-/** Works whatever blocks exist between the admin and the member. */
+async function removeMembers(
+  transaction: Context,
+  group: LockedGroup,
+  adminId: string,
+  userIds: string[],
+): Promise<void> {
+  await removeChannelMembers(transaction, group.id, userIds);
+  await writeSystemLines(transaction, {
+    channelId: group.id,
+    event: 'member_removed',
+    actorId: adminId,
+    subjectIds: userIds,
+  });
+  notifyGroupChanged(transaction, group.memberIds);
+}
+
+/** Ignores blocks, and succeeds for a non-member, so that a blocker looks the same as a deleted member. */
 export function removeGroupMember(
   context: Context,
   adminId: string,
@@ -89,14 +106,32 @@ export function removeGroupMember(
 ): Promise<void> {
   return runInTransaction(context, async transaction => {
     const group = await lockGroupAsAdmin(transaction, groupId, adminId);
-    requireManageableMember(group, userId);
-    await removeChannelMember(transaction, groupId, userId);
-    await writeSystemLines(transaction, {
-      channelId: groupId,
-      event: 'member_removed',
-      actorId: adminId,
-      subjectIds: [userId],
-    });
-    notifyGroupChanged(transaction, group.memberIds);
+    rejectOwner(group, userId);
+    await removeMembers(
+      transaction,
+      group,
+      adminId,
+      group.memberIds.filter(id => id === userId),
+    );
+  });
+}
+
+/** Lets an admin remove a member who blocked them. The response is the same if nobody is removed. */
+export function removeUnavailableMembers(
+  context: Context,
+  adminId: string,
+  groupId: string,
+): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    const group = await lockGroupAsAdmin(transaction, groupId, adminId);
+    const members = await transaction.db.query<{ id: string }>(sql`
+      SELECT id FROM users
+      WHERE id = ANY (${group.memberIds}) AND id IS DISTINCT FROM ${group.ownerId} AND ${isUnavailableTo(adminId)}`);
+    await removeMembers(
+      transaction,
+      group,
+      adminId,
+      members.map(member => member.id),
+    );
   });
 }

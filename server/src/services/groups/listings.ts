@@ -83,14 +83,17 @@ export async function listOpenGroups(
   cursor?: string,
 ): Promise<Page<OpenGroup>> {
   const position = paginator.decodeCursor(context, cursor);
+  const isMember = sql`EXISTS (SELECT FROM channel_members WHERE channel_id = page.id AND user_id = ${viewerId})`;
   const rows = await context.db.query<OpenGroupRow>(sql`
     SELECT page.id, page.created_at, groups.description,
       ${selectGroupSummary(sql`page.id`)} AS summary,
       (
+        -- An outsider's count ignores blocks. Otherwise blocking someone would show whether they are a member.
         SELECT count(*) FROM channel_members AS membership
-        WHERE channel_id = page.id AND (SELECT shows_content FROM member_visibility(${viewerId}, membership.user_id))
+        WHERE channel_id = page.id
+          AND (NOT ${isMember} OR (SELECT shows_content FROM member_visibility(${viewerId}, membership.user_id)))
       ) AS member_count,
-      EXISTS (SELECT FROM channel_members WHERE channel_id = page.id AND user_id = ${viewerId}) AS is_member,
+      ${isMember} AS is_member,
       (
         SELECT request.id FROM connection_requests AS request
         WHERE request.group_id = page.id AND ${isOutgoing(viewerId, context.clock.now())}

@@ -7,6 +7,7 @@ import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { writeSystemLines } from '../chat/systemLines';
 import { requireConnections } from '../connections/connections';
+import { isUnavailableTo } from '../members/exclusions';
 import { admitMembers } from './admission';
 import { getGroup } from './getGroup';
 import { lockGroupAsAdmin, requireAdmin } from './groupLock';
@@ -55,7 +56,7 @@ export async function listBlockedGroupMembers(
     FROM channel_members
     JOIN groups ON groups.id = channel_id
     JOIN users ON users.id = user_id
-    WHERE channel_id = ${groupId} AND user_id IS DISTINCT FROM owner_id AND (
+    WHERE channel_id = ${groupId} AND user_id IS DISTINCT FROM owner_id AND NOT ${isUnavailableTo(adminId)} AND (
       EXISTS (SELECT FROM blocks WHERE blocker_id = ${adminId} AND blocked_id = users.id)
       OR EXISTS (SELECT FROM hidden_members WHERE viewer_id = ${adminId} AND member_id = users.id)
     )

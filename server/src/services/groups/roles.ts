@@ -1,4 +1,4 @@
-import { ApiError } from '../../apiError';
+import { ApiError, requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import type { Job } from '../../db/jobQueue';
 import { sql } from '../../db/sql';
@@ -10,14 +10,7 @@ import {
   type LockedGroup,
 } from './groupLock';
 
-/** Throws unless an admin may remove `userId` or change their role. */
-export function requireManageableMember(
-  group: LockedGroup,
-  userId: string,
-): void {
-  if (!group.memberIds.includes(userId)) {
-    throw new ApiError('not_found', 'Group member not found');
-  }
+export function rejectOwner(group: LockedGroup, userId: string): void {
   if (userId === group.ownerId) {
     throw new ApiError(
       'forbidden',
@@ -56,7 +49,12 @@ export function setAdminRole(
 ): Promise<void> {
   return runInTransaction(context, async transaction => {
     const group = await lockGroupAsAdmin(transaction, groupId, adminId);
-    requireManageableMember(group, userId);
+    const membership = await transaction.db.queryOptional(sql`
+      SELECT FROM channel_members
+      WHERE channel_id = ${groupId} AND user_id = ${userId}
+        AND (SELECT is_reachable FROM member_visibility(${adminId}, ${userId}))`);
+    requireFound(membership, 'Group member');
+    rejectOwner(group, userId);
     await saveAdminRole(transaction, group, userId, isAdmin);
   });
 }
