@@ -90,12 +90,13 @@ export async function insertMember(
   const now = context.clock.now();
   const { id } = await context.db.queryOne<{ id: string }>(sql`
     INSERT INTO users (
-      first_name, birth_date, bio, home_country, culture_tags, languages, looking_for,
+      first_name, folded_first_name, birth_date, bio, home_country, culture_tags, languages, looking_for,
       profession, folded_profession, arrival_year, born_here, app_locale, time_zone,
       verification, role, paused, private_browsing, request_policy, premium_until, boost_until,
       created_at, onboarded_at, last_active_at
     ) VALUES (
-      ${member.firstName}, ${member.birthDate}, ${member.bio}, ${member.homeCountry},
+      ${member.firstName}, ${foldForSearch(member.firstName)},
+      ${member.birthDate}, ${member.bio}, ${member.homeCountry},
       ${member.cultureTags}, ${member.languages}, ${member.lookingFor},
       ${member.profession}, ${member.profession && foldForSearch(member.profession)},
       ${member.arrivalYear}, ${member.bornHere}, ${member.appLocale}, ${member.timeZone},

@@ -4,6 +4,7 @@ export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
     include: ['test/server/**/*.test.ts', 'test/contract/**/*.test.ts'],
+    globalSetup: ['test/server/globalSetup.ts'],
     setupFiles: ['test/server/seedPropertyTests.ts'],
     // The video worker inherits these arguments, and runs from TypeScript source.
     execArgv: ['--import', 'tsx'],

@@ -5,8 +5,6 @@ import { DAY_MS } from './time';
 /** `listed_term` marks a report that the operator's term list created. */
 export const QUEUE_REASONS = [...REPORT_REASONS, 'listed_term'] as const;
 
-export type QueueReason = (typeof QUEUE_REASONS)[number];
-
 /** Standard reasons for a penalty, which the app shows in the member's own language. */
 export const PRESET_REASONS = REPORT_REASONS.filter(
   reason => reason !== 'other',
@@ -20,7 +18,6 @@ export const PENALTIES = ['remove_content', 'warn', 'suspend', 'ban'] as const;
 export const MODERATION_ACTIONS = ['dismiss', ...PENALTIES] as const;
 
 export type Penalty = (typeof PENALTIES)[number];
-export type ModerationAction = (typeof MODERATION_ACTIONS)[number];
 
 export const APPEAL_OUTCOMES = ['granted', 'denied'] as const;
 

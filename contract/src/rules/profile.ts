@@ -13,10 +13,8 @@ export const VERIFICATION_STATUSES = [
   'approved',
   'rejected',
 ] as const;
-export type VerificationStatus = (typeof VERIFICATION_STATUSES)[number];
 
 export const REQUEST_POLICIES = ['everyone', 'verified', 'nobody'] as const;
-export type RequestPolicy = (typeof REQUEST_POLICIES)[number];
 
 export const MEMBER_ROLES = ['member', 'moderator'] as const;
 export type MemberRole = (typeof MEMBER_ROLES)[number];

@@ -25,8 +25,6 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
 
-export type ReportStatus = (typeof REPORT_STATUSES)[number];
-
 export const REPORT_COMMENT_LIMITS: TextLimits = { min: 0, max: 500 };
 
 /** The resources that change when one member starts or stops seeing another. */

@@ -20,4 +20,3 @@ export const REJECTION_REASONS = [
   'different_person',
   'no_face_in_photos',
 ] as const;
-export type RejectionReason = (typeof REJECTION_REASONS)[number];

@@ -8,11 +8,7 @@ import { CleanupStack } from '../../../server/src/runtime/cleanupStack';
 import { generateEmail, readCode } from '../../support/accounts';
 import { postFile } from '../../support/apiClient';
 import { createJpeg } from '../../support/mediaFiles';
-import {
-  buildReleaseServer,
-  findFreePort,
-  startServerProcess,
-} from '../../support/serverProcess';
+import { findFreePort, startServerProcess } from '../../support/serverProcess';
 import { createTestEnvironment } from '../../support/testEnvironment';
 
 const NOTE = 'Hello! I moved here from Enugu in March.';
@@ -20,7 +16,6 @@ const NOTE = 'Hello! I moved here from Enugu in March.';
 const cleanups = new CleanupStack();
 afterAll(() => cleanups.runAll());
 
-await buildReleaseServer();
 const { variables, inbox } = await createTestEnvironment(cleanups);
 const PORT = String(await findFreePort());
 const settings = { ...variables, PORT, PUBLIC_URL: `http://127.0.0.1:${PORT}` };

@@ -230,3 +230,26 @@ test('typing reaches only the other members who have the conversation open', asy
     expect(device.client.getEvents('channel:typing')).toEqual([]);
   }
 });
+
+test('the list is searched by the new name of a renamed peer', async () => {
+  const { amara, tunde, channelId } = await createDirectChat(server);
+
+  await tunde.api.request('PATCH /me', { body: { firstName: 'Bàbátúndé' } });
+
+  expect(await amara.listChannels({ q: 'baba' })).toMatchObject([
+    { id: channelId },
+  ]);
+});
+
+test('the list is searched by the new name of a renamed group', async () => {
+  const { amara, channelId } = await createGroupChat(server);
+
+  await amara.api.request('PATCH /groups/:id', {
+    params: { id: channelId },
+    body: { name: 'Łódź' },
+  });
+
+  expect(await amara.listChannels({ q: 'lodz' })).toMatchObject([
+    { id: channelId },
+  ]);
+});

@@ -1,10 +1,9 @@
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
-import { afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 import { CleanupStack } from '../../../server/src/runtime/cleanupStack';
 import {
-  buildReleaseServer,
   findFreePort,
   RELEASE_SERVER_PATH,
   startServerProcess,
@@ -15,7 +14,6 @@ import { waitUntil } from '../../support/waitUntil';
 const cleanups = new CleanupStack();
 let environment;
 
-beforeAll(buildReleaseServer);
 beforeEach(async () => {
   environment = await createTestEnvironment(cleanups);
 });

@@ -9,7 +9,8 @@ export function UnavailableMembersCard({ groupId }: { groupId: string }) {
   const { confirm } = useSheets();
   const { showError, showToast } = useToast();
   const removal = useRouteMutation('DELETE /groups/:id/unavailable-members', {
-    onSuccess: () => showToast(t('unavailableRemoval.done'), { kind: 'success' }),
+    onSuccess: () =>
+      showToast(t('unavailableRemoval.done'), { kind: 'success' }),
     onError: showError,
   });
 

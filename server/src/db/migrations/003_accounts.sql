@@ -1,6 +1,8 @@
 ALTER TABLE users
   -- When the member accepted the rules and the privacy notice, and agreed to show home country and culture.
   ADD COLUMN consented_at timestamptz(3),
+  -- foldForSearch(first_name).
+  ADD COLUMN folded_first_name text NOT NULL DEFAULT '',
   ADD COLUMN announces_join boolean NOT NULL DEFAULT true;
 
 CREATE INDEX ON users (last_active_at) WHERE onboarded_at IS NULL;

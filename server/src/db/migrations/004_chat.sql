@@ -4,6 +4,8 @@ CREATE TABLE channels (
   -- A group's name and photo. Both are null for a direct channel.
   name text,
   photo_key uuid REFERENCES media ON DELETE SET NULL,
+  -- foldForSearch(name).
+  folded_name text,
   -- Incremented under this row's lock by every send and change, so it moves in commit order.
   counter bigint NOT NULL DEFAULT 0,
   last_message_at timestamptz(3),

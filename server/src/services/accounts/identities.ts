@@ -5,13 +5,13 @@ import {
 } from '@homefolk/contract/rules/signIn';
 import { ApiError, requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
+import { lockKey } from '../../db/advisoryLock';
 import { enqueueJob } from '../../db/jobQueue';
 import { sql } from '../../db/sql';
 import type { AppleGrant } from '../../gateways/signIn/apple';
 import { revokeAppleGrantsJob, storeAppleGrant } from './appleGrants';
 import { hashIdentityKey, type IdentityKey } from './identifiers';
 import { findIdentifierSanction } from './releasedIdentifiers';
-import { lockKey } from './rollingLimits';
 
 /** An identity whose ownership the caller has just proved. */
 export interface VerifiedIdentity extends IdentityKey {

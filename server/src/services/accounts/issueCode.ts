@@ -12,10 +12,10 @@ import { ApiError } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { computeHmac } from '../../runtime/secretKeys';
+import { consumeRollingLimits, refundRollingLimits } from '../rollingLimits';
 import { deliverCode, type CodePurpose } from './codeDelivery';
 import { toCodeAddress } from './identifiers';
 import { requireSignInGateway } from './methods';
-import { consumeRollingLimits, refundRollingLimits } from './rollingLimits';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 

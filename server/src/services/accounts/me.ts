@@ -3,6 +3,7 @@ import { calculateAge } from '@homefolk/contract/rules/age';
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
 import { selectMediaList, toMediaRef, type MediaRow } from '../media/mediaRefs';
+import { lockMembers } from '../members/memberLock';
 
 interface MeRow extends Omit<
   Me,
@@ -41,8 +42,6 @@ export async function lockMe(
   transaction: Context,
   userId: string,
 ): Promise<Me> {
-  await transaction.db.execute(
-    sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
-  );
+  await lockMembers(transaction, [userId]);
   return getMe(transaction, userId);
 }

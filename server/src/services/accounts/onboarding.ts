@@ -1,5 +1,6 @@
 import type { Me, Onboarding } from '@homefolk/contract';
 import { ADULT_AGE, calculateAge } from '@homefolk/contract/rules/age';
+import { foldForSearch } from '@homefolk/contract/rules/search';
 import { ApiError } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
@@ -34,6 +35,7 @@ export function completeOnboarding(
     await transaction.db.execute(sql`
       UPDATE users SET
         first_name = ${profile.firstName},
+        folded_first_name = ${foldForSearch(profile.firstName)},
         birth_date = ${profile.birthDate},
         home_country = ${profile.homeCountry},
         culture_tags = ${cultureTags},

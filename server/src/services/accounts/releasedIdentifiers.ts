@@ -1,11 +1,11 @@
 import type { ApiError } from '../../apiError';
 import type { Context } from '../../context';
+import { lockKey } from '../../db/advisoryLock';
 import { enqueueJob } from '../../db/jobQueue';
 import { sql } from '../../db/sql';
 import { createSanctionError } from '../sessions/authorize';
 import { revokeAppleGrantsJob } from './appleGrants';
 import { hashIdentityKey, type IdentityKey } from './identifiers';
-import { lockKey } from './rollingLimits';
 
 /** Waits for sign-ins in progress, which would otherwise store an identity again after its release. */
 async function lockIdentityKeys(

@@ -6,10 +6,10 @@ import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { registerCultureTags } from '../discovery/cultureTags';
 import { attachMedia, restrictMedia } from '../media/attachments';
+import { consumeRollingLimits } from '../rollingLimits';
 import { saveDescriptionRevision } from '../safety/evidence/descriptions';
 import { getMe, lockMe } from './me';
 import { validateProfileDates } from './profileDates';
-import { consumeRollingLimits } from './rollingLimits';
 
 type Profile = Me & { photoKeys: string[] };
 type Field = keyof ProfileUpdate;
@@ -97,6 +97,7 @@ async function storeProfile({ db }: Context, profile: Profile): Promise<void> {
   await db.execute(sql`
     UPDATE users SET
       first_name = ${profile.firstName},
+      folded_first_name = ${foldForSearch(profile.firstName)},
       birth_date = ${profile.birthDate},
       home_country = ${profile.homeCountry},
       culture_tags = ${profile.cultureTags},

@@ -8,9 +8,9 @@ import { ApiError } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { verifyHmac } from '../../runtime/secretKeys';
+import { consumeRollingLimits, findLimitError } from '../rollingLimits';
 import type { CodeAddress } from './identifiers';
 import type { CodeScope } from './issueCode';
-import { consumeRollingLimits, findLimitError } from './rollingLimits';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 const MATCH_COUNT_AT_FAILURE_LIMIT = 2;

@@ -1,3 +1,4 @@
+import { foldForSearch } from '@homefolk/contract/rules/search';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { appendMessages } from './appendMessages';
@@ -73,7 +74,8 @@ export function createGroupChannel(
 ): Promise<string> {
   return runInTransaction(context, async transaction => {
     const { id } = await transaction.db.queryOne<{ id: string }>(
-      sql`INSERT INTO channels (kind, name, photo_key) VALUES ('group', ${name}, ${photoKey}) RETURNING id`,
+      sql`INSERT INTO channels (kind, name, folded_name, photo_key)
+        VALUES ('group', ${name}, ${foldForSearch(name)}, ${photoKey}) RETURNING id`,
     );
     await addChannelMembers(transaction, id, [creatorId, ...memberIds]);
     await transaction.db.execute(

@@ -7,7 +7,8 @@ import type {
 import { foldForSearch } from '@homefolk/contract/rules/search';
 import { requireFound } from '../../apiError';
 import type { Context } from '../../context';
-import { emptySql, sql } from '../../db/sql';
+import { emptySql, sql, type Sql } from '../../db/sql';
+import { isBeforePosition, type Position } from '../keyset';
 import { signMediaUrl } from '../media/mediaUrls';
 import {
   selectMemberSummary,
@@ -26,7 +27,7 @@ import {
 } from './messageSql';
 
 const PAGE_SIZE = 30;
-const paginator = createPaginator<[updatedAt: string, id: string]>('channels');
+const paginator = createPaginator<Position>('channels');
 
 interface ChannelRow extends Pick<
   Channel,
@@ -102,23 +103,14 @@ function toChannel(
   };
 }
 
-/** Names are compared here, because PostgreSQL has no equivalent of foldForSearch. */
-async function findChannelIdsByName(
-  { db }: Context,
-  viewerId: string,
-  searchText: string,
-): Promise<string[]> {
-  const channels = await db.query<{ id: string; name: string | null }>(sql`
-    SELECT channel.id, coalesce(channel.name, (
-      SELECT CASE WHEN ${isMemberVisible(sql`peer_user.id`)} THEN first_name END
-      FROM users AS peer_user
-      WHERE peer_user.id = ${peerIdColumn}
-    )) AS name
-    FROM ${joinViewerChannels(viewerId)}`);
+/** A condition: the group's name, or the visible peer's name, contains `searchText`. */
+function matchesName(searchText: string): Sql {
   const foldedText = foldForSearch(searchText);
-  return channels
-    .filter(({ name }) => name && foldForSearch(name).includes(foldedText))
-    .map(({ id }) => id);
+  return sql`coalesce(strpos(channel.folded_name, ${foldedText}) > 0, (
+    SELECT ${isMemberVisible(sql`peer_user.id`)}
+    FROM users AS peer_user
+    WHERE peer_user.id = ${peerIdColumn} AND strpos(peer_user.folded_first_name, ${foldedText}) > 0
+  ))`;
 }
 
 export async function listChannels(
@@ -127,9 +119,6 @@ export async function listChannels(
   { cursor, q }: { cursor?: string; q?: string },
 ): Promise<Page<Channel>> {
   const position = paginator.decodeCursor(context, cursor);
-  const matchingIds = q
-    ? await findChannelIdsByName(context, viewerId, q)
-    : undefined;
   const rows = await context.db.query<ChannelRow>(sql`
     SELECT ${channelColumns}
     FROM (
@@ -137,9 +126,10 @@ export async function listChannels(
       FROM (
         SELECT channel.id, ${updatedAtColumn} AS updated_at
         FROM ${joinViewerChannels(viewerId)}
-        ${matchingIds ? sql`WHERE channel.id = ANY (${matchingIds})` : emptySql}
+        ${q ? sql`WHERE ${matchesName(q)}` : emptySql}
+        OFFSET 0 -- Computes updated_at once, for both the filter and the sort.
       ) AS candidate
-      ${position ? sql`WHERE (updated_at, id) < (${position[0]}, ${position[1]})` : emptySql}
+      WHERE ${isBeforePosition(sql`updated_at, id`, position)}
       ORDER BY updated_at DESC, id DESC
       LIMIT ${PAGE_SIZE + 1}
     ) AS page
@@ -149,7 +139,7 @@ export async function listChannels(
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
-    getPosition: row => [row.updatedAt.toISOString(), row.id],
+    getPosition: row => ({ id: row.id, sortedAt: row.updatedAt }),
     toItem: row => toChannel(context, row, viewerId),
   });
 }

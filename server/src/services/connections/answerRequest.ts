@@ -3,10 +3,10 @@ import { ApiError, requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { acceptJoinRequest } from '../groups/joinRequests';
+import { lockMembers } from '../members/memberLock';
 import { removeNotifications } from '../notifications/createNotification';
 import { getConnection } from './connections';
 import { connectPair } from './connectPair';
-import { lockMembers } from './memberLock';
 import { isAddressedTo, isIncoming, isOutgoing } from './requestQueries';
 import {
   cancelRequests,
@@ -71,7 +71,7 @@ export function declineRequest(
       WHERE id = ${requestId} AND ${isIncoming(viewerId, now)}
       RETURNING ${changedRequestColumns}`);
     const request = requireFound(row, 'Request');
-    await removeNotifications(transaction, getRequestNotification(request));
+    await removeNotifications(transaction, [getRequestNotification(request)]);
     transaction.realtime.notifyDataChanged(request.recipientIds, [
       'requests',
       'profiles',

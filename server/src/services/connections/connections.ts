@@ -4,16 +4,20 @@ import { ApiError } from '../../apiError';
 import type { Context } from '../../context';
 import { emptySql, sql, type Sql } from '../../db/sql';
 import {
+  getCreationPosition,
+  isBeforePosition,
+  type Position,
+} from '../keyset';
+import {
   selectMemberSummary,
   toMemberSummary,
   type MemberSummaryRow,
 } from '../members/memberSummary';
 import { createPaginator } from '../pagination';
-import { getTimePosition, isOlderThan, type TimePosition } from './newestFirst';
 
 const PAGE_SIZE = 30;
 
-const paginator = createPaginator<TimePosition>('connections');
+const paginator = createPaginator<Position>('connections');
 
 interface ConnectionRow extends Omit<Connection, 'createdAt' | 'member'> {
   createdAt: Date;
@@ -54,23 +58,6 @@ export async function getConnection(
   return row && toConnection(context, row);
 }
 
-/** Names are compared here, because PostgreSQL has no equivalent of `foldForSearch`. */
-async function findConnectedIdsByName(
-  { db }: Context,
-  viewerId: string,
-  searchText: string,
-): Promise<string[]> {
-  const members = await db.query<{ id: string; firstName: string }>(sql`
-    SELECT users.id, users.first_name
-    FROM member_connections
-    JOIN users ON users.id = member_id
-    WHERE user_id = ${viewerId}`);
-  const foldedText = foldForSearch(searchText);
-  return members
-    .filter(member => foldForSearch(member.firstName).includes(foldedText))
-    .map(member => member.id);
-}
-
 export async function listConnections(
   context: Context,
   viewerId: string,
@@ -78,16 +65,16 @@ export async function listConnections(
 ): Promise<Page<Connection>> {
   const position = paginator.decodeCursor(context, cursor);
   const nameFilter = q
-    ? sql`AND connection.member_id = ANY (${await findConnectedIdsByName(context, viewerId, q)})`
+    ? sql`AND strpos((SELECT folded_first_name FROM users WHERE id = connection.member_id), ${foldForSearch(q)}) > 0`
     : emptySql;
   const rows = await context.db.query<ConnectionRow>(sql`
-    ${selectConnections(viewerId)} ${nameFilter} AND ${isOlderThan(sql`created_at, id`, position)}
+    ${selectConnections(viewerId)} ${nameFilter} AND ${isBeforePosition(sql`created_at, id`, position)}
     ORDER BY created_at DESC, id DESC
     LIMIT ${PAGE_SIZE + 1}`);
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
-    getPosition: row => getTimePosition(row),
+    getPosition: row => getCreationPosition(row),
     toItem: row => toConnection(context, row),
   });
 }

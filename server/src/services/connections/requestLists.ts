@@ -7,18 +7,22 @@ import {
   type GroupSummaryRow,
 } from '../groups/groupSummary';
 import {
+  getCreationPosition,
+  isBeforePosition,
+  type Position,
+} from '../keyset';
+import {
   selectMemberSummary,
   toMemberSummary,
   type MemberSummaryRow,
 } from '../members/memberSummary';
 import { createPaginator } from '../pagination';
-import { getTimePosition, isOlderThan, type TimePosition } from './newestFirst';
 import { isIncoming, isOutgoing } from './requestQueries';
 
 const PAGE_SIZE = 20;
 const MAX_COUNTED_REQUESTS = 100;
 
-const paginator = createPaginator<TimePosition>('requests');
+const paginator = createPaginator<Position>('requests');
 
 interface RequestRow extends Omit<
   ConnectionRequest,
@@ -69,13 +73,13 @@ async function listRequests(
   const position = paginator.decodeCursor(context, cursor);
   const rows = await context.db.query<RequestRow>(sql`
     ${selectRequests(viewerId)}
-    WHERE ${condition} AND ${isOlderThan(sql`request.created_at, request.id`, position)}
+    WHERE ${condition} AND ${isBeforePosition(sql`request.created_at, request.id`, position)}
     ORDER BY request.created_at DESC, request.id DESC
     LIMIT ${PAGE_SIZE + 1}`);
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
-    getPosition: row => getTimePosition(row),
+    getPosition: row => getCreationPosition(row),
     toItem: row => toRequest(context, row),
   });
 }

@@ -2,7 +2,7 @@ import type { RequestStatus } from '@homefolk/contract/rules/requests';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
 import {
-  markEventRead,
+  markEventsRead,
   removeNotifications,
 } from '../notifications/createNotification';
 
@@ -64,9 +64,7 @@ export async function markRequestsAccepted(
   condition: Sql,
 ): Promise<ChangedRequest[]> {
   const requests = await setRequestStatus(transaction, 'accepted', condition);
-  for (const request of requests) {
-    await markEventRead(transaction, getRequestNotification(request));
-  }
+  await markEventsRead(transaction, requests.map(getRequestNotification));
   return requests;
 }
 
@@ -77,8 +75,6 @@ export async function cancelRequests(
   condition: Sql,
 ): Promise<number> {
   const requests = await setRequestStatus(transaction, status, condition);
-  for (const request of requests) {
-    await removeNotifications(transaction, getRequestNotification(request));
-  }
+  await removeNotifications(transaction, requests.map(getRequestNotification));
   return requests.length;
 }

@@ -1,9 +1,9 @@
 import type { RouteResponse } from '@homefolk/contract';
 import { ApiError } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
+import { lockMembers } from '../members/memberLock';
 import { connectPair } from './connectPair';
 import { createRequest } from './createRequest';
-import { lockMembers } from './memberLock';
 import { getPairState } from './relationship';
 import { getRequest } from './requestLists';
 

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
+import { lockMembers } from '../members/memberLock';
 import { deleteConnection } from './connections';
-import { lockMembers } from './memberLock';
 import { isAddressedTo } from './requestQueries';
 import { cancelRequests, setRequestStatus } from './requestStatus';
 

@@ -12,7 +12,7 @@ const ROW_COUNT = Math.round((Math.PI * EARTH_RADIUS_KM) / CELL_EDGE_KM);
  * Exceeds half a cell's diagonal (1.41 km). Without this margin, noisy fixes of a home near an edge
  * would alternate between two cells and reveal that edge.
  */
-export const CELL_HYSTERESIS_KM = 1.7;
+const CELL_HYSTERESIS_KM = 1.7;
 
 /** Divides `-limit` to `limit` into `count` equal intervals, and returns the centre of the one that holds `value`. */
 function snapToInterval(value: number, limit: number, count: number): number {

@@ -1,7 +1,7 @@
 import type { LocationInput } from '@homefolk/contract';
 import { DAY_MS, HOUR_MS } from '@homefolk/contract/rules/time';
 import { runInTransaction, type Context } from '../../context';
-import { consumeRollingLimits } from '../accounts/rollingLimits';
+import { consumeRollingLimits } from '../rollingLimits';
 import { applyLocation } from './applyLocation';
 
 /** These limits slow down a member who moves around in order to trilaterate another. */

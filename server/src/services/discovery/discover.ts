@@ -13,6 +13,7 @@ import {
 import { ApiError } from '../../apiError';
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
+import { MIN_UUID } from '../keyset';
 import { signMediaUrl } from '../media/mediaUrls';
 import { createPaginator } from '../pagination';
 import type { Viewer } from '../sessions/authenticate';
@@ -22,7 +23,6 @@ import { savedFiltersColumn } from './filters';
 import {
   DISCOVER_PAGE_SIZE,
   findNearestMembers,
-  MIN_UUID,
   type DiscoverSearch,
   type NearestMemberRow,
   type ScanStarts,

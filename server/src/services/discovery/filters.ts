@@ -9,6 +9,7 @@ import {
 import { ApiError } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
+import { lockMembers } from '../members/memberLock';
 import type { Viewer } from '../sessions/authenticate';
 
 /** A column of `users` that holds the member's `FilterChanges` from the defaults. */
@@ -52,9 +53,7 @@ export function updateFilters(
 ): Promise<FilterPrefs> {
   return runInTransaction(context, async transaction => {
     const { db, realtime } = transaction;
-    await db.execute(
-      sql`SELECT FROM users WHERE id = ${viewer.id} FOR NO KEY UPDATE`,
-    );
+    await lockMembers(transaction, [viewer.id]);
     const previous = await getFilters(transaction, viewer.id);
     const filters = mergeFilters(previous, changes);
     const { maxDistanceKm, verifiedOnly, homeCountryOnly, ...discoverFilters } =

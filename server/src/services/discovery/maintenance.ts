@@ -1,7 +1,7 @@
 import { runInTransaction, type Context } from '../../context';
 import type { Job } from '../../db/jobQueue';
 import { sql } from '../../db/sql';
-import { MIN_UUID } from './nearestMembers';
+import { MIN_UUID } from '../keyset';
 
 const BATCH_SIZE = 2000;
 

@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_KM } from '@homefolk/contract/rules/distance';
 import { sql, type Sql } from '../../db/sql';
+import { MIN_UUID } from '../keyset';
 import { selectChord } from './distance';
-import { MIN_UUID } from './nearestMembers';
 
 interface RecipientBatch {
   newcomerId: string;

@@ -3,11 +3,12 @@ import type { DistanceBand, Point } from '@homefolk/contract/rules/distance';
 import { raw } from 'sql-template-tag';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
+import { MIN_UUID } from '../keyset';
+import { selectExcludedMemberIds } from '../members/exclusions';
 import { selectBand, selectBandNumber, toChord } from './distance';
 import { buildFilterCondition } from './filterCondition';
 
 export const DISCOVER_PAGE_SIZE = 20;
-export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** A literal, because PostgreSQL replans a statement whose limit is a parameter on every call. */
 const ROW_LIMIT = raw(String(DISCOVER_PAGE_SIZE + 1));
@@ -116,9 +117,7 @@ export function findNearestMembers(
     -- member_visibility decides who is listed. The scans skip these members as well, because a page
     -- that came up short would show a blocked viewer where the blocker is.
     excluded_members AS (
-      SELECT blocked_id AS id FROM blocks WHERE blocker_id = ${viewerId}
-      UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
-      UNION ALL SELECT member_id FROM hidden_members WHERE viewer_id = ${viewerId}
+      ${selectExcludedMemberIds(viewerId)}
       UNION ALL SELECT ${viewerId}::uuid
     ),
     page AS (

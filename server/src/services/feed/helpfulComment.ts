@@ -17,10 +17,12 @@ async function clearHelpfulComment(
     sql`UPDATE comments SET is_helpful = false WHERE post_id = ${post.id} AND is_helpful RETURNING id`,
   );
   if (comment) {
-    await removeNotifications(transaction, {
-      event: 'comment_marked_helpful',
-      targetId: comment.id,
-    });
+    await removeNotifications(transaction, [
+      {
+        event: 'comment_marked_helpful',
+        targetId: comment.id,
+      },
+    ]);
   }
 }
 

@@ -55,11 +55,13 @@ export async function unlikePost(
     await transaction.db.execute(
       sql`DELETE FROM post_likes WHERE post_id = ${postId} AND user_id = ${viewerId}`,
     );
-    await removeNotifications(transaction, {
-      event: 'post_liked',
-      actorId: viewerId,
-      targetId: postId,
-    });
+    await removeNotifications(transaction, [
+      {
+        event: 'post_liked',
+        actorId: viewerId,
+        targetId: postId,
+      },
+    ]);
   });
   return {
     isLiked: false,

@@ -1,8 +1,8 @@
 import type { FeedQuery, Page, Post } from '@homefolk/contract';
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
+import { isBeforePosition, type Position } from '../keyset';
 import { createFeedFilter, type FeedFilter } from './feedFilter';
-import { isBeforePosition, type Position } from './keyset';
 import { createPostPaginator, POST_PAGE_SIZE } from './postRows';
 import { searchPosts } from './searchPosts';
 

@@ -3,13 +3,13 @@ import type { GuestStatus } from '@homefolk/contract/rules/feed';
 import { ApiError, requireFound } from '../../apiError';
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
+import { isAfterPosition, type Position } from '../keyset';
 import {
   selectMemberSummary,
   toMemberSummary,
   type MemberSummaryRow,
 } from '../members/memberSummary';
 import { createPaginator } from '../pagination';
-import { isAfterPosition, type Position } from './keyset';
 import { getPost } from './postRows';
 import { isGuestVisible } from './visibility';
 

@@ -3,8 +3,8 @@ import type { FeedScope, MeetupScope } from '@homefolk/contract/rules/feed';
 import { addMilliseconds, HOUR_MS } from '@homefolk/contract/rules/time';
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
+import { isAfterPosition, type Position } from '../keyset';
 import { createFeedFilter } from './feedFilter';
-import { isAfterPosition, type Position } from './keyset';
 import { createPostPaginator, POST_PAGE_SIZE } from './postRows';
 import { isPostVisible } from './visibility';
 

@@ -73,14 +73,10 @@ export function leaveMeetup(
       return;
     }
     const source = { actorId: memberId, targetId: postId };
-    await removeNotifications(transaction, {
-      ...source,
-      event: 'meetup_guest_requested',
-    });
-    await removeNotifications(transaction, {
-      ...source,
-      event: 'meetup_guest_joined',
-    });
+    await removeNotifications(transaction, [
+      { ...source, event: 'meetup_guest_requested' },
+      { ...source, event: 'meetup_guest_joined' },
+    ]);
     transaction.realtime.notifyDataChanged([post.authorId], ['posts']);
   });
 }

@@ -5,7 +5,7 @@ import { sql } from '../../db/sql';
 import { createNotification } from '../notifications/createNotification';
 import { isPostVisible } from './visibility';
 
-export const REMINDER_LEAD_TIME_MS = 3 * HOUR_MS;
+const REMINDER_LEAD_TIME_MS = 3 * HOUR_MS;
 
 function remindGuests(context: Context, postId: string): Promise<void> {
   return runInTransaction(context, async transaction => {

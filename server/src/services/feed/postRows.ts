@@ -2,6 +2,7 @@ import type { Page, Post } from '@homefolk/contract';
 import { requireFound } from '../../apiError';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
+import type { Position } from '../keyset';
 import { selectMediaList, toMediaRef, type MediaRow } from '../media/mediaRefs';
 import {
   selectMemberSummary,
@@ -10,7 +11,6 @@ import {
 } from '../members/memberSummary';
 import { createPaginator } from '../pagination';
 import { queryComments } from './commentRows';
-import type { Position } from './keyset';
 import { selectCommentCount, selectLikeCount } from './postCounts';
 import { isGuestVisible, isPostVisible } from './visibility';
 

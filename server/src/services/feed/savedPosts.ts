@@ -1,7 +1,7 @@
 import type { Page, Post } from '@homefolk/contract';
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
-import { isBeforePosition, type Position } from './keyset';
+import { isBeforePosition, type Position } from '../keyset';
 import { createPostPaginator, POST_PAGE_SIZE } from './postRows';
 import { isPostVisible, requireVisiblePost } from './visibility';
 

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
+import { isBeforePosition, type Position } from '../keyset';
 import type { FeedFilter } from './feedFilter';
-import { isBeforePosition, type Position } from './keyset';
 import { POST_PAGE_SIZE } from './postRows';
 import { listPeriodsBackFrom } from './searchPeriods';
 import { createSearchQuery } from './searchTerms';

@@ -12,7 +12,7 @@ import {
   type MemberSummaryRow,
 } from '../members/memberSummary';
 import {
-  createNotification,
+  createNotificationBatch,
   removeNotifications,
 } from '../notifications/createNotification';
 import { admitMembers } from './admission';
@@ -55,7 +55,7 @@ export async function inviteDepartedMembers(
   );
   const departedIds = departures.map(departure => departure.userId);
   const invitations = await transaction.db.query<{
-    id: string;
+    targetId: string;
     userId: string;
   }>(sql`
     INSERT INTO group_invitations AS invitation (group_id, user_id, inviter_id, connection_id, created_at)
@@ -65,15 +65,12 @@ export async function inviteDepartedMembers(
     ON CONFLICT (user_id, group_id) DO UPDATE
     SET inviter_id = excluded.inviter_id, connection_id = excluded.connection_id, created_at = excluded.created_at
     WHERE NOT invitation.is_declined AND invitation.inviter_id <> excluded.inviter_id
-    RETURNING id, user_id`);
-  for (const { id, userId } of invitations) {
-    await createNotification(transaction, {
-      event: 'group_invited',
-      recipientIds: [userId],
-      actorId: inviterId,
-      targetId: id,
-    });
-  }
+    RETURNING id AS target_id, user_id`);
+  await createNotificationBatch(transaction, {
+    event: 'group_invited',
+    actorId: inviterId,
+    recipients: invitations,
+  });
   transaction.realtime.notifyDataChanged(departedIds, ['requests']);
   return departedIds;
 }
@@ -109,16 +106,18 @@ async function getInvitedGroupId(
   return requireFound(invitation, 'Invitation').groupId;
 }
 
-async function notifyInvitationClosed(
+async function notifyInvitationsClosed(
   context: Context,
-  userId: string,
-  invitationId: string,
+  invitations: { id: string; userId: string }[],
 ): Promise<void> {
-  await removeNotifications(context, {
-    event: 'group_invited',
-    targetId: invitationId,
-  });
-  context.realtime.notifyDataChanged([userId], ['requests']);
+  await removeNotifications(
+    context,
+    invitations.map(({ id }) => ({ event: 'group_invited', targetId: id })),
+  );
+  context.realtime.notifyDataChanged(
+    invitations.map(({ userId }) => userId),
+    ['requests'],
+  );
 }
 
 export function acceptInvitation(
@@ -137,7 +136,9 @@ export function acceptInvitation(
         event: 'member_joined',
         actorId: userId,
       });
-      await notifyInvitationClosed(transaction, userId, invitationId);
+      await notifyInvitationsClosed(transaction, [
+        { id: invitationId, userId },
+      ]);
     }
     return getGroup(transaction, userId, groupId);
   });
@@ -153,7 +154,7 @@ export async function declineInvitation(
     WHERE id = ${invitationId} AND user_id = ${userId}
     RETURNING id`);
   requireFound(invitation, 'Invitation');
-  await notifyInvitationClosed(context, userId, invitationId);
+  await notifyInvitationsClosed(context, [{ id: invitationId, userId }]);
 }
 
 export const expireInvitationsJob: Job = {
@@ -167,8 +168,6 @@ export const expireInvitationsJob: Job = {
       DELETE FROM group_invitations
       WHERE created_at <= ${addMilliseconds(context.clock.now(), -REQUEST_LIFETIME_MS)}
       RETURNING id, user_id`);
-    for (const { id, userId } of invitations) {
-      await notifyInvitationClosed(context, userId, id);
-    }
+    await notifyInvitationsClosed(context, invitations);
   },
 };

@@ -1,13 +1,13 @@
 import type { OpenGroup, Page } from '@homefolk/contract';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
-import {
-  getTimePosition,
-  isOlderThan,
-  type TimePosition,
-} from '../connections/newestFirst';
 import { isOutgoing } from '../connections/requestQueries';
 import { cancelRequests } from '../connections/requestStatus';
+import {
+  getCreationPosition,
+  isBeforePosition,
+  type Position,
+} from '../keyset';
 import { createPaginator } from '../pagination';
 import {
   selectGroupSummary,
@@ -17,7 +17,7 @@ import {
 
 const PAGE_SIZE = 15;
 
-const paginator = createPaginator<TimePosition>('openGroups');
+const paginator = createPaginator<Position>('openGroups');
 
 interface OpenGroupRow extends Omit<OpenGroup, 'name' | 'photo'> {
   summary: GroupSummaryRow;
@@ -106,7 +106,7 @@ export async function listOpenGroups(
           SELECT listing.created_at, listing.group_id
           FROM group_listings AS listing
           WHERE listing.country = viewer.current_country AND listing.community_key = viewer_key
-            AND ${isOlderThan(sql`listing.created_at, listing.group_id`, position)}
+            AND ${isBeforePosition(sql`listing.created_at, listing.group_id`, position)}
             AND ${hasVisibleAdmins(viewerId, sql`listing.group_id`)}
             AND NOT EXISTS (
               SELECT FROM reports WHERE reporter_id = ${viewerId} AND target_id = listing.group_id AND status = 'open'
@@ -123,7 +123,7 @@ export async function listOpenGroups(
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
-    getPosition: row => getTimePosition(row),
+    getPosition: row => getCreationPosition(row),
     toItem: ({ summary, ...fields }) => ({
       ...fields,
       ...toGroupSummary(context, summary),

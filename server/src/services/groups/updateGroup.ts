@@ -1,4 +1,5 @@
 import type { Group, GroupChanges } from '@homefolk/contract';
+import { foldForSearch } from '@homefolk/contract/rules/search';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { writeSystemLines } from '../chat/systemLines';
@@ -21,7 +22,7 @@ async function saveGroupContent(
   { name, description, photoKey }: GroupContent,
 ): Promise<void> {
   await transaction.db.execute(
-    sql`UPDATE channels SET name = ${name}, photo_key = ${photoKey} WHERE id = ${group.id}`,
+    sql`UPDATE channels SET name = ${name}, folded_name = ${foldForSearch(name)}, photo_key = ${photoKey} WHERE id = ${group.id}`,
   );
   await transaction.db.execute(
     sql`UPDATE groups SET description = ${description} WHERE id = ${group.id}`,

@@ -20,6 +20,14 @@ interface NewNotification {
   parentId?: string;
 }
 
+/** One event, with a separate target for each recipient. */
+interface NotificationBatch extends Omit<
+  NewNotification,
+  'recipientIds' | 'targetId'
+> {
+  recipients: { userId: string; targetId: string }[];
+}
+
 interface StoredNotification {
   notificationId: string;
   userId: string;
@@ -29,14 +37,18 @@ interface StoredNotification {
 /** A notification whose type the recipient has turned off is stored as read. */
 function storeNotifications(
   { db, clock }: Context,
-  { recipientIds, event, actorId, targetId, parentId }: NewNotification,
+  { recipients, event, actorId, parentId }: NotificationBatch,
 ): Promise<StoredNotification[]> {
   return db.query(sql`
     INSERT INTO notifications (user_id, event, actor_id, target_id, parent_id, read, created_at)
-    SELECT users.id, ${event}, ${actorId}, ${targetId}, ${parentId},
+    SELECT users.id, ${event}, ${actorId}, recipient.target_id, ${parentId},
       ${isTypeOff(NOTIFICATION_EVENTS[event].type)}, ${clock.now()}
-    FROM users
-    WHERE users.id = ANY (${recipientIds}) AND (
+    FROM unnest(
+      ${recipients.map(recipient => recipient.userId)}::uuid[],
+      ${recipients.map(recipient => recipient.targetId)}::uuid[]
+    ) AS recipient (user_id, target_id)
+    JOIN users ON users.id = recipient.user_id
+    WHERE (
       ${actorId}::uuid IS NULL
       OR (users.id <> ${actorId} AND (SELECT shows_content FROM member_visibility(users.id, ${actorId})))
     )
@@ -56,24 +68,35 @@ async function trimLikeGroup({ db }: Context, postId: string): Promise<void> {
 }
 
 /** Notifies each recipient who may see the actor. A repeated event makes its notification new again. */
-export async function createNotification(
+export async function createNotificationBatch(
   context: Context,
-  notification: NewNotification,
+  batch: NotificationBatch,
 ): Promise<void> {
-  const { event, targetId } = notification;
-  const rows = await storeNotifications(context, notification);
+  const rows = await storeNotifications(context, batch);
   context.realtime.notifyDataChanged(
     rows.map(row => row.userId),
     ['notifications'],
   );
-  if (event === 'post_liked') {
-    await trimLikeGroup(context, targetId);
-  }
   await enqueuePushes(
     context,
-    NOTIFICATION_EVENTS[event].type,
+    NOTIFICATION_EVENTS[batch.event].type,
     rows.filter(row => !row.read),
   );
+}
+
+/** Like `createNotificationBatch`, with one target for all recipients. */
+export async function createNotification(
+  context: Context,
+  { recipientIds, targetId, ...fields }: NewNotification,
+): Promise<void> {
+  const recipients = [...new Set(recipientIds)].map(userId => ({
+    userId,
+    targetId,
+  }));
+  await createNotificationBatch(context, { ...fields, recipients });
+  if (fields.event === 'post_liked') {
+    await trimLikeGroup(context, targetId);
+  }
 }
 
 type EventFilter = Pick<NewNotification, 'event' | 'targetId' | 'actorId'>;
@@ -81,12 +104,19 @@ type EventFilter = Pick<NewNotification, 'event' | 'targetId' | 'actorId'>;
 async function changeNotifications(
   { db, realtime }: Context,
   change: Sql,
-  { event, targetId, actorId }: EventFilter,
+  filters: EventFilter[],
 ): Promise<void> {
+  if (filters.length === 0) {
+    return;
+  }
   const rows = await db.query<{ userId: string }>(sql`
     ${change}
-    WHERE target_id = ${targetId} AND event = ${event}
-      AND (${actorId}::uuid IS NULL OR actor_id = ${actorId})
+    WHERE id = ANY (ARRAY(
+      SELECT matching.id
+      FROM json_to_recordset(${JSON.stringify(filters)}) AS filter (event text, "targetId" uuid, "actorId" uuid)
+      JOIN notifications AS matching ON matching.target_id = "targetId" AND matching.event = filter.event
+      WHERE "actorId" IS NULL OR matching.actor_id = "actorId"
+    ))
     RETURNING user_id`);
   realtime.notifyDataChanged(
     rows.map(row => row.userId),
@@ -94,22 +124,22 @@ async function changeNotifications(
   );
 }
 
-/** Removes the notifications of an event that was undone, such as a withdrawn request or like. */
+/** Removes the notifications of events that were undone, such as a withdrawn request or like. */
 export function removeNotifications(
   context: Context,
-  filter: EventFilter,
+  filters: EventFilter[],
 ): Promise<void> {
-  return changeNotifications(context, sql`DELETE FROM notifications`, filter);
+  return changeNotifications(context, sql`DELETE FROM notifications`, filters);
 }
 
-/** Marks the notifications of an event as read once the recipient has acted on it. */
-export function markEventRead(
+/** Marks the notifications of events as read once the recipient has acted on them. */
+export function markEventsRead(
   context: Context,
-  filter: EventFilter,
+  filters: EventFilter[],
 ): Promise<void> {
   return changeNotifications(
     context,
     sql`UPDATE notifications SET read = true`,
-    filter,
+    filters,
   );
 }

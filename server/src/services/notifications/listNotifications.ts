@@ -2,7 +2,11 @@ import type { NotificationItem, Page } from '@homefolk/contract';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
 import { limitRows } from '../chat/messageSql';
-import { isBeforePosition, type Position } from '../feed/keyset';
+import {
+  getCreationPosition,
+  isBeforePosition,
+  type Position,
+} from '../keyset';
 import { createPaginator } from '../pagination';
 import {
   selectNotificationColumns,
@@ -40,7 +44,7 @@ export async function listNotifications(
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
-    getPosition: ({ id, createdAt }) => ({ id, sortedAt: createdAt }),
+    getPosition: row => getCreationPosition(row),
     toItem: row => toNotification(context, row),
   });
 }

@@ -3,7 +3,7 @@ import { runInTransaction, type Context } from '../../context';
 import { enqueueJob, type Job } from '../../db/jobQueue';
 import { sql } from '../../db/sql';
 import { selectNearbyRecipientBatch } from '../discovery/nearbyRecipients';
-import { MIN_UUID } from '../discovery/nearestMembers';
+import { MIN_UUID } from '../keyset';
 import { createNotification } from './createNotification';
 
 export const NEARBY_BATCH_SIZE = 1000;

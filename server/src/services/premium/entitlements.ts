@@ -1,8 +1,10 @@
 import { idSchema, type PremiumStatus } from '@homefolk/contract';
 import { ENTITLED_STATES, STORES } from '@homefolk/contract/rules/premium';
 import { runInTransaction, type Context } from '../../context';
+import { lockKey } from '../../db/advisoryLock';
 import { sql } from '../../db/sql';
 import type { Subscription } from '../../gateways/receipts/receiptChecker';
+import { lockMembers } from '../members/memberLock';
 import { pauseLapsedPrivateProfiles } from './lapse';
 
 type EntitlementRow = Pick<
@@ -84,9 +86,7 @@ async function recomputePremiumUntil(
   userIds: string[],
 ): Promise<void> {
   // Locking first lets the update see a concurrent change to another of a member's entitlements.
-  await context.db.execute(
-    sql`SELECT FROM users WHERE id = ANY (${userIds}) FOR NO KEY UPDATE`,
-  );
+  await lockMembers(context, userIds);
   await context.db.execute(sql`
     UPDATE users SET (premium_until, boost_until) = (
       SELECT max(expires_at),
@@ -110,9 +110,7 @@ export function recordSubscription(
   claimantId?: string,
 ): Promise<string | undefined> {
   return runInTransaction(context, async transaction => {
-    await transaction.db.execute(
-      sql`SELECT pg_advisory_xact_lock(hashtextextended(${subscription.id}, 0))`,
-    );
+    await lockKey(transaction, subscription.id);
     const ownerId =
       (await findOwnerId(transaction, subscription)) ?? claimantId;
     if (ownerId) {

@@ -3,8 +3,8 @@ import { VISIBILITY_RESOURCES } from '@homefolk/contract/rules/safety';
 import { ApiError, requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
-import { lockMembers } from '../connections/memberLock';
 import { severPair } from '../connections/severPair';
+import { lockMembers } from '../members/memberLock';
 import { listExcludedMembers } from './exclusionLists';
 import { selectSharedChannels } from './sharedChannels';
 

@@ -2,15 +2,16 @@ import type { ExcludedMember, Page } from '@homefolk/contract';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
 import {
-  getTimePosition,
-  isOlderThan,
-  type TimePosition,
-} from '../connections/newestFirst';
+  getCreationPosition,
+  isBeforePosition,
+  type Position,
+} from '../keyset';
+import { isUnavailableTo } from '../members/exclusions';
 import { createPaginator } from '../pagination';
 
 const PAGE_SIZE = 30;
 
-const paginator = createPaginator<TimePosition>('excludedMembers');
+const paginator = createPaginator<Position>('excludedMembers');
 
 type ExcludedMemberRow = Omit<ExcludedMember, 'createdAt'> & {
   createdAt: Date;
@@ -31,17 +32,16 @@ export async function listExcludedMembers(
     SELECT id, created_at,
       (
         SELECT first_name FROM users
-        WHERE users.id = exclusion.id AND status = 'active'
-          AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = exclusion.id AND blocked_id = ${viewerId})
+        WHERE users.id = exclusion.id AND NOT ${isUnavailableTo(viewerId)}
       ) AS first_name
     FROM (${exclusions}) AS exclusion (id, created_at)
-    WHERE ${isOlderThan(sql`created_at, id`, position)}
+    WHERE ${isBeforePosition(sql`created_at, id`, position)}
     ORDER BY created_at DESC, id DESC
     LIMIT ${PAGE_SIZE + 1}`);
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
-    getPosition: row => getTimePosition(row),
+    getPosition: row => getCreationPosition(row),
     toItem: row => ({ ...row, createdAt: row.createdAt.toISOString() }),
   });
 }

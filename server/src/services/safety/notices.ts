@@ -3,7 +3,7 @@ import { truncateText } from '@homefolk/contract/rules/text';
 import { ApiError, requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
-import { lockMembers } from '../connections/memberLock';
+import { lockMembers } from '../members/memberLock';
 import { queryDecisions } from './moderation/decisionRows';
 import { findStrongestSanction } from './moderation/sanctions';
 import { findOwnReport } from './reports';

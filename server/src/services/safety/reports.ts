@@ -2,7 +2,7 @@ import type { ModerationReport, Report, ReportInput } from '@homefolk/contract';
 import { ApiError, requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
-import { lockMembers } from '../connections/memberLock';
+import { lockMembers } from '../members/memberLock';
 import { blockMember } from './blocks';
 import { storeSnapshot, type Snapshot } from './evidence/snapshot';
 import { takeSnapshot } from './evidence/takeSnapshot';

@@ -7,7 +7,8 @@ import type {
 import type { PoseCode } from '@homefolk/contract/rules/verification';
 import { ApiError, requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
-import { emptySql, sql } from '../../db/sql';
+import { sql } from '../../db/sql';
+import { getCreationPosition, isAfterPosition, type Position } from '../keyset';
 import {
   selectMedia,
   selectMediaList,
@@ -24,9 +25,7 @@ import {
 
 const PAGE_SIZE = 30;
 
-const paginator = createPaginator<{ createdAt: string; id: string }>(
-  'verifications',
-);
+const paginator = createPaginator<Position>('verifications');
 
 interface SummaryRow {
   id: string;
@@ -54,22 +53,19 @@ export async function listVerificationRequests(
   moderatorId: string,
   cursor?: string,
 ): Promise<Page<VerificationSummary>> {
-  const after = paginator.decodeCursor(context, cursor);
+  const position = paginator.decodeCursor(context, cursor);
   const rows = await context.db.query<SummaryRow>(sql`
     SELECT request.id, first_name, request.created_at
     FROM verification_requests AS request
     JOIN users ON users.id = request.user_id AND users.status = 'active'
     WHERE request.status = 'pending' AND user_id <> ${moderatorId}
-      ${after ? sql`AND (request.created_at, request.id) > (${after.createdAt}, ${after.id})` : emptySql}
+      AND ${isAfterPosition(sql`request.created_at, request.id`, position)}
     ORDER BY request.created_at, request.id
     LIMIT ${PAGE_SIZE + 1}`);
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
-    getPosition: ({ createdAt, id }) => ({
-      createdAt: createdAt.toISOString(),
-      id,
-    }),
+    getPosition: row => getCreationPosition(row),
     toItem: toSummary,
   });
 }

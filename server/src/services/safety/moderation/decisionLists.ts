@@ -1,17 +1,22 @@
 import type { ModerationDecision, Page } from '@homefolk/contract';
 import type { Context } from '../../../context';
 import { sql } from '../../../db/sql';
-import { isOlderThan, type TimePosition } from '../../connections/newestFirst';
+import {
+  getCreationPosition,
+  isAfterPosition,
+  isBeforePosition,
+  type Position,
+} from '../../keyset';
 import { createPaginator } from '../../pagination';
 import { queryDecisions } from './decisionRows';
-import { countQueueRows, isNewerThan } from './queueSql';
+import { countQueueRows } from './queueSql';
 import { isOwnCase } from './reportRows';
 import { isSanctionInForce } from './sanctions';
 
 const PAGE_SIZE = 30;
 
-const appealPaginator = createPaginator<TimePosition>('appeals');
-const sanctionPaginator = createPaginator<TimePosition>('sanctions');
+const appealPaginator = createPaginator<Position>('appeals');
+const sanctionPaginator = createPaginator<Position>('sanctions');
 
 export async function listOpenAppeals(
   context: Context,
@@ -23,17 +28,17 @@ export async function listOpenAppeals(
     context,
     sql`
       WHERE appeal.status = 'open' AND NOT ${isOwnCase(moderatorId)}
-        AND ${isNewerThan(sql`appeal.created_at, appeal.decision_id`, position)}
+        AND ${isAfterPosition(sql`appeal.created_at, appeal.decision_id`, position)}
       ORDER BY appeal.created_at, appeal.decision_id
       LIMIT ${PAGE_SIZE + 1}`,
   );
   return appealPaginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
-    getPosition: decision => [
-      (decision.appeal ?? decision).createdAt,
-      decision.id,
-    ],
+    getPosition: decision => ({
+      id: decision.id,
+      sortedAt: (decision.appeal ?? decision).createdAt,
+    }),
     toItem: decision => decision,
   });
 }
@@ -62,14 +67,14 @@ export async function listSanctions(
     context,
     sql`
       WHERE ${isSanctionInForce(context.clock.now())} AND NOT ${isOwnCase(moderatorId)}
-        AND ${isOlderThan(sql`decision.created_at, decision.id`, position)}
+        AND ${isBeforePosition(sql`decision.created_at, decision.id`, position)}
       ORDER BY decision.created_at DESC, decision.id DESC
       LIMIT ${PAGE_SIZE + 1}`,
   );
   return sanctionPaginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
-    getPosition: decision => [decision.createdAt, decision.id],
+    getPosition: decision => getCreationPosition(decision),
     toItem: decision => decision,
   });
 }

@@ -2,11 +2,12 @@ import type { Page, QueueFilter, QueueItem } from '@homefolk/contract';
 import type { Context } from '../../../context';
 import { emptySql, sql, type Sql } from '../../../db/sql';
 import {
-  getTimePosition,
-  type TimePosition,
-} from '../../connections/newestFirst';
+  getCreationPosition,
+  isAfterPosition,
+  type Position,
+} from '../../keyset';
 import { createPaginator } from '../../pagination';
-import { countQueueRows, isNewerThan } from './queueSql';
+import { countQueueRows } from './queueSql';
 import {
   isOwnCase,
   reportColumns,
@@ -16,7 +17,7 @@ import {
 
 const PAGE_SIZE = 30;
 
-const paginator = createPaginator<TimePosition>('moderationQueue');
+const paginator = createPaginator<Position>('moderationQueue');
 
 type QueueRow = ReportRow & Omit<QueueItem, 'createdAt'>;
 
@@ -24,12 +25,12 @@ type QueueRow = ReportRow & Omit<QueueItem, 'createdAt'>;
 function selectQueue(
   moderatorId: string,
   { targetType, reason }: QueueFilter,
-  position?: TimePosition,
+  position?: Position,
 ): Sql {
   return sql`
     SELECT * FROM reports AS report
     WHERE status = 'open' AND NOT ${isOwnCase(moderatorId)}
-      AND ${isNewerThan(sql`created_at, id`, position)}
+      AND ${isAfterPosition(sql`created_at, id`, position)}
       ${targetType ? sql`AND target_type = ${targetType}` : emptySql}
       ${reason ? sql`AND reason = ${reason}` : emptySql}
       AND NOT EXISTS (
@@ -61,7 +62,7 @@ export async function listReportQueue(
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
-    getPosition: row => getTimePosition(row),
+    getPosition: row => getCreationPosition(row),
     toItem: row => toModerationReport(row),
   });
 }
@@ -81,7 +82,7 @@ export async function findNextReportId(
   report: ReportRow,
 ): Promise<string | null> {
   const nextReport = await db.queryOptional<{ id: string }>(
-    sql`${selectQueue(moderatorId, filter, getTimePosition(report))} LIMIT 1`,
+    sql`${selectQueue(moderatorId, filter, getCreationPosition(report))} LIMIT 1`,
   );
   return nextReport?.id ?? null;
 }

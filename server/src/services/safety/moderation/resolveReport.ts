@@ -3,7 +3,7 @@ import { addMilliseconds, DAY_MS } from '@homefolk/contract/rules/time';
 import { ApiError } from '../../../apiError';
 import { runInTransaction, type Context } from '../../../context';
 import { sql } from '../../../db/sql';
-import { lockMembers } from '../../connections/memberLock';
+import { lockMembers } from '../../members/memberLock';
 import { logModerationEvent } from './moderationLog';
 import { removeReportedContent } from './removeContent';
 import {

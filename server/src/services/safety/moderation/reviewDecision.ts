@@ -5,7 +5,7 @@ import type {
 import { ApiError } from '../../../apiError';
 import { runInTransaction, type Context } from '../../../context';
 import { sql } from '../../../db/sql';
-import { lockMembers } from '../../connections/memberLock';
+import { lockMembers } from '../../members/memberLock';
 import { logModerationEvent } from './moderationLog';
 import { getReportForModerator } from './reportRows';
 import { syncAccountStatus } from './sanctions';

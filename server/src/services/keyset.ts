@@ -1,6 +1,6 @@
-import { sql, type Sql } from '../../db/sql';
+import { sql, type Sql } from '../db/sql';
 
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** A row's sort key in a list that is ordered by a time, then by id. */
 export interface Position {
@@ -8,12 +8,19 @@ export interface Position {
   sortedAt: Date | string;
 }
 
+export function getCreationPosition(row: {
+  id: string;
+  createdAt: Date | string;
+}): Position {
+  return { id: row.id, sortedAt: row.createdAt };
+}
+
 /** A condition for a descending list. `columns` names the time and the id. */
 export function isBeforePosition(columns: Sql, position?: Position): Sql {
-  return sql`(${columns}) < (${position?.sortedAt ?? 'infinity'}, ${position?.id ?? NIL_UUID})`;
+  return sql`(${columns}) < (${position?.sortedAt ?? 'infinity'}, ${position?.id ?? MIN_UUID})`;
 }
 
 /** A condition for an ascending list. `columns` names the time and the id. */
 export function isAfterPosition(columns: Sql, position?: Position): Sql {
-  return sql`(${columns}) > (${position?.sortedAt ?? '-infinity'}, ${position?.id ?? NIL_UUID})`;
+  return sql`(${columns}) > (${position?.sortedAt ?? '-infinity'}, ${position?.id ?? MIN_UUID})`;
 }

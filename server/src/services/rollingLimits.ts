@@ -1,9 +1,10 @@
 import type { ErrorCode, RateLimit } from '@homefolk/contract';
 import { addMilliseconds, SECOND_MS } from '@homefolk/contract/rules/time';
-import { ApiError } from '../../apiError';
-import type { Context } from '../../context';
-import { sql } from '../../db/sql';
-import { computeHmac } from '../../runtime/secretKeys';
+import { ApiError } from '../apiError';
+import type { Context } from '../context';
+import { lockKey } from '../db/advisoryLock';
+import { sql } from '../db/sql';
+import { computeHmac } from '../runtime/secretKeys';
 
 /** A sliding-window limit that is stored in PostgreSQL, so it survives a restart. */
 export interface RollingLimit extends RateLimit {
@@ -12,13 +13,6 @@ export interface RollingLimit extends RateLimit {
   errorCode?: ErrorCode;
   /** The input field that the error names. */
   field?: string;
-}
-
-/** Makes transactions that lock the same `key` run one after another. */
-export async function lockKey({ db }: Context, key: string): Promise<void> {
-  await db.execute(
-    sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
-  );
 }
 
 function createLimitError(limit: RollingLimit, retryAfterMs: number): ApiError {

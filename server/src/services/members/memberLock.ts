@@ -2,7 +2,7 @@ import type { Context } from '../../context';
 import { sql } from '../../db/sql';
 
 /**
- * Serializes the requests, connections and blocks of `userIds` until the transaction ends.
+ * Serializes changes to `userIds` and their relationships until the transaction ends.
  * Take this lock before a group's lock. The id order prevents deadlocks between pairs.
  */
 export async function lockMembers(
