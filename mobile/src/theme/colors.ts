@@ -16,6 +16,7 @@ export const lightColors = {
   onAlert: '#FFFFFF',
   gold: '#92400E',
   goldWash: '#FEF3C7',
+  transparent: 'transparent',
   scrim: 'rgba(0, 0, 0, 0.4)',
   mediaCanvas: '#000000',
   videoPoster: '#14372A',

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { Row, SectionLabel, TextField } from '../../ui';
 import { FieldError } from '../FieldError';
 import type { DateParts } from './profileForm';
@@ -48,7 +48,9 @@ export function BirthDateField({
               }
             }}
             inputMode="numeric"
-            autoComplete={`birthdate-${name}`}
+            autoComplete={Platform.select({
+              native: `birthdate-${name}` as const,
+            })}
             maxLength={length}
             selectTextOnFocus
             containerStyle={styles.part}

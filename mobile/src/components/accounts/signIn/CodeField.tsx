@@ -58,9 +58,13 @@ export function CodeField({ code, hasError, onChange }: CodeFieldProps) {
         autoComplete="one-time-code"
         autoFocus
         // `caretHidden` would also disable Android's Paste menu.
-        cursorColor="transparent"
-        selectionColor="transparent"
-        style={[StyleSheet.absoluteFill, styles.input]}
+        cursorColor={colors.transparent}
+        selectionColor={colors.transparent}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.input,
+          { color: colors.transparent },
+        ]}
       />
     </View>
   );

@@ -18,6 +18,9 @@ import {
   type QueryState,
 } from './QueryPlaceholder';
 
+/** FlashList renders twice this distance ahead, and each rendered row of a grid downloads its photos. */
+const GRID_DRAW_DISTANCE = 150;
+
 /** The part of a useInfiniteQuery result that the list reads. */
 export interface PagedQuery<Item> extends QueryState<{
   pages: readonly { items: readonly Item[] }[];
@@ -110,6 +113,7 @@ export function PagedList<Item>({
       data={rows}
       keyExtractor={row => row.key}
       renderItem={renderRow}
+      drawDistance={columnCount > 1 ? GRID_DRAW_DISTANCE : undefined}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       // New items belong in view at the top, not above the first visible row.
