@@ -1,6 +1,6 @@
 import type { MessageType } from '@homefolk/contract/rules/chat';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { sql, type Sql } from '../../db/sql';
 import { limitRows } from './messageSql';
 
 const NEIGHBOUR_COUNT = 5;
@@ -30,9 +30,20 @@ export interface ReportedMessage {
   after: MessageEvidence[];
 }
 
+/** A condition on the message `target`: `memberId` left its group, or was removed, after it was sent. */
+function hasLaterDeparture(memberId: string): Sql {
+  return sql`EXISTS (
+    SELECT FROM messages AS line
+    WHERE line.channel_id = target.channel_id AND line.seq > target.seq AND (
+      (line.system_event = 'member_removed' AND line.subject_id = ${memberId})
+      OR (line.system_event = 'member_left' AND line.sender_id = ${memberId})
+    )
+  )`;
+}
+
 /**
- * Returns a message and five either side, from the time that `reporterId` has been in its channel.
- * Returns undefined if they could never read it, or if its deleted content was erased.
+ * Returns a message and five either side. Returns undefined if its deleted content was erased, or
+ * unless `reporterId` is a member who joined before it or a former member who departed after it.
  */
 export async function getReportedMessage(
   { db }: Context,
@@ -40,7 +51,7 @@ export async function getReportedMessage(
   messageId: string,
 ): Promise<ReportedMessage | undefined> {
   const readableMessages = sql`
-    SELECT * FROM messages WHERE channel_id = target.channel_id AND seq > membership.joined_seq AND type <> 'system'`;
+    SELECT * FROM messages WHERE channel_id = target.channel_id AND seq > coalesce(membership.joined_seq, 0) AND type <> 'system'`;
   const rows = await db.query<MessageEvidence>(sql`
     SELECT message.id, message.channel_id, message.sender_id, users.first_name AS sender_name, message.type,
       message.body, message.media_key, message.poll -> 'options' AS poll_options, message.sent_at, message.deleted,
@@ -49,14 +60,14 @@ export async function getReportedMessage(
         FROM message_revisions WHERE message_id = message.id ORDER BY id
       ) AS revisions
     FROM messages AS target
-    JOIN channel_members AS membership ON (membership.channel_id, membership.user_id) = (target.channel_id, ${reporterId})
+    LEFT JOIN channel_members AS membership ON (membership.channel_id, membership.user_id) = (target.channel_id, ${reporterId})
     CROSS JOIN LATERAL (
       (${readableMessages} AND seq < target.seq ORDER BY seq DESC ${limitRows(NEIGHBOUR_COUNT)})
       UNION ALL
       (${readableMessages} AND seq >= target.seq ORDER BY seq ${limitRows(NEIGHBOUR_COUNT + 1)})
     ) AS message
     JOIN users ON users.id = message.sender_id
-    WHERE target.id = ${messageId}
+    WHERE target.id = ${messageId} AND (membership.user_id IS NOT NULL OR ${hasLaterDeparture(reporterId)})
     ORDER BY message.seq`);
   const index = rows.findIndex(row => row.id === messageId);
   const message = rows[index];
