@@ -194,7 +194,7 @@ describe('remove_content', () => {
     await reportAndResolve('post', meetup, REMOVAL);
 
     expect(await listAllNotifications(guest)).toMatchObject([
-      { event: 'meetup_cancelled' },
+      { event: 'meetup_abandoned' },
     ]);
   });
 

@@ -2,6 +2,7 @@ import { isMeetupOpen } from '@homefolk/contract/rules/feed';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { restrictMedia } from '../media/attachments';
+import { abandonMeetups } from './abandonMeetups';
 import { notifyGuests } from './meetups';
 import { unindexPost } from './postIndex';
 import { lockOwnPost } from './postRows';
@@ -43,16 +44,7 @@ export function deletePost(
 /** Removes a post for everyone, on a moderator's decision. Does nothing if it is already gone. */
 export function removePost(context: Context, postId: string): Promise<void> {
   return runInTransaction(context, async transaction => {
-    const upcomingMeetup = await transaction.db.queryOptional<{
-      id: string;
-      authorId: string;
-    }>(sql`
-      SELECT id, author_id FROM posts
-      JOIN meetups ON meetups.post_id = posts.id
-      WHERE id = ${postId} AND NOT is_cancelled AND starts_at > ${transaction.clock.now()}`);
-    if (upcomingMeetup) {
-      await notifyGuests(transaction, upcomingMeetup, 'meetup_cancelled');
-    }
+    await abandonMeetups(transaction, sql`post_id = ${postId}`);
     await unpublishPost(transaction, postId, 'removed');
   });
 }

@@ -10,35 +10,9 @@ import {
 import { verifyCode } from '../accounts/verifyCode';
 import { notifyChannelPeers } from '../chat/channelMembership';
 import { cancelMemberRequests } from '../connections/severPair';
-import { isPostVisible } from '../feed/visibility';
+import { abandonMeetups } from '../feed/abandonMeetups';
 import { leaveAllGroups } from '../groups/departures';
-import { createNotification } from '../notifications/createNotification';
 import { revokeSessions } from '../sessions/sessions';
-
-/** Call it before the host is hidden. The notification has no actor, since a deleted actor would hide it. */
-async function cancelHostedMeetups(
-  transaction: Context,
-  hostId: string,
-): Promise<void> {
-  const { db, clock, realtime } = transaction;
-  const meetups = await db.query<{ postId: string; guestIds: string[] }>(sql`
-    UPDATE meetups SET is_cancelled = true
-    FROM posts
-    WHERE posts.id = meetups.post_id AND posts.author_id = ${hostId}
-      AND NOT is_cancelled AND starts_at > ${clock.now()}
-    RETURNING post_id, ARRAY(
-      SELECT guest.user_id FROM meetup_guests AS guest
-      WHERE guest.post_id = posts.id AND guest.status <> 'declined' AND ${isPostVisible(sql`guest.user_id`)}
-    ) AS guest_ids`);
-  for (const { postId, guestIds } of meetups) {
-    await createNotification(transaction, {
-      recipientIds: guestIds,
-      event: 'meetup_abandoned',
-      targetId: postId,
-    });
-    realtime.notifyDataChanged(guestIds, ['posts']);
-  }
-}
 
 /** A deleted member's media is no longer served, so these groups would show a broken image. */
 async function removeGroupPhotos(
@@ -77,7 +51,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     // This finds the member's groups, so it precedes leaveAllGroups. Its events follow the commit.
     await notifyChannelPeers(transaction, userId);
     await cancelMemberRequests(transaction, userId);
-    await cancelHostedMeetups(transaction, userId);
+    await abandonMeetups(transaction, sql`author_id = ${userId}`);
     await releaseIdentities(transaction, userId);
     if (account.status === 'banned') {
       await banReleasedIdentifiers(transaction, userId);

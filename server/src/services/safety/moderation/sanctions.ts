@@ -3,6 +3,7 @@ import type { Context } from '../../../context';
 import { sql, type Sql } from '../../../db/sql';
 import { banReleasedIdentifiers } from '../../accounts/releasedIdentifiers';
 import { notifyChannelPeers } from '../../chat/channelMembership';
+import { abandonMeetups } from '../../feed/abandonMeetups';
 import { createSanctionError } from '../../sessions/authorize';
 
 interface Sanction {
@@ -82,6 +83,10 @@ export async function syncAccountStatus(
     return;
   }
   if (sanction) {
+    await abandonMeetups(
+      transaction,
+      sql`author_id = ${memberId} AND starts_at < ${sanction.suspendedUntil ?? 'infinity'}`,
+    );
     transaction.realtime.disconnectUser(
       memberId,
       createSanctionError(sanction).toBody(),
