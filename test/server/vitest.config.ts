@@ -10,6 +10,8 @@ export default defineConfig({
     execArgv: ['--import', 'tsx'],
     // Each worker's server opens up to 15 of PostgreSQL's default 100 connections.
     maxWorkers: 3,
+    // Importing the server takes seconds, and each file has its own server and database anyway.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
