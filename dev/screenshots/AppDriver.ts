@@ -7,7 +7,7 @@ import {
   updateSimulation,
   waitForPaint,
 } from '../../test/e2e/support/appPage';
-import { readCode } from '../../test/support/accounts';
+import { readCode, signInByEmail } from '../../test/support/accounts';
 import type { TestServer } from '../../test/support/testServer';
 import { waitUntil } from '../../test/support/waitUntil';
 import { readMemberRows } from '../seed/discovery/memberRows';
@@ -88,6 +88,10 @@ export class AppDriver {
   fillSignInCode(email: string): Promise<void> {
     const code = readCode(this.server.inbox.mails, email);
     return this.fillField('accounts:code.label', code);
+  }
+
+  async signInOnAnotherPhone(email: string): Promise<void> {
+    await signInByEmail(this.server, email);
   }
 
   /** Answers the open media sheet with a portrait from the library. */

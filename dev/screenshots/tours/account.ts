@@ -61,11 +61,6 @@ export const ACCOUNT_TOURS: Tour[] = [
         open: app => app.press('accounts:identities.title'),
       },
       {
-        name: 'devices',
-        screen: 'Devices',
-        open: app => app.press('common:back', 'accounts:devices.title'),
-      },
-      {
         name: 'privacy-controls',
         screen: 'PrivacyControls',
         open: app =>
@@ -101,6 +96,70 @@ export const ACCOUNT_TOURS: Tour[] = [
         screen: 'DeleteAccount',
         open: app =>
           app.press('common:back', 'accounts:settings.deleteAccount'),
+      },
+    ],
+  },
+  {
+    name: 'security',
+    login: 'taras',
+    scenes: [
+      {
+        name: 'devices',
+        screen: 'Devices',
+        async open(app) {
+          await app.signInOnAnotherPhone('taras@homefolk.example');
+          await app.openTab('Me');
+          await app.press('accounts:settings.title', 'accounts:devices.title');
+        },
+      },
+      {
+        name: 'sign-out-sheet',
+        open: app => app.press('accounts:devices.signOutOthers'),
+      },
+      {
+        name: 'two-methods',
+        async open(app) {
+          await app.closeSheet();
+          await app.press(
+            'common:back',
+            'accounts:identities.title',
+            'accounts:methods.email',
+          );
+          await app.fillField(
+            'accounts:methods.email',
+            'work@homefolk.example',
+          );
+          await app.press('accounts:address.sendCode');
+          await app.waitForMessage('accounts:code.title');
+          await app.fillSignInCode('work@homefolk.example');
+          await app.waitForMessage('accounts:identities.addSection');
+        },
+      },
+      {
+        name: 'removal-sheet',
+        open: app => app.press('accounts:identities.remove'),
+      },
+    ],
+  },
+  {
+    name: 'new-photo',
+    login: 'kemi',
+    scenes: [
+      {
+        name: 'badge-loss-sheet',
+        async open(app) {
+          await app.openTab('Me');
+          await app.pressText(app.getMessage('accounts:editProfile.title'));
+          await app.press(
+            'accounts:photos.numbered',
+            'common:remove',
+            'accounts:photos.add',
+          );
+          await app.choosePhoto();
+          await app.waitForMessage('accounts:photos.main');
+          await app.press('common:save');
+          await app.waitForMessage('accounts:editProfile.badgeLossTitle');
+        },
       },
     ],
   },
