@@ -1,6 +1,7 @@
 import { createGroup } from '../../support/connections';
 import { chooseSheetAction, getButton } from '../support/controls';
 import { expect } from '../support/fixtures';
+import { holdRequests } from '../support/holdRequests';
 import {
   chooseMessageAction,
   getBubble,
@@ -166,4 +167,46 @@ test('a forwarded message is marked, and does not name its first author', async 
   const bubble = getBubble(page, 'Free classes at the library');
   await expect(bubble).toContainText('Forwarded');
   await expect(bubble).not.toContainText('Tunde');
+});
+
+test('a reaction shows before the server answers', async ({ chat }) => {
+  await chat.sendAsTunde('I got the job');
+  const page = await chat.openAsAmara();
+  await holdRequests(page, /\/reaction$/);
+
+  await longPressMessage(page, 'I got the job');
+  await page.getByRole('checkbox', { name: '👍' }).click();
+
+  await expect(
+    getBubble(page, 'I got the job').getByRole('checkbox', { name: '👍 1' }),
+  ).toBeChecked();
+});
+
+test('a reaction that fails is removed, with an error message', async ({
+  chat,
+}) => {
+  await chat.sendAsTunde('I got the job');
+  const page = await chat.openAsAmara();
+  await page.route(/\/reaction$/, route => route.abort());
+
+  await longPressMessage(page, 'I got the job');
+  await page.getByRole('checkbox', { name: '👍' }).click();
+
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(getBubble(page, 'I got the job')).not.toContainText('👍');
+});
+
+test('an unsaved edit is kept when the conversation closes', async ({
+  chat,
+}) => {
+  await chat.sendAsTunde('At nine');
+  const page = await chat.openAsTunde();
+  await chooseMessageAction(page, 'At nine', 'Edit');
+  await getComposer(page).fill('At ten, by the library');
+
+  await getButton(page, 'Back').click();
+  await openChat(page, 'Amara');
+  await chooseMessageAction(page, 'At nine', 'Edit');
+
+  await expect(getComposer(page)).toHaveValue('At ten, by the library');
 });

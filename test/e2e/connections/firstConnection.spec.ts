@@ -1,6 +1,6 @@
 import { INTRODUCTION_NOTE } from '../../support/connections';
 import { signUpOnPage } from '../accounts/journeys';
-import { getBubble, openChat, sendText } from '../chat/chatPage';
+import { getBubble, sendText } from '../chat/chatPage';
 import { getCard } from '../discovery/discoverPage';
 import { getArticle, pressButton } from '../support/controls';
 import { expect, openTab, test } from '../support/fixtures';
@@ -24,7 +24,7 @@ test('two new people sign up, find each other, connect and chat live', async ({
   await openTab(tundePage, 'Requests');
   await expect(getArticle(tundePage, 'Amara')).toContainText(INTRODUCTION_NOTE);
   await pressButton(tundePage, 'Accept');
-  await openChat(amaraPage, 'Tunde');
+  await pressButton(amaraPage, 'Message');
 
   await sendText(tundePage, 'Welcome to Manchester');
   await expect(getBubble(amaraPage, 'Welcome to Manchester')).toBeVisible();

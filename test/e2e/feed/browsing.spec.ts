@@ -1,5 +1,5 @@
 import { BERLIN } from '../../support/discovery';
-import { createPost } from '../../support/feed';
+import { createComment, createPost } from '../../support/feed';
 import { getArticle, getButton } from '../support/controls';
 import { expect, openTab, test } from '../support/fixtures';
 
@@ -83,4 +83,27 @@ test('a saved post shows in Saved until it is removed', async ({
   await expect(
     page.getByRole('heading', { name: 'Nothing saved yet' }),
   ).toBeVisible();
+});
+
+test('a change refetches the feed only once the feed is on screen again', async ({
+  server,
+  openApp,
+}) => {
+  const member = await server.createMember();
+  const post = await createPost(member);
+  const page = await openApp({ member });
+  await openTab(page, 'Feed');
+  await getButton(page, '0 comments').waitFor();
+  await openTab(page, 'Chats');
+  const requestedPaths: string[] = [];
+  page.on('request', request =>
+    requestedPaths.push(new URL(request.url()).pathname),
+  );
+
+  await createComment(await server.createMember(), post.id);
+  await getButton(page, 'Notifications, new: 1').waitFor();
+
+  expect(requestedPaths).not.toContain('/api/feed');
+  await openTab(page, 'Feed');
+  await expect(getButton(page, '1 comment')).toBeVisible();
 });

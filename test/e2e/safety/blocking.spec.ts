@@ -1,5 +1,5 @@
 import { createPost } from '../../support/feed';
-import { blockMember } from '../../support/safety';
+import { blockMember, createModerator, getReportDetail } from '../../support/safety';
 import {
   chooseChatAction,
   chooseMessageAction,
@@ -17,6 +17,14 @@ import {
 } from '../support/controls';
 import { expect, openTab } from '../support/fixtures';
 import { submitReport, submitSheet } from './safetyPage';
+
+/** The text that a moderator reads in the oldest open report. */
+async function readReportedText(server) {
+  const moderator = await createModerator(server);
+  const { items } = await moderator.api.request('GET /moderation/reports');
+  const { content } = await getReportDetail(moderator, items[0]);
+  return content.text;
+}
 
 test("acceptance check 6: a blocked member leaves Discover, chats and the feed, and can't send", async ({
   chat,
@@ -94,4 +102,27 @@ test('the report sheet of a message can also block its sender', async ({
 
   await openSettingsRow(page, 'Blocked members');
   await expect(page.getByRole('group', { name: 'Tunde' })).toBeVisible();
+});
+
+test('a message that its sender deleted can be reported, with its text', async ({ chat, server }) => {
+  const { id } = await chat.sendAsTunde('I know where you live');
+  await chat.tunde.api.request('DELETE /messages/:id', { params: { id } });
+  const page = await chat.openAsAmara();
+
+  await chooseMessageAction(page, 'This message was deleted', 'Report');
+  await submitReport(page, 'Harassment');
+
+  expect(await readReportedText(server)).toBe('I know where you live');
+});
+
+test('a member whom their harasser blocked can report from the unavailable chat', async ({ chat, server, openApp }) => {
+  await chat.sendAsTunde('I know where you live');
+  await blockMember(chat.tunde, chat.amara);
+  const page = await openApp({ member: chat.amara });
+  await openChat(page, 'Member unavailable');
+
+  await chooseChatAction(page, 'Report');
+  await submitReport(page, 'Harassment');
+
+  expect(await readReportedText(server)).toBe('I know where you live');
 });

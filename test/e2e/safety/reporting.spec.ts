@@ -20,6 +20,7 @@ import {
   restartApp,
   test,
 } from '../support/fixtures';
+import { holdRequests } from '../support/holdRequests';
 import {
   getReportedContent,
   openCase,
@@ -155,4 +156,37 @@ test('the author is told what was removed and why', async ({
   await expect(getVisibleText(page, POST_TEXT)).toBeVisible();
   await expect(getVisibleText(page, 'No advertising')).toBeVisible();
   await expect(getButton(page, 'Appeal this decision')).toBeVisible();
+});
+
+test('a reported post is hidden before the feed is fetched again', async ({
+  server,
+  openApp,
+}) => {
+  const { reporter } = await createSpamPost(server);
+  const page = await openApp({ member: reporter });
+  await openReportSheet(page);
+  await holdRequests(page, /\/api\/feed/);
+
+  await submitReport(page, 'Spam');
+
+  await expect(getArticle(page, POST_TEXT)).toBeHidden();
+});
+
+test('a reported post is gone from the other cached feeds', async ({
+  server,
+  openApp,
+}) => {
+  const { reporter } = await createSpamPost(server);
+  await createPost(reporter, { text: 'Suya tonight' });
+  const page = await openApp({ member: reporter });
+  await openTab(page, 'Feed');
+  await getArticle(page, POST_TEXT).waitFor();
+  await page.getByRole('tab', { name: 'Everywhere' }).click();
+  await openReportSheet(page);
+  await submitReport(page, 'Spam');
+
+  await goOffline(page);
+  await page.getByRole('tab', { name: 'Nearby' }).click();
+
+  await expect(page.getByRole('article')).toHaveText([/Suya tonight/]);
 });

@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { updateCachedQueries } from '../../../mobile/src/queries/feed/updateCachedQueries';
+import { updateCachedQueries } from '../../../mobile/src/queries/updateCachedQueries';
 
 const queryKey = ['posts'];
 

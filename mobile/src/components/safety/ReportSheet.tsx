@@ -37,7 +37,7 @@ export function ReportSheet({
 }: ReportSheetProps) {
   const { t } = useTranslation('safety');
   const { showToast } = useToast();
-  const createReport = useCreateReport();
+  const createReport = useCreateReport(member?.id);
   const [reason, setReason] = useState<ReportReason>();
   const [comment, setComment] = useState('');
   const [alsoBlock, setAlsoBlock] = useState(false);

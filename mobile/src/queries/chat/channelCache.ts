@@ -6,10 +6,7 @@ import type {
   UnreadState,
 } from '@homefolk/contract';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import {
-  updateCachedPages,
-  updateCachedQueries,
-} from '../feed/updateCachedQueries';
+import { updateCachedPages, updateCachedQueries } from '../updateCachedQueries';
 import { getRouteQueryKey } from '../routeQuery';
 
 type ChannelPages = InfiniteData<Page<Channel>>;

@@ -1,4 +1,4 @@
-import type { MessageQuote } from '@homefolk/contract';
+import type { Message, MessageQuote } from '@homefolk/contract';
 import { useDraft } from '../../state/useDraft';
 
 export function useTextDraft(channelId: string) {
@@ -11,4 +11,8 @@ export function useReplyDraft(channelId: string) {
     `conversation:${channelId}:reply`,
     undefined,
   );
+}
+
+export function useEditDraft({ id, body }: Message) {
+  return useDraft(`message:${id}:edit`, body);
 }

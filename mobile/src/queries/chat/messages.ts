@@ -1,5 +1,5 @@
 import type { Message } from '@homefolk/contract';
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type MutationKey } from '@tanstack/react-query';
 import { usePagedRouteQuery, useRouteMutation } from '..';
 import { cacheMessage } from './timeline';
 
@@ -13,9 +13,11 @@ type MessageRoute =
 export function useMessageMutation<Route extends MessageRoute>(
   route: Route,
   onError: (error: Error) => void,
+  mutationKey?: MutationKey,
 ) {
   const queryClient = useQueryClient();
   return useRouteMutation(route, {
+    mutationKey,
     // Quick successive reactions or votes must reach the server in order.
     scope: { id: route },
     onSuccess: (message: Message) => cacheMessage(queryClient, message),

@@ -7,7 +7,7 @@ import { DAY_MS } from '@homefolk/contract/rules/time';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../../services/apiClient';
 import type { SocketConnection } from '../../services/socketConnection';
-import { updateCachedQueries } from '../feed/updateCachedQueries';
+import { updateCachedQueries } from '../updateCachedQueries';
 import { createPersistenceOptions, fitsOfflineCache } from '../offlineCache';
 
 const MAX_PERSISTED_MESSAGE_COUNT = 100;
@@ -89,6 +89,20 @@ export function cacheMessage(queryClient: QueryClient, message: Message): void {
     queryClient,
     ['messages', 'timeline', message.channelId],
     timeline => ({ ...timeline, ...mergeMessages(timeline, [message]) }),
+  );
+}
+
+export function removeSenderMessages(
+  queryClient: QueryClient,
+  senderId: string,
+): void {
+  updateCachedQueries<Timeline>(
+    queryClient,
+    ['messages', 'timeline'],
+    timeline => ({
+      ...timeline,
+      items: timeline.items.filter(message => message.senderId !== senderId),
+    }),
   );
 }
 

@@ -1,7 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { usePagedRouteQuery } from '..';
+import { useIsOnline, usePagedRouteQuery } from '..';
 
 export function useConnections(searchText: string) {
+  const isOnline = useIsOnline();
   const q = searchText.trim();
   return usePagedRouteQuery(
     {
@@ -10,6 +11,6 @@ export function useConnections(searchText: string) {
       input: { query: { q } },
       isPersisted: q === '',
     },
-    { placeholderData: keepPreviousData },
+    { placeholderData: isOnline ? keepPreviousData : undefined },
   );
 }

@@ -1,7 +1,7 @@
 import type { PostComment } from '@homefolk/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { getRouteQueryKey } from '../routeQuery';
-import { prependCachedItem, updateCachedPages } from './updateCachedQueries';
+import { prependCachedItem, updateCachedPages } from '../updateCachedQueries';
 
 /** Without `anchorId`, the key also matches every loaded range of the post's comments. */
 export function getCommentsQueryKey(postId: string, anchorId?: string) {

@@ -4,9 +4,10 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { getRouteQueryKey } from '../routeQuery';
 import {
   prependCachedItem,
+  removeCachedItems,
   updateCachedPages,
   updateCachedQueries,
-} from './updateCachedQueries';
+} from '../updateCachedQueries';
 
 const POST_LIST_ROUTES = [
   'GET /feed',
@@ -51,14 +52,12 @@ export function replaceCachedPost(queryClient: QueryClient, post: Post): void {
   updateCachedPost(queryClient, post.id, () => post);
 }
 
-export function removeListedPost(
+export function removeListedPosts(
   queryClient: QueryClient,
-  postId: string,
+  isRemoved: (post: Post) => boolean,
 ): void {
   for (const queryKey of POST_LIST_KEYS) {
-    updateCachedPages<Post>(queryClient, queryKey, posts =>
-      posts.filter(post => post.id !== postId),
-    );
+    removeCachedItems(queryClient, queryKey, isRemoved);
   }
 }
 

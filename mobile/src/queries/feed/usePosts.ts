@@ -1,23 +1,30 @@
 import type { FeedQuery } from '@homefolk/contract';
+import { MINUTE_MS } from '@homefolk/contract/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePagedRouteQuery, useRouteMutation, useRouteQuery } from '..';
 import { isApiError } from '../../services/apiError';
 import {
   findListedPost,
-  removeListedPost,
+  removeListedPosts,
   replaceCachedPost,
 } from './postCache';
 
+const FEED_STALE_TIME_MS = 5 * MINUTE_MS;
+
 export type FeedFilters = Omit<FeedQuery, 'cursor'>;
 
-export function useFeed(filters: FeedFilters) {
-  return usePagedRouteQuery({
-    resource: 'posts',
-    route: 'GET /feed',
-    input: { query: filters },
-    isPersisted: !filters.q,
-  });
+/** A refetch loads every cached page, so it is deferred until `isFocused` is true. */
+export function useFeed(filters: FeedFilters, isFocused: boolean) {
+  return usePagedRouteQuery(
+    {
+      resource: 'posts',
+      route: 'GET /feed',
+      input: { query: filters },
+      isPersisted: !filters.q,
+    },
+    { enabled: isFocused, staleTime: FEED_STALE_TIME_MS },
+  );
 }
 
 /** Starts from the copy in a cached list, so a post opens at once and offline. */
@@ -35,7 +42,7 @@ export function usePost(postId: string) {
 
   useEffect(() => {
     if (isMissing) {
-      removeListedPost(queryClient, postId);
+      removeListedPosts(queryClient, post => post.id === postId);
     }
   }, [isMissing, postId, queryClient]);
 
@@ -54,6 +61,6 @@ export function useDeletePost() {
   const queryClient = useQueryClient();
   return useRouteMutation('DELETE /posts/:id', {
     onSuccess: (_response, { params }) =>
-      removeListedPost(queryClient, params.id),
+      removeListedPosts(queryClient, post => post.id === params.id),
   });
 }

@@ -10,7 +10,7 @@ import {
 } from '..';
 import { countsAsUnread, findListedChannel } from '../chat/channelCache';
 import { useBatchedRefetch } from '../chat/useBatchedRefetch';
-import { updateCachedPages } from '../feed/updateCachedQueries';
+import { updateCachedPages } from '../updateCachedQueries';
 
 const LIST_KEY = getRouteQueryKey('notifications', 'GET /notifications');
 

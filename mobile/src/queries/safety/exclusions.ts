@@ -1,5 +1,7 @@
 import { VISIBILITY_RESOURCES } from '@homefolk/contract/rules/safety';
+import { useQueryClient } from '@tanstack/react-query';
 import { usePagedRouteQuery, useRouteMutation } from '..';
+import { evictMember } from './evictMember';
 
 const EXCLUSION_ROUTES = {
   blocked: { list: 'GET /blocks', undo: 'DELETE /blocks/:userId' },
@@ -14,11 +16,25 @@ export type ExclusionKind = keyof typeof EXCLUSION_ROUTES;
 const MUTATION_OPTIONS = { invalidates: VISIBILITY_RESOURCES };
 
 export function useBlockMember() {
-  return useRouteMutation('PUT /blocks/:userId', MUTATION_OPTIONS);
+  const queryClient = useQueryClient();
+  return useRouteMutation('PUT /blocks/:userId', {
+    ...MUTATION_OPTIONS,
+    onSuccess: (_response, { params }) =>
+      evictMember(queryClient, params.userId),
+  });
 }
 
-export function useCreateReport() {
-  return useRouteMutation('POST /reports', MUTATION_OPTIONS);
+/** `authorId` is the member whom the report hides, if the app knows them. */
+export function useCreateReport(authorId: string | undefined) {
+  const queryClient = useQueryClient();
+  return useRouteMutation('POST /reports', {
+    ...MUTATION_OPTIONS,
+    onSuccess() {
+      if (authorId) {
+        evictMember(queryClient, authorId);
+      }
+    },
+  });
 }
 
 export function useExcludedMembers(kind: ExclusionKind) {

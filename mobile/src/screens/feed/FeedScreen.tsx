@@ -1,4 +1,5 @@
 import type { Post } from '@homefolk/contract';
+import { useIsFocused } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useRef, useState } from 'react';
@@ -25,7 +26,7 @@ export function FeedScreen() {
   const [filters, setFilters] = useState<FeedFilters>({ scope: 'nearby' });
   const searchText = useDebouncedValue(filters.q?.trim() || undefined);
   const appliedFilters = { ...filters, q: searchText };
-  const feed = useFeed(appliedFilters);
+  const feed = useFeed(appliedFilters, useIsFocused());
 
   function changeFilters(changes: Partial<FeedFilters>) {
     setFilters(current => ({ ...current, ...changes }));

@@ -6,8 +6,8 @@ import {
 import { getTextLengthError } from '@homefolk/contract/rules/text';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEditDraft } from '../../../queries/chat/drafts';
 import { useMessageMutation } from '../../../queries/chat/messages';
 import { IconButton, useToast } from '../../ui';
 import { ComposerField } from './ComposerField';
@@ -18,20 +18,25 @@ interface EditComposerProps {
   onClose: () => void;
 }
 
-/** Keeps its own text, so the conversation's draft is still there after the edit. */
+/** Keeps its own draft, so the conversation's draft is still there after the edit. */
 export function EditComposer({ message, onClose }: EditComposerProps) {
   const { t } = useTranslation(['chat', 'common']);
   const { showError } = useToast();
-  const [text, setText] = useState(message.body);
+  const [text, setText, clearText] = useEditDraft(message);
   const edit = useMessageMutation('PATCH /messages/:id', showError);
   const limits = message.mediaRef
     ? MESSAGE_CAPTION_LIMITS
     : MESSAGE_BODY_LIMITS;
 
+  function closeEditor() {
+    clearText();
+    onClose();
+  }
+
   function saveEdit() {
     edit.mutate(
       { params: { id: message.id }, body: { body: text } },
-      { onSuccess: onClose },
+      { onSuccess: closeEditor },
     );
   }
 
@@ -42,7 +47,7 @@ export function EditComposer({ message, onClose }: EditComposerProps) {
         title={t('composer.editing')}
         message={message}
         cancelLabel={t('common:cancel')}
-        onCancel={onClose}
+        onCancel={closeEditor}
       />
       <ComposerField
         autoFocus

@@ -2,6 +2,7 @@ import type { Message } from '@homefolk/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Forward from 'lucide-react-native/icons/forward';
 import { useTranslation } from 'react-i18next';
+import { usePendingReaction } from '../../../queries/chat/reactions';
 import { getMemberColor, useTheme } from '../../../theme';
 import { MemberText } from '../../ui';
 import { useConversationActions } from '../conversation/ConversationContext';
@@ -24,7 +25,7 @@ interface SentBubbleProps {
 }
 
 export function SentBubble({
-  message,
+  message: confirmedMessage,
   isOwn,
   isRead,
   isHighlighted,
@@ -33,6 +34,7 @@ export function SentBubble({
   const { t } = useTranslation('chat');
   const { scheme } = useTheme();
   const { openMessageMenu, selectReplyTarget } = useConversationActions();
+  const message = usePendingReaction(confirmedMessage);
   const { mediaRef, poll, replyToId, isForwarded } = message;
   const ownStatus = isRead ? 'read' : 'sent';
   const openMenu = () => openMessageMenu(message);

@@ -62,3 +62,13 @@ export function prependCachedItem<Item extends { id: string }>(
     return pageIndex === 0 ? [item, ...otherItems] : otherItems;
   });
 }
+
+export function removeCachedItems<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  isRemoved: (item: Item) => boolean,
+): void {
+  updateCachedPages<Item>(queryClient, queryKey, items =>
+    items.filter(item => !isRemoved(item)),
+  );
+}
