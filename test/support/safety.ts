@@ -1,5 +1,4 @@
 import type { Report, ReportInput, Resolution } from '@homefolk/contract';
-import type { ReportTargetType } from '@homefolk/contract/rules/safety';
 import type { TestMember, TestServer } from './testServer';
 
 type Caller = Pick<TestMember, 'api'>;
@@ -27,7 +26,7 @@ export function blockMember(blocker: Caller, member: Identified) {
 
 export function sendReport(
   reporter: Caller,
-  targetType: ReportTargetType,
+  targetType: ReportInput['targetType'],
   target: Identified,
   fields: Partial<ReportInput> = {},
 ): Promise<Report> {

@@ -19,6 +19,7 @@ export function deriveSecretKeys(appSecret: string) {
     signInCode: deriveKey('sign-in-code'),
     identifierHash: deriveKey('identifier-hash'),
     cursor: deriveKey('cursor'),
+    channelView: deriveKey('channel-view'),
     mediaUpload: deriveKey('media-upload'),
     mediaDownload: deriveKey('media-download'),
   };

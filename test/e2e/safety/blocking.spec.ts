@@ -1,5 +1,9 @@
 import { createPost } from '../../support/feed';
-import { blockMember, createModerator, getReportDetail } from '../../support/safety';
+import {
+  blockMember,
+  createModerator,
+  getReportDetail,
+} from '../../support/safety';
 import {
   chooseChatAction,
   chooseMessageAction,
@@ -104,7 +108,10 @@ test('the report sheet of a message can also block its sender', async ({
   await expect(page.getByRole('group', { name: 'Tunde' })).toBeVisible();
 });
 
-test('a message that its sender deleted can be reported, with its text', async ({ chat, server }) => {
+test('a message that its sender deleted can be reported, with its text', async ({
+  chat,
+  server,
+}) => {
   const { id } = await chat.sendAsTunde('I know where you live');
   await chat.tunde.api.request('DELETE /messages/:id', { params: { id } });
   const page = await chat.openAsAmara();
@@ -115,7 +122,11 @@ test('a message that its sender deleted can be reported, with its text', async (
   expect(await readReportedText(server)).toBe('I know where you live');
 });
 
-test('a member whom their harasser blocked can report from the unavailable chat', async ({ chat, server, openApp }) => {
+test('a member whom their harasser blocked can report from the unavailable chat', async ({
+  chat,
+  server,
+  openApp,
+}) => {
   await chat.sendAsTunde('I know where you live');
   await blockMember(chat.tunde, chat.amara);
   const page = await openApp({ member: chat.amara });

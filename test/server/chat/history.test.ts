@@ -5,6 +5,10 @@ import {
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { sql } from '../../../server/src/db/sql';
+import {
+  leaveGroup,
+  removeGroupMember,
+} from '../../../server/src/services/groups/departures';
 import { insertBulkMessages } from '../../support/chat';
 import { setUpServer } from '../setUpServer';
 import { blockMember, createDirectChat, createGroupChat } from './chatFixtures';
@@ -129,6 +133,44 @@ describe('catch-up', () => {
   test('it is incomplete for a counter that the channel has not reached', async () => {
     const { amara } = await createDirectChat(server);
     expect(await amara.getChanges({ counter: 9 })).toMatchObject({
+      isComplete: false,
+    });
+  });
+
+  test('it stays complete after a member joins', async () => {
+    const { ngozi, addNewcomer } = await createGroupChat(server);
+    const { checkpoint } = await ngozi.getPage();
+    await addNewcomer();
+    expect(await ngozi.getChanges(checkpoint)).toMatchObject({
+      isComplete: true,
+    });
+  });
+
+  test('it stays complete after a member leaves', async () => {
+    const { channelId, tunde, ngozi } = await createGroupChat(server);
+    const { checkpoint } = await ngozi.getPage();
+    await leaveGroup(server.context, tunde.id, channelId);
+    expect(await ngozi.getChanges(checkpoint)).toMatchObject({
+      isComplete: true,
+    });
+  });
+
+  test('it is incomplete after a member who left became hidden', async () => {
+    const { channelId, tunde, ngozi } = await createGroupChat(server);
+    await leaveGroup(server.context, tunde.id, channelId);
+    const { checkpoint } = await ngozi.getPage();
+    await blockMember(server, ngozi.id, tunde.id);
+    expect(await ngozi.getChanges(checkpoint)).toMatchObject({
+      isComplete: false,
+    });
+  });
+
+  test('it is incomplete after a removed member became hidden', async () => {
+    const { channelId, amara, tunde, ngozi } = await createGroupChat(server);
+    await removeGroupMember(server.context, amara.id, channelId, tunde.id);
+    const { checkpoint } = await ngozi.getPage();
+    await blockMember(server, ngozi.id, tunde.id);
+    expect(await ngozi.getChanges(checkpoint)).toMatchObject({
       isComplete: false,
     });
   });

@@ -19,7 +19,7 @@ const checkpointSchema = z
       "The response reflects every change up to this value of the channel's counter",
     ),
     viewKey: createTokenSchema(64).describe(
-      'Changes when the members whom the viewer may see change',
+      'Changes when a current or former member becomes hidden from the viewer, or visible again. Do not catch up from a checkpoint older than 28 days, which a purge can make valid again',
     ),
   })
   .describe('The query of the next catch-up call');

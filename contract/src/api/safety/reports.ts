@@ -14,7 +14,11 @@ import {
 } from '../../schemas/common';
 
 export const reportInputSchema = z.object({
-  targetType: z.enum(REPORT_TARGET_TYPES),
+  targetType: z
+    .enum([...REPORT_TARGET_TYPES, 'channel'])
+    .describe(
+      "A direct channel stands for its other member's latest message, or for that member if they sent none",
+    ),
   targetId: idSchema,
   reason: z.enum(REPORT_REASONS),
   comment: createTextSchema(REPORT_COMMENT_LIMITS).default(''),

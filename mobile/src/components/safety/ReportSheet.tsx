@@ -1,9 +1,8 @@
-import type { MemberSummary } from '@homefolk/contract';
+import type { MemberSummary, ReportInput } from '@homefolk/contract';
 import {
   REPORT_COMMENT_LIMITS,
   REPORT_REASONS,
   type ReportReason,
-  type ReportTargetType,
 } from '@homefolk/contract/rules/safety';
 import { getTextLengthError } from '@homefolk/contract/rules/text';
 import Ban from 'lucide-react-native/icons/ban';
@@ -16,7 +15,7 @@ import { LongTextField } from './LongTextField';
 import { RadioChips } from './RadioChips';
 
 export interface SafetyTarget {
-  targetType: ReportTargetType;
+  targetType: ReportInput['targetType'];
   targetId: string;
   /** The member, or the author of the content. Without one, Block is not offered. */
   member?: Pick<MemberSummary, 'id' | 'firstName'> | null;
@@ -54,7 +53,9 @@ export function ReportSheet({
 
   return (
     <FormSheet
-      title={t(`report.titles.${targetType}`)}
+      title={t(
+        `report.titles.${targetType === 'channel' ? 'user' : targetType}`,
+      )}
       submitLabel={t('report.send')}
       isValid={
         reason !== undefined &&

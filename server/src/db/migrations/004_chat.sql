@@ -64,6 +64,7 @@ CREATE INDEX ON messages (channel_id, seq) WHERE media_key IS NOT NULL;
 CREATE UNIQUE INDEX ON messages (media_key) WHERE media_key IS NOT NULL;
 CREATE INDEX ON messages (reply_to_id) WHERE reply_to_id IS NOT NULL;
 CREATE INDEX ON messages (subject_id) WHERE subject_id IS NOT NULL;
+CREATE INDEX ON messages (channel_id, seq) WHERE system_event IN ('member_left', 'member_removed');
 
 ALTER TABLE channels ADD FOREIGN KEY (pinned_message_id) REFERENCES messages ON DELETE SET NULL;
 

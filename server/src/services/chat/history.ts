@@ -1,14 +1,9 @@
-import type {
-  Checkpoint,
-  Message,
-  MessageChanges,
-  MessagePage,
-} from '@homefolk/contract';
+import type { Message, MessageChanges, MessagePage } from '@homefolk/contract';
 import { requireFound } from '../../apiError';
 import type { Context } from '../../context';
 import { sql } from '../../db/sql';
-import { joinViewerChannels } from './channelAccess';
-import { isMemberVisible, limitRows } from './messageSql';
+import { getCheckpoint } from './checkpoint';
+import { limitRows } from './messageSql';
 import { loadMessages, visibleMessages } from './loadMessages';
 
 const PAGE_SIZE = 50;
@@ -26,23 +21,6 @@ interface PageBounds {
   pivotSeq: number;
   olderCount: number;
   newerCount: number;
-}
-
-/** Read before the messages, so that they reflect at least every change up to the counter. */
-async function getCheckpoint(
-  { db }: Context,
-  viewerId: string,
-  channelId: string,
-): Promise<Checkpoint> {
-  const checkpoint = await db.queryOptional<Checkpoint>(sql`
-    SELECT channel.counter, md5(membership.joined_seq || ARRAY(
-      SELECT member.user_id FROM channel_members AS member
-      WHERE member.channel_id = channel.id AND ${isMemberVisible(sql`member.user_id`)}
-      ORDER BY member.user_id
-    )::text) AS view_key
-    FROM ${joinViewerChannels(viewerId)}
-    WHERE channel.id = ${channelId}`);
-  return requireFound(checkpoint, 'Channel');
 }
 
 async function getPageBounds(

@@ -7,6 +7,7 @@ import { blockMember } from './blocks';
 import { storeSnapshot, type Snapshot } from './evidence/snapshot';
 import { takeSnapshot } from './evidence/takeSnapshot';
 import { hideMember } from './hiddenMembers';
+import { resolveReportTarget } from './reportTarget';
 
 type NewReport = Pick<
   ModerationReport,
@@ -62,11 +63,13 @@ async function hideTarget(
 }
 
 /** Repeating a report that is still open returns the first one. */
-export function createReport(
+export async function createReport(
   context: Context,
   reporterId: string,
-  input: ReportInput,
+  body: ReportInput,
 ): Promise<Report> {
+  const target = await resolveReportTarget(context, reporterId, body);
+  const input = { ...body, ...target };
   const isSameReport = sql`
     target_id = ${input.targetId} AND status = 'open' AND reason = ${input.reason} AND comment = ${input.comment}`;
 

@@ -48,14 +48,14 @@ function useDetailsAction({ group, peer }: ChannelDetail): SheetAction | null {
   );
 }
 
-/** An unavailable member can be reported only through their messages. */
+/** The app has no id for an unavailable member, so their report names the channel. */
 function useChannelSafetyActions({
   id,
   group,
   peer,
 }: ChannelDetail): SheetAction[] {
   const navigation = useAppNavigation();
-  const actions = useSafetyActions(
+  return useSafetyActions(
     peer
       ? {
           targetType: 'user',
@@ -63,9 +63,8 @@ function useChannelSafetyActions({
           member: peer,
           onHidden: navigation.goBack,
         }
-      : { targetType: 'group', targetId: id },
+      : { targetType: group ? 'group' : 'channel', targetId: id },
   );
-  return group || peer ? actions : [];
 }
 
 function ChannelStatus({ channel }: ChannelProps) {
