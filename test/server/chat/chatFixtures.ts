@@ -1,6 +1,6 @@
 import type { ReactionEmoji } from '@homefolk/contract/rules/chat';
 import { sql } from '../../../server/src/db/sql';
-import { severPair } from '../../../server/src/services/connections/severPair';
+import { disconnectPair } from '../../../server/src/services/connections/disconnectPair';
 import {
   joinChannel,
   sendMessage,
@@ -131,7 +131,7 @@ export async function blockMember(
   await context.db.execute(
     sql`INSERT INTO blocks (blocker_id, blocked_id, created_at) VALUES (${blockerId}, ${blockedId}, now())`,
   );
-  await severPair(context, blockerId, blockedId);
+  await disconnectPair(context, blockerId, blockedId);
 }
 
 export async function hideMember(

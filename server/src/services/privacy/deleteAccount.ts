@@ -9,7 +9,7 @@ import {
 } from '../accounts/releasedIdentifiers';
 import { verifyCode } from '../accounts/verifyCode';
 import { notifyChannelPeers } from '../chat/channelMembership';
-import { cancelMemberRequests } from '../connections/severPair';
+import { cancelMemberRequests } from '../connections/disconnectPair';
 import { abandonMeetups } from '../feed/abandonMeetups';
 import { leaveAllGroups } from '../groups/departures';
 import { revokeSessions } from '../sessions/sessions';

@@ -3,7 +3,7 @@ import { VISIBILITY_RESOURCES } from '@homefolk/contract/rules/safety';
 import { ApiError, requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
-import { severPair } from '../connections/severPair';
+import { disconnectPair } from '../connections/disconnectPair';
 import { lockMembers } from '../members/memberLock';
 import { listExcludedMembers } from './exclusionLists';
 import { selectSharedChannels } from './sharedChannels';
@@ -49,7 +49,7 @@ export function blockMember(
     if (insertedCount === 0) {
       return;
     }
-    await severPair(transaction, blockerId, blockedId);
+    await disconnectPair(transaction, blockerId, blockedId);
     await db.execute(sql`
       DELETE FROM notifications
       WHERE (user_id, actor_id) IN ((${blockerId}, ${blockedId}), (${blockedId}, ${blockerId}))`);

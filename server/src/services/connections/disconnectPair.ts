@@ -9,7 +9,7 @@ import { cancelRequests, setRequestStatus } from './requestStatus';
  * Removes the connection, the open requests and the group invitations between two members. Call it
  * in the transaction that stores a block: the lock orders it against a concurrent acceptance.
  */
-export async function severPair(
+export async function disconnectPair(
   transaction: Context,
   userId: string,
   otherId: string,
