@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { LocationInput, Me, MediaRef } from '@homefolk/contract';
 import type { MediaKind } from '@homefolk/contract/rules/media';
 import { foldForSearch } from '@homefolk/contract/rules/search';
+import { systemClock } from '../../server/src/runtime/clock';
 import type { Context } from '../../server/src/context';
 import { sql } from '../../server/src/db/sql';
 import { applyLocation } from '../../server/src/services/discovery/applyLocation';
@@ -69,7 +70,9 @@ export function storeMedia(
   content: Buffer,
   kind: MediaKind = 'image',
 ): Promise<MediaRef> {
-  return storeUpload(context, {
+  // With a past clock, the sweep job would delete the upload's scratch directory as stale.
+  const presentContext = { ...context, clock: systemClock };
+  return storeUpload(presentContext, {
     ownerId,
     kind,
     key: randomUUID(),
