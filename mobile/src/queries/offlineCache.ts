@@ -64,14 +64,13 @@ export function createOfflineCache(options: OfflineCacheOptions) {
   const queryCache = queryClient.getQueryCache();
 
   function restoreQuery({ queryKey, data, updatedAt }: PersistedQuery) {
-    queryCache
-      .build(queryClient, {
-        queryKey,
-        initialData: data,
-        initialDataUpdatedAt: updatedAt,
-        ...createPersistenceOptions(),
-      })
-      .invalidate();
+    const query = queryCache.build(queryClient, {
+      queryKey,
+      ...createPersistenceOptions(),
+    });
+    // As `initialData`, the stored copy would return after every `resetQueries`.
+    query.setData(data, { updatedAt, manual: true });
+    query.invalidate();
   }
 
   async function writeQuery(queryHash: string) {

@@ -4,7 +4,9 @@ import {
   offsetPoint,
   setFilters,
 } from '../../support/discovery';
+import { waitForStoredText } from '../support/controls';
 import { expect, goOffline, restartApp, test } from '../support/fixtures';
+import { holdRequests } from '../support/holdRequests';
 import { getCard, openFilterSheet } from './discoverPage';
 
 test('acceptance check 2: a member from home 3 km away is "under 5 km", and the viewer is not listed', async ({
@@ -209,4 +211,20 @@ test.describe('the filter sheet', () => {
 
     await expect(getCard(page, '\\w+')).toHaveText([/Femi/]);
   });
+});
+
+test('a filter change after a restart does not show the stored cards', async ({
+  server,
+  openApp,
+}) => {
+  await server.createMember({ firstName: 'Ngozi' });
+  const page = await openApp({ member: await server.createMember() });
+  await waitForStoredText(page, 'Ngozi');
+  await restartApp(page);
+  await getCard(page, 'Ngozi').waitFor();
+  await holdRequests(page, /\/api\/discover/);
+
+  await page.getByRole('checkbox', { name: 'Verified' }).click();
+
+  await expect(getCard(page, 'Ngozi')).toBeHidden();
 });
