@@ -39,6 +39,8 @@ export async function startJobRunner(
     pgPool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Only batched completions are retried during a database outage and awaited at shutdown.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(
       () => (level, message) =>
         logger[level === 'error' ? 'warn' : 'debug'](message),
