@@ -52,6 +52,7 @@ await socket.emitWithAck('channel:typing', { channelId: ids.channel });
 for (const caller of [await server.createMember(), friend, moderator]) {
   await callEveryRoute(caller, ids);
 }
+vi.unstubAllGlobals();
 
 const receivedByOthers = [
   ...responses.filter(
