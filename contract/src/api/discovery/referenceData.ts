@@ -37,7 +37,10 @@ function removeDuplicateTags(tags: string[]): string[] {
 
 const cultureTagSchema = z
   .string()
-  .refine(isValidCultureTag, { error: 'invalid_culture_tag', abort: true })
+  .refine(
+    text => isValidCultureTag(text) || findCuratedTagId(text) !== undefined,
+    { error: 'invalid_culture_tag', abort: true },
+  )
   .overwrite(text => findCuratedTagId(text) ?? formatCustomCultureTag(text))
   .describe("A curated tag's id or name, or the member's own tag");
 
