@@ -59,7 +59,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.field },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.field },
   target: {
     flexGrow: 1,
     flexShrink: 1,
