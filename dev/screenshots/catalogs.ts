@@ -5,21 +5,25 @@ import type { FlatNamespace, ParseKeys } from 'i18next';
 /** A key with its namespace, such as `accounts:settings.title`. */
 export type MessageKey = ParseKeys<FlatNamespace[]>;
 
-/** The app shares these with the server. */
-const CONTRACT_NAMESPACES = ['legal', 'notificationText'];
+const CATALOG_DIRECTORIES = [
+  'mobile/src/i18n/locales',
+  'contract/data/locales',
+];
 const PLACEHOLDER = /\{\{\w+\}\}/;
 const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g;
 
 export function readMessage(locale: AppLocale, key: MessageKey): string {
-  const [namespace = '', ...path] = key.split(/[:.]/);
-  const catalogUrl = new URL(
-    CONTRACT_NAMESPACES.includes(namespace)
-      ? `../../contract/data/${namespace}/${locale}.json`
-      : `../../mobile/src/i18n/locales/${locale}/${namespace}.json`,
-    import.meta.url,
+  const catalogs = CATALOG_DIRECTORIES.map(directory =>
+    JSON.parse(
+      readFileSync(
+        new URL(`../../${directory}/${locale}.json`, import.meta.url),
+        'utf8',
+      ),
+    ),
   );
-  const catalog = JSON.parse(readFileSync(catalogUrl, 'utf8'));
-  const message = path.reduce((parent, name) => parent?.[name], catalog);
+  const message: unknown = key
+    .split(/[:.]/)
+    .reduce((parent, name) => parent?.[name], Object.assign({}, ...catalogs));
   if (typeof message !== 'string') {
     throw new Error(`The "${locale}" catalog has no key "${key}"`);
   }

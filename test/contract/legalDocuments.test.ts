@@ -2,17 +2,20 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { LEGAL_SECTIONS } from '@homefolk/contract/rules/legal';
 import { expect, test } from 'vitest';
 
-const LEGAL_DIRECTORY = new URL('../../contract/data/legal/', import.meta.url);
+const CATALOG_DIRECTORY = new URL(
+  '../../contract/data/locales/',
+  import.meta.url,
+);
 
 /** Returns the catalog with each text replaced by its number of paragraphs. */
 function readParagraphCounts(fileName) {
   return JSON.parse(
-    readFileSync(new URL(fileName, LEGAL_DIRECTORY), 'utf8'),
+    readFileSync(new URL(fileName, CATALOG_DIRECTORY), 'utf8'),
     (_key, value) =>
       typeof value === 'string'
         ? value.split('\n').filter(Boolean).length
         : value,
-  );
+  ).legal;
 }
 
 test('every section belongs to a document', () => {
@@ -24,7 +27,7 @@ test('every section belongs to a document', () => {
 });
 
 test.each(
-  readdirSync(LEGAL_DIRECTORY).filter(fileName => fileName !== 'en.json'),
+  readdirSync(CATALOG_DIRECTORY).filter(fileName => fileName !== 'en.json'),
 )('%s has every paragraph of the English documents', fileName => {
   expect(readParagraphCounts(fileName)).toEqual(readParagraphCounts('en.json'));
 });

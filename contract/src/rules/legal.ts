@@ -7,7 +7,7 @@ export const LEGAL_DOCUMENTS = [
 
 export type LegalDocument = (typeof LEGAL_DOCUMENTS)[number];
 
-/** The sections of each document, in order. Their text is in data/legal, with a line for each paragraph. */
+/** The sections of each document, in order. Their text is in data/locales, with a line for each paragraph. */
 export const LEGAL_SECTIONS = {
   rules: [
     'joining',

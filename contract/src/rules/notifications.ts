@@ -67,7 +67,7 @@ interface SentenceSource {
   count: number;
 }
 
-/** Returns the key and the values of a sentence in `data/notificationText`, for the list and for a push. */
+/** Returns the key and the values of a sentence in the `notificationText` namespace, for the list and for a push. */
 export function getNotificationSentence(
   { event, actor, groupName, count }: SentenceSource,
   defaultGroupName: string,

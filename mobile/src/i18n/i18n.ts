@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
+import englishSharedCatalog from '@homefolk/contract/data/locales/en.json';
 import {
   DEFAULT_LOCALE,
   type AppLocale,
@@ -8,7 +9,9 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { catalogLoaders } from './catalogLoaders';
 import { interpolationFormatter } from './interpolationFormatter';
-import { catalog as englishCatalog } from './locales/en';
+import englishAppCatalog from './locales/en.json';
+
+const englishCatalog = { ...englishAppCatalog, ...englishSharedCatalog };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -35,9 +38,8 @@ void i18n
 
 /** Loads the catalog of `locale`, then re-renders every component that translates. */
 export async function changeLocale(locale: AppLocale): Promise<void> {
-  const loadCatalog = catalogLoaders[locale];
-  if (loadCatalog) {
-    const { catalog } = await loadCatalog();
+  const modules = await Promise.all(catalogLoaders[locale]());
+  for (const { default: catalog } of modules) {
     for (const [namespace, messages] of Object.entries(catalog)) {
       i18n.addResourceBundle(locale, namespace, messages);
     }

@@ -13,7 +13,9 @@ test('start-up evaluates no city list, other language, map or camera', async () 
 
   const loadedPaths = Object.keys(require.cache);
   const lazyPathPattern =
-    /cities\.json|citySearchKeys|locales\/ar\/|react-native-maps|FrontCamera/;
-  expect(loadedPaths).toContainEqual(expect.stringContaining('locales/en/'));
+    /cities\.json|citySearchKeys|locales\/ar\.json|react-native-maps|FrontCamera/;
+  expect(loadedPaths).toContainEqual(
+    expect.stringContaining('locales/en.json'),
+  );
   expect(loadedPaths.filter(path => lazyPathPattern.test(path))).toEqual([]);
 });

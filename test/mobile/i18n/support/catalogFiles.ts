@@ -1,14 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const SOURCE_DIRECTORY = path.resolve(__dirname, '../../../../mobile/src');
-const LOCALES_DIRECTORY = path.join(SOURCE_DIRECTORY, 'i18n/locales');
-const NOTIFICATION_TEXT_DIRECTORY = path.resolve(
-  SOURCE_DIRECTORY,
-  '../../contract/data/notificationText',
-);
+const ROOT_DIRECTORY = path.resolve(__dirname, '../../../..');
 
-export const catalogLocales = readdirSync(LOCALES_DIRECTORY);
+export const CATALOG_DIRECTORIES = {
+  app: 'mobile/src/i18n/locales',
+  shared: 'contract/data/locales',
+  server: 'server/src/i18n/locales',
+};
 
 /** Messages by `namespace:dotted.key`. */
 export type Messages = Record<string, string>;
@@ -21,38 +20,31 @@ function flattenMessages(node: object, prefix: string): [string, string][] {
   );
 }
 
-function readNamespace(namespace: string, filePath: string) {
-  return flattenMessages(
-    JSON.parse(readFileSync(filePath, 'utf8')),
-    `${namespace}:`,
+export function readMessages(
+  locale: string,
+  directory = CATALOG_DIRECTORIES.app,
+): Messages {
+  const catalog = JSON.parse(
+    readFileSync(
+      path.join(ROOT_DIRECTORY, directory, `${locale}.json`),
+      'utf8',
+    ),
+  );
+  return Object.fromEntries(
+    Object.keys(catalog).flatMap(namespace =>
+      flattenMessages(catalog[namespace], `${namespace}:`),
+    ),
   );
 }
 
-export function readMessages(locale: string): Messages {
-  const directory = path.join(LOCALES_DIRECTORY, locale);
-  return Object.fromEntries([
-    ...readdirSync(directory)
-      .filter(fileName => fileName.endsWith('.json'))
-      .flatMap(fileName =>
-        readNamespace(
-          path.basename(fileName, '.json'),
-          path.join(directory, fileName),
-        ),
-      ),
-    ...readNamespace(
-      'notificationText',
-      path.join(NOTIFICATION_TEXT_DIRECTORY, `${locale}.json`),
-    ),
-  ]);
-}
-
-export function readSourceFiles(): Record<string, string> {
+export function readSourceFiles(directory: string): Record<string, string> {
+  const sourceDirectory = path.join(ROOT_DIRECTORY, directory);
   return Object.fromEntries(
-    readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
+    readdirSync(sourceDirectory, { recursive: true, encoding: 'utf8' })
       .filter(fileName => /\.tsx?$/.test(fileName))
       .map(fileName => [
         fileName,
-        readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8'),
+        readFileSync(path.join(sourceDirectory, fileName), 'utf8'),
       ]),
   );
 }
