@@ -59,5 +59,3 @@ export function createFakeDevice() {
   };
   return { ...device, ...statefulParts };
 }
-
-export type FakeDevice = ReturnType<typeof createFakeDevice>;

@@ -115,5 +115,3 @@ export function createSessionManager(options: SessionManagerOptions) {
       runInOrder(() => liftRestriction(memberId)),
   };
 }
-
-export type SessionManager = ReturnType<typeof createSessionManager>;

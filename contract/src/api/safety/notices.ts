@@ -24,8 +24,6 @@ export const appealSchema = z
   })
   .meta({ id: 'Appeal' });
 
-export type Appeal = z.infer<typeof appealSchema>;
-
 /** The fields of a decision that both the member and the moderators read. */
 export const decisionFieldsSchema = z.object({
   id: idSchema,

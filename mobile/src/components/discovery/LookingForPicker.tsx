@@ -4,7 +4,7 @@ import {
 } from '@homefolk/contract/rules/profile';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../ui';
-import { toggleValue } from './toggleValue';
+import { toggleValue } from '../shared/toggleValue';
 
 interface LookingForPickerProps {
   value: readonly LookingFor[];

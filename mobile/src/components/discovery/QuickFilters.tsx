@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation';
 import { useUpdateFilters } from '../../queries/discovery/useFilters';
 import { Chip, ChipGroup, Sheet, useSheets, useToast } from '../ui';
 import { DistancePicker } from './DistancePicker';
-import { toggleValue } from './toggleValue';
+import { toggleValue } from '../shared/toggleValue';
 
 export function QuickFilters({ savedFilters }: { savedFilters: FilterPrefs }) {
   const { t } = useTranslation(['discovery', 'common']);

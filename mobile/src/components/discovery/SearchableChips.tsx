@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Chip, ChipGroup, SearchField, Text } from '../ui';
-import { toggleValue } from './toggleValue';
+import { toggleValue } from '../shared/toggleValue';
 
 export const MAX_CHIP_MATCH_COUNT = 8;
 

@@ -10,7 +10,7 @@ import {
   usePurchase,
   useRestorePurchases,
 } from '../../queries/premium/useBilling';
-import { TextLink } from '../accounts/TextLink';
+import { TextLink } from '../shared/TextLink';
 import {
   Button,
   Header,

@@ -14,7 +14,7 @@ import {
   updateChannel,
 } from './channelCache';
 import { cacheMessage, subscribeToMessages } from './timeline';
-import { useBatchedRefetch } from './useBatchedRefetch';
+import { useBatchedRefetch } from '../useBatchedRefetch';
 
 /** Applies live chat events to the cached conversations, chats list and unread total. */
 export function useChatSync(): void {

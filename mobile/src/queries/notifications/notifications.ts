@@ -9,7 +9,7 @@ import {
   useSocketEvent,
 } from '..';
 import { countsAsUnread, findListedChannel } from '../chat/channelCache';
-import { useBatchedRefetch } from '../chat/useBatchedRefetch';
+import { useBatchedRefetch } from '../useBatchedRefetch';
 import { updateCachedPages } from '../updateCachedQueries';
 
 const LIST_KEY = getRouteQueryKey('notifications', 'GET /notifications');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SignInButtons } from '../../components/accounts/signIn/SignInButtons';
 import { WelcomePortraits } from '../../components/accounts/signIn/WelcomePortraits';
-import { TextLink } from '../../components/accounts/TextLink';
+import { TextLink } from '../../components/shared/TextLink';
 import { usePreferenceSheets } from '../../components/accounts/usePreferenceSheets';
 import { Row, Screen, Text } from '../../components/ui';
 import { LOCALE_DETAILS, useLocale } from '../../i18n';

@@ -9,7 +9,7 @@ import { HomeFields } from '../profileForm/HomeFields';
 import { InterestFields } from '../profileForm/InterestFields';
 import { PersonFields } from '../profileForm/PersonFields';
 import { PhotoField } from '../profileForm/PhotoField';
-import { TextLink } from '../TextLink';
+import { TextLink } from '../../shared/TextLink';
 import { ConsentCheckbox } from './ConsentCheckbox';
 import { StepLayout } from './StepLayout';
 import { useFormStep } from './useFormStep';

@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { useEditDraft } from '../../../queries/chat/drafts';
 import { useMessageMutation } from '../../../queries/chat/messages';
 import { IconButton, useToast } from '../../ui';
-import { ComposerField } from './ComposerField';
-import { ComposerPlate } from './ComposerPlate';
+import { ComposerField } from '../../shared/ComposerField';
+import { ComposerPlate } from '../../shared/ComposerPlate';
 
 interface EditComposerProps {
   message: Message;

@@ -13,8 +13,8 @@ import { useTypingReporter } from '../../../queries/chat/typing';
 import { useMediaPicker } from '../../media';
 import { IconButton, useSheets } from '../../ui';
 import { PollSheet } from '../poll/PollSheet';
-import { ComposerField } from './ComposerField';
-import { ComposerPlate } from './ComposerPlate';
+import { ComposerField } from '../../shared/ComposerField';
+import { ComposerPlate } from '../../shared/ComposerPlate';
 import { MediaSheet } from './MediaSheet';
 import { useQueueMessage } from './useQueueMessage';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing, useTheme } from '../../../theme';
 import { Icon, Touchable } from '../../ui';
-import { QuoteLines } from '../QuoteLines';
+import { QuoteLines } from '../../shared/QuoteLines';
 import { useConversationActions } from './ConversationContext';
 
 export function PinnedBar({ message }: { message: MessageQuote }) {

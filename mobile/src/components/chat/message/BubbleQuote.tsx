@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
 import { Text, Touchable } from '../../ui';
 import { useConversationActions } from '../conversation/ConversationContext';
-import { QuoteLines } from '../QuoteLines';
+import { QuoteLines } from '../../shared/QuoteLines';
 import { useBubblePalette } from './bubblePalette';
 
 interface BubbleQuoteProps {

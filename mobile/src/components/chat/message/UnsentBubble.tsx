@@ -8,7 +8,7 @@ import {
   type UnsentMessage,
 } from '../../../queries/chat/outboxSenders';
 import { spacing } from '../../../theme';
-import { useCopyActions } from '../../feed/useCopyActions';
+import { useCopyActions } from '../../shared/useCopyActions';
 import { UploadOverlay } from '../../media';
 import { Button, Row, Text, useSheets } from '../../ui';
 import { Bubble } from './Bubble';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMessageMutation } from '../../../queries/chat/messages';
 import { sizes } from '../../../theme';
-import { toggleValue } from '../../discovery/toggleValue';
+import { toggleValue } from '../../shared/toggleValue';
 import { Row, Text, Touchable, useSheets, useToast } from '../../ui';
 import { BubbleNote } from '../message/BubbleNote';
 import { useBubblePalette } from '../message/bubblePalette';

@@ -8,7 +8,7 @@ import { useMe } from '../../../queries';
 import { spacing } from '../../../theme';
 import { useSafetyActions } from '../../safety/useSafetyActions';
 import { IconButton, MemberRow, useSheets } from '../../ui';
-import { useCopyActions } from '../useCopyActions';
+import { useCopyActions } from '../../shared/useCopyActions';
 import { useProfileLink } from '../useProfileLink';
 import { useOwnPostActions } from './useOwnPostActions';
 import { useSaveAction } from './useSaveAction';

@@ -14,8 +14,8 @@ import {
   type ReplyTarget,
 } from '../../../queries/feed/outboxSenders';
 import { useDraft } from '../../../state/useDraft';
-import { ComposerField } from '../../chat/composer/ComposerField';
-import { ComposerPlate } from '../../chat/composer/ComposerPlate';
+import { ComposerField } from '../../shared/ComposerField';
+import { ComposerPlate } from '../../shared/ComposerPlate';
 import { IconButton, useToast } from '../../ui';
 
 interface CommentComposerProps {

@@ -6,7 +6,7 @@ import { useMe } from '../../../queries';
 import { useDeleteComment } from '../../../queries/feed/useComments';
 import { useSafetyActions } from '../../safety/useSafetyActions';
 import { useSheets, useToast, type SheetAction } from '../../ui';
-import { useCopyActions } from '../useCopyActions';
+import { useCopyActions } from '../../shared/useCopyActions';
 import { EditCommentSheet } from './EditCommentSheet';
 
 /** Returns a function that opens the comment's action sheet. */

@@ -2,7 +2,7 @@ import type { MessageQuote } from '@homefolk/contract';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme';
 import { MemberText } from '../ui';
-import { useChatLabels } from './useChatLabels';
+import { useChatLabels } from '../chat/useChatLabels';
 
 interface QuoteLinesProps {
   title: string;

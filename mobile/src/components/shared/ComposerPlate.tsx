@@ -2,9 +2,9 @@ import type { MessageQuote } from '@homefolk/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../../../theme';
-import { Icon, IconButton, Row } from '../../ui';
-import { QuoteLines } from '../QuoteLines';
+import { spacing, useTheme } from '../../theme';
+import { Icon, IconButton, Row } from '../ui';
+import { QuoteLines } from './QuoteLines';
 
 interface ComposerPlateProps {
   icon: LucideIcon;

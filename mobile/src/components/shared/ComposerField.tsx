@@ -5,14 +5,14 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing, useTheme } from '../../../theme';
+import { radii, sizes, spacing, useTheme } from '../../theme';
 import {
   BareTextInput,
   CharacterCounter,
   Row,
   Text,
   type BareTextInputProps,
-} from '../../ui';
+} from '../ui';
 
 /** The counter appears at this fraction of the limit. */
 const COUNTER_THRESHOLD = 0.9;
