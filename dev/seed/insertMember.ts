@@ -113,10 +113,11 @@ export async function insertMember(
   }
   await applyLocation(context, id, member.location);
   if (member.photos.length > 0) {
-    const photos = await Promise.all(
-      member.photos.map(photo => storeMedia(context, id, photo)),
-    );
-    const photoKeys = photos.map(photo => photo.key);
+    const photoKeys = [];
+    for (const photo of member.photos) {
+      const { key } = await storeMedia(context, id, photo);
+      photoKeys.push(key);
+    }
     await attachMedia(context, id, photoKeys);
     await context.db.execute(
       sql`UPDATE users SET photo_keys = ${photoKeys} WHERE id = ${id}`,
