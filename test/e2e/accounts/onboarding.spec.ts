@@ -24,6 +24,8 @@ async function openPhotosStep(page) {
   await submitInterestsStep(page);
 }
 
+const simulation = { locationStatus: 'located' } as const;
+
 test('acceptance check 1: onboarding refuses a 16-year-old with an age message', async ({
   server,
   openApp,
@@ -60,7 +62,10 @@ test('the first step needs a name, a birth date and acceptance of the rules', as
   server,
   openApp,
 }) => {
-  const page = await openApp({ member: await signInByEmail(server) });
+  const page = await openApp({
+    member: await signInByEmail(server),
+    simulation,
+  });
 
   await pressButton(page, 'Continue');
 
@@ -76,7 +81,7 @@ test('onboarding resumes at the same step after a restart, with every answer', a
   openApp,
 }) => {
   const member = await signInByEmail(server);
-  const page = await openApp({ member });
+  const page = await openApp({ member, simulation });
   await openPhotosStep(page);
   await fillField(page, 'About you', 'Nurse from Enugu');
 
@@ -96,7 +101,10 @@ test('Back leads to the previous step after a restart', async ({
   server,
   openApp,
 }) => {
-  const page = await openApp({ member: await signInByEmail(server) });
+  const page = await openApp({
+    member: await signInByEmail(server),
+    simulation,
+  });
   await submitPersonStep(page);
   await expectHeading(page, 'Where is home?');
   await restartApp(page);
@@ -116,6 +124,7 @@ for (const timeZone of ['America/Los_Angeles', 'Pacific/Auckland']) {
     const page = await openApp({
       member: await signInByEmail(server),
       timeZone,
+      simulation,
     });
 
     await submitProfileSteps(page, { birthDate: '২০০০-১-১' });
@@ -136,7 +145,10 @@ test('a 17-year-old must choose whether to be announced', async ({
   server,
   openApp,
 }) => {
-  const page = await openApp({ member: await signInByEmail(server) });
+  const page = await openApp({
+    member: await signInByEmail(server),
+    simulation,
+  });
   await submitProfileSteps(page, { birthDate: getBirthDate(17) });
   await expect(page.getByText('Stay safe')).toBeVisible();
   await expect(
@@ -152,7 +164,10 @@ test('a 17-year-old must choose whether to be announced', async ({
 });
 
 test('a failed photo upload can be retried', async ({ server, openApp }) => {
-  const page = await openApp({ member: await signInByEmail(server) });
+  const page = await openApp({
+    member: await signInByEmail(server),
+    simulation,
+  });
   await openPhotosStep(page);
   await page.route('**/api/media/uploads', route => route.abort(), {
     times: 1,
@@ -168,7 +183,10 @@ test('photos that the server has swept are asked for again', async ({
   server,
   openApp,
 }) => {
-  const page = await openApp({ member: await signInByEmail(server) });
+  const page = await openApp({
+    member: await signInByEmail(server),
+    simulation,
+  });
   await submitProfileSteps(page);
   await server.context.db.execute(sql`DELETE FROM media`);
 
