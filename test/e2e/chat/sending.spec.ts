@@ -227,6 +227,10 @@ test('after 1,000 long messages and an offline restart, the chat opens with its 
   await server.context.db.execute(
     sql`UPDATE messages SET body = repeat('long text ', 399) || body WHERE id = ANY (${messageIds})`,
   );
+  // With nothing unread, the chat reopens at its end.
+  await server.context.db.execute(
+    sql`UPDATE channel_members SET read_seq = (SELECT max(seq) FROM messages)`,
+  );
   await goOnline(page);
   await waitForStoredText(page, 'Message 1000');
   await goOffline(page);
@@ -235,7 +239,6 @@ test('after 1,000 long messages and an offline restart, the chat opens with its 
 
   await restartApp(page);
   await openChat(page, 'Tunde');
-  await getButton(page, 'Go to the newest message').click();
 
   await expect(getDeliveryMark(page, 'Still here')).toHaveAccessibleName(
     'Waiting to send',
