@@ -17,6 +17,8 @@ function spawnLauncher(variables: Record<string, string>) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/index.ts'], {
     env: {
       ...process.env,
+      // Playwright sets this, and Node.js prints a warning if NO_COLOR is set too.
+      FORCE_COLOR: undefined,
       NODE_ENV: 'development',
       PORT: '0',
       PREVIEW_PORT: '0',
