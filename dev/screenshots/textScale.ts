@@ -10,7 +10,10 @@ import {
  * Emulates the phone's text size setting, which a browser lacks.
  * Each text variant is recognised by its inline style, and grows up to its `maxScale`.
  */
-export function createTextScaleCss(textScale: number, locale: AppLocale): string {
+export function createTextScaleCss(
+  textScale: number,
+  locale: AppLocale,
+): string {
   const { hasCapitals } = LOCALE_DETAILS[locale];
   const rules = Object.values(TEXT_VARIANTS).map(variant => {
     const { fontSize, lineHeight } = getTextMetrics(variant, hasCapitals);
