@@ -20,7 +20,7 @@ import { replaceCachedPost } from './postCache';
 /** A comment that the member has just sent can also arrive in a later page. */
 function selectSortedComments({
   pages,
-}: InfiniteData<CommentPage>): PostComment[] {
+}: InfiniteData<CommentPage, CommentQuery>): PostComment[] {
   const comments = pages.flatMap(page => page.items);
   const commentsById = new Map(comments.map(comment => [comment.id, comment]));
   return [...commentsById.values()].sort(
