@@ -42,6 +42,7 @@ const UNREAD_TABLES = {
 
 const DERIVED_USER_COLUMNS = [
   'is_hidden',
+  'folded_first_name',
   'folded_profession',
   'is_recently_active',
   'deleted_at',
