@@ -4,7 +4,7 @@ import type {
   PostComment,
 } from '@homefolk/contract';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { inlineLimit, sql } from '../../db/sql';
 import { createPaginator } from '../pagination';
 import { getComment, queryComments } from './commentRows';
 import { requireVisiblePost } from './visibility';
@@ -52,7 +52,7 @@ async function readRange(
   const comments = await queryComments(
     context,
     viewerId,
-    sql`post_id = ${postId} AND ${nearestFirst} LIMIT ${count + 1}`,
+    sql`post_id = ${postId} AND ${nearestFirst} ${inlineLimit(count + 1)}`,
   );
   const items = comments.slice(0, count);
   const hasMore = comments.length > count;
