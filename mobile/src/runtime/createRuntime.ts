@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { findOutboxSender } from '../queries/findOutboxSender';
 import {
   createOfflineCache,
@@ -48,13 +49,16 @@ export function createRuntime(dependencies: AppDependencies) {
   const outbox = createOutbox({
     repository: outboxRepository,
     uploadMedia: api.uploadMedia,
-    sendEntry: (entry, signal) =>
-      findOutboxSender(entry.kind).send(entry, {
+    async sendEntry(entry, signal) {
+      await findOutboxSender(entry.kind).send(entry, {
         api,
         socket,
         queryClient,
         signal,
-      }),
+      });
+      // Screens must receive the cached result before the entry is removed, or its row blinks out.
+      await new Promise<void>(resolve => notifyManager.schedule(resolve));
+    },
     onError: reportError,
   });
 

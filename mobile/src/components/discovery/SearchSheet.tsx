@@ -10,6 +10,7 @@ import {
   SearchField,
   Sheet,
   LIST_KEYBOARD_PROPS,
+  ListCell,
 } from '../ui';
 
 interface SearchSheetProps {
@@ -67,6 +68,7 @@ export function SearchResults<Item>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       data={items}
       renderItem={({ item }) => renderItem(item)}

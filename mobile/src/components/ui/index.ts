@@ -30,6 +30,7 @@ export * from './layout/Card';
 export * from './layout/DirectionView';
 export * from './layout/Header';
 export * from './layout/LargeHeader';
+export * from './layout/ListCell';
 export * from './layout/Row';
 export * from './layout/Screen';
 export { LIST_KEYBOARD_PROPS } from './layout/keyboardDismissal';

@@ -16,7 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useTimelinePaging } from '../../../queries/chat/useTimelinePaging';
 import { shadows, spacing } from '../../../theme';
-import { IconButton } from '../../ui';
+import { IconButton, ListCell } from '../../ui';
 import { MessageRow } from '../message/MessageRow';
 import { PagingIndicator } from './PagingIndicator';
 import { isSentMessage, type TimelineRow } from './timelineRows';
@@ -120,6 +120,7 @@ export function MessageList({
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         testID="message-list"
         data={rows}

@@ -17,6 +17,7 @@ import {
   SectionLabel,
   useToast,
   LIST_KEYBOARD_PROPS,
+  ListCell,
 } from '../../ui';
 import { CommentItem } from './CommentItem';
 import { UnsentComment } from './UnsentComment';
@@ -136,6 +137,7 @@ export function ThreadList({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       data={rows}
       keyExtractor={getRowKey}

@@ -10,6 +10,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../../../theme';
 import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingButton';
 import { LIST_KEYBOARD_PROPS } from '../layout/keyboardDismissal';
+import { ListCell } from '../layout/ListCell';
 import { createListRows, type ListRow } from './listRows';
 import { PagedListFooter } from './PagedListFooter';
 import {
@@ -109,6 +110,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={ref}
       data={rows}
       keyExtractor={row => row.key}
