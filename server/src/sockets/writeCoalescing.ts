@@ -1,12 +1,26 @@
 import type { MemberSocket, SocketServer } from './socketServer';
 
 type Connection = MemberSocket['conn'];
+type Transport = Connection['transport'];
 
-/**
- * Engine.IO writes each buffered packet with its own system call, between its `flush` and `drain`
- * events. Corking the TCP socket for that interval joins them into one. `io` must be attached.
- */
-export function coalesceWrites(io: SocketServer): void {
-  io.engine.on('flush', ({ request }: Connection) => request.socket.cork());
-  io.engine.on('drain', ({ request }: Connection) => request.socket.uncork());
+function resumeTransport(transport: Transport): void {
+  transport.writable = true;
+  transport.emit('ready');
+}
+
+/** Engine.IO buffers packets while their transport is not writable. */
+function bufferUntilNextTick({ transport }: Connection): void {
+  if (transport.writable) {
+    transport.writable = false;
+    process.nextTick(resumeTransport, transport);
+  }
+}
+
+/** Joins the packets that a socket gets within one tick into one system call. `io` must be attached. */
+export function coalesceWrites({ engine }: SocketServer): void {
+  engine.on('connection', (connection: Connection) =>
+    connection.on('packetCreate', () => bufferUntilNextTick(connection)),
+  );
+  engine.on('flush', ({ request }: Connection) => request.socket.cork());
+  engine.on('drain', ({ request }: Connection) => request.socket.uncork());
 }
