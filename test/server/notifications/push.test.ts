@@ -2,8 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { isolateDirection } from '@homefolk/contract/rules/text';
 import { pino } from 'pino';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { runInTransaction } from '../../../server/src/context';
 import { sql } from '../../../server/src/db/sql';
+import { appendMessages } from '../../../server/src/services/chat/appendMessages';
 import { setChannelMuted } from '../../../server/src/services/chat/readState';
+import { collectPushChannelsJob } from '../../../server/src/services/notifications/messagePushes';
+import { sendPushJob } from '../../../server/src/services/notifications/sendPush';
 import { sendMessage } from '../../support/chat';
 import {
   connectMembers,
@@ -20,7 +24,6 @@ import {
 import { blockMember } from '../../support/safety';
 import { setUpServer } from '../setUpServer';
 import { setUpPushRelay } from './pushRelay';
-import { sendPushJob } from '../../../server/src/services/notifications/sendPush';
 
 const TUNDE = isolateDirection('Tunde');
 
@@ -143,6 +146,36 @@ describe('messages', () => {
     expect(await collectPushes()).toMatchObject([
       { notification: { id: channelId, body: `${TUNDE} sent you 2 messages` } },
     ]);
+  });
+
+  test('a message is pushed when another conversation is already waiting for its push', async () => {
+    const group = await createGroup(amara, [tunde]);
+    await collectPushes();
+
+    await sendMessage(socket, channelId, 'Coffee?');
+    await sendMessage(socket, group.id, 'Hello, all');
+
+    const pushedIds = (await collectPushes()).map(push => push.notification.id);
+    expect(pushedIds.sort()).toEqual([channelId, group.id].sort());
+  });
+
+  test('a message that commits after a collection has run is pushed', async () => {
+    const group = await createGroup(amara, [tunde]);
+    await collectPushes();
+    await sendMessage(socket, channelId, 'Coffee?');
+
+    await runInTransaction(server.context, async transaction => {
+      await appendMessages(transaction, group.id, [
+        { senderId: tunde.id, body: 'Hello, all' },
+      ]);
+      await server.context.db.execute(
+        sql`SELECT FROM graphile_worker.remove_job(${collectPushChannelsJob.name})`,
+      );
+      await collectPushChannelsJob.run(server.context);
+    });
+
+    const pushedIds = (await collectPushes()).map(push => push.notification.id);
+    expect(pushedIds).toContain(group.id);
   });
 
   test('a reply does not push an earlier message again', async () => {

@@ -34,7 +34,10 @@ export const enqueueMessagePushesJob: Job<ChannelBatch> = {
   run: enqueueMessagePushes,
 };
 
-/** Senders wait while a pending row is locked, so a single statement moves the rows to another job. */
+/**
+ * Senders wait while a pending row is locked, so a single statement moves the rows to another job.
+ * It schedules one more run, for the rows that commit meanwhile.
+ */
 async function collectPushChannels({ db }: Context): Promise<void> {
   await db.execute(sql`
     WITH collected AS (
@@ -42,12 +45,13 @@ async function collectPushChannels({ db }: Context): Promise<void> {
       WHERE channel_id = ANY (ARRAY(SELECT channel_id FROM pending_push_channels ORDER BY channel_id FOR UPDATE))
       RETURNING channel_id
     )
-    SELECT graphile_worker.add_job(${enqueueMessagePushesJob.name}, json_build_object('channelIds', array_agg(channel_id)))
+    SELECT graphile_worker.add_job(${enqueueMessagePushesJob.name}, json_build_object('channelIds', array_agg(channel_id))),
+      schedule_push_collection()
     FROM collected
     HAVING count(*) > 0`);
 }
 
-/** The trigger `mark_channels_for_push` adds this job. The schedule collects a row that committed just after a run. */
+/** The trigger `mark_channels_for_push` adds this job. The schedule collects a row that committed after the last run. */
 export const collectPushChannelsJob: Job = {
   name: 'collect_push_channels',
   schedule: '* * * * *',
