@@ -9,7 +9,7 @@ import {
   MAX_INPUT_VALUE_COUNT,
 } from '@homefolk/contract/rules/transport';
 import type { z } from 'zod';
-import { isDatabaseUnavailable } from './db/databaseErrors';
+import { isDatabaseUnavailable, isLockTimeout } from './db/databaseErrors';
 import type { Logger } from './runtime/logger';
 
 const MAX_REPORTED_FIELD_COUNT = 20;
@@ -79,7 +79,7 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
     return error;
   }
   logger.error({ error }, 'unexpected error');
-  return isDatabaseUnavailable(error)
+  return isDatabaseUnavailable(error) || isLockTimeout(error)
     ? new ApiError(
         'unavailable',
         'The database or media store is unavailable; retry later',

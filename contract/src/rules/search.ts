@@ -35,12 +35,15 @@ const REPLACED_LETTERS = new RegExp(
   'g',
 );
 
+/** Any run of whitespace other than a single U+0020. */
+const IRREGULAR_SPACES = /\s{2,}|[^\S ]/g;
+
 /** Returns the form in which two texts are compared regardless of case, accents, digits and spacing. */
 export function foldForSearch(text: string): string {
   return foldDigits(text.normalize('NFKD'))
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
     .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
+    .replace(IRREGULAR_SPACES, ' ')
     .trim();
 }

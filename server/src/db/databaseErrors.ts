@@ -2,6 +2,7 @@ import { getErrorCode } from '../runtime/errorCode';
 
 const UNIQUE_VIOLATION = '23505';
 const DEADLOCK_DETECTED = '40P01';
+const LOCK_NOT_AVAILABLE = '55P03';
 
 /** Socket errors, and SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout). */
 const UNAVAILABLE_CODE =
@@ -17,6 +18,10 @@ export function isUniqueViolation(error: unknown): boolean {
 
 export function isDeadlock(error: unknown): boolean {
   return getErrorCode(error) === DEADLOCK_DETECTED;
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  return getErrorCode(error) === LOCK_NOT_AVAILABLE;
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

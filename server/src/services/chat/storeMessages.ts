@@ -116,9 +116,17 @@ export async function storeMessages(
   const channelIds = [...new Set(drafts.map(draft => draft.channelId))];
   const draftsJson = JSON.stringify(
     drafts.map((draft, index) => ({
-      ...draft,
       index,
+      channelId: draft.channelId,
+      senderId: draft.senderId,
+      clientId: draft.clientId,
+      type: draft.type,
+      body: draft.body,
       searchText: foldForSearch(draft.body),
+      mediaKey: draft.mediaKey,
+      replyToId: draft.replyToId,
+      poll: draft.poll,
+      isForwarded: draft.isForwarded,
     })),
   );
   const { outcomes, memberIdsByChannelId } =
