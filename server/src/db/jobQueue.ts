@@ -8,6 +8,8 @@ export interface Job<Payload = void> {
   schedule?: string;
   /** Retries back off exponentially. The default is 25 attempts. */
   maxAttempts?: number;
+  /** For a job that mostly waits for another service. Other jobs share a few workers. */
+  dedicatedWorkerCount?: number;
   run(context: Context, payload: Payload): Promise<void>;
 }
 

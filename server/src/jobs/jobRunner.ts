@@ -2,15 +2,46 @@ import {
   Logger as WorkerLogger,
   parseCronItems,
   run as runWorker,
+  type Runner,
   type Task,
 } from 'graphile-worker';
+import type pg from 'pg';
 import type { Context } from '../context';
 import type { Job } from '../db/jobQueue';
 import { createPool } from '../db/pool';
 import type { CleanupStack } from '../runtime/cleanupStack';
 import { allJobs } from '.';
 
-const JOB_CONCURRENCY = 4;
+const SHARED_WORKER_COUNT = 4;
+const QUERY_CONNECTION_COUNT = 2;
+
+interface WorkerGroup {
+  jobs: Job<unknown>[];
+  workerCount: number;
+  /** The group fetches jobs for all its workers at once, instead of each worker polling. */
+  isPrefetching: boolean;
+}
+
+function createWorkerGroups(): WorkerGroup[] {
+  const sharedGroup: WorkerGroup = {
+    jobs: [],
+    workerCount: SHARED_WORKER_COUNT,
+    isPrefetching: false,
+  };
+  const groups = [sharedGroup];
+  for (const job of allJobs) {
+    if (job.dedicatedWorkerCount) {
+      groups.push({
+        jobs: [job],
+        workerCount: job.dedicatedWorkerCount,
+        isPrefetching: true,
+      });
+    } else {
+      sharedGroup.jobs.push(job);
+    }
+  }
+  return groups;
+}
 
 function toWorkerTask(context: Context, job: Job<unknown>): Task {
   return async payload => {
@@ -26,36 +57,55 @@ function toWorkerTask(context: Context, job: Job<unknown>): Task {
   };
 }
 
-/** Installs the queue's schema if needed, then runs queued and recurring jobs. */
-export async function startJobRunner(
+function startWorkers(
   context: Context,
-  cleanups: CleanupStack,
-): Promise<void> {
-  const { settings, logger } = context;
-  const pgPool = createPool(settings.DATABASE_URL, JOB_CONCURRENCY, logger);
-  cleanups.add(() => pgPool.end());
-
-  const runner = await runWorker({
+  pgPool: pg.Pool,
+  { jobs, workerCount, isPrefetching }: WorkerGroup,
+): Promise<Runner> {
+  return runWorker({
     pgPool,
-    concurrency: JOB_CONCURRENCY,
+    concurrency: workerCount,
     noHandleSignals: true,
-    // Only batched completions are retried during a database outage and awaited at shutdown.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    preset: {
+      worker: {
+        // Only batched completions are retried during a database outage and awaited at shutdown.
+        completeJobBatchDelay: 0,
+        failJobBatchDelay: 0,
+        ...(isPrefetching && { localQueue: { size: workerCount } }),
+      },
+    },
     logger: new WorkerLogger(
       () => (level, message) =>
-        logger[level === 'error' ? 'warn' : 'debug'](message),
+        context.logger[level === 'error' ? 'warn' : 'debug'](message),
     ),
     taskList: Object.fromEntries(
-      allJobs.map(job => [job.name, toWorkerTask(context, job)]),
+      jobs.map(job => [job.name, toWorkerTask(context, job)]),
     ),
     parsedCronItems: parseCronItems(
       // The next occurrence replaces a retry.
-      allJobs.flatMap(({ name, schedule }) =>
+      jobs.flatMap(({ name, schedule }) =>
         schedule
           ? [{ task: name, match: schedule, options: { maxAttempts: 1 } }]
           : [],
       ),
     ),
   });
-  cleanups.add(() => runner.stop());
+}
+
+/** Installs the queue's schema if needed, then runs queued and recurring jobs. */
+export async function startJobRunner(
+  context: Context,
+  cleanups: CleanupStack,
+): Promise<void> {
+  const { settings, logger } = context;
+  const groups = createWorkerGroups();
+  // Each group holds one connection for LISTEN.
+  const connectionCount = groups.length + QUERY_CONNECTION_COUNT;
+  const pgPool = createPool(settings.DATABASE_URL, connectionCount, logger);
+  cleanups.add(() => pgPool.end());
+
+  for (const group of groups) {
+    const runner = await startWorkers(context, pgPool, group);
+    cleanups.add(() => runner.stop());
+  }
 }

@@ -50,6 +50,7 @@ export const sendPushJob: Job<PushPayload> = {
   name: 'send_push',
   // The last attempt is about half an hour after the first.
   maxAttempts: 8,
+  dedicatedWorkerCount: 24,
   run: sendPush,
 };
 
