@@ -56,6 +56,21 @@ describe('text length', () => {
     expect(countCharacters(text)).toBe(expectedCount);
   });
 
+  test('text is accepted exactly when its character count is within the limits', () => {
+    const arbitraryLimits = fc.record({
+      min: fc.nat(3),
+      max: fc.integer({ min: 3, max: 12 }),
+    });
+    fc.assert(
+      fc.property(arbitraryText, arbitraryLimits, (text, { min, max }) => {
+        const characterCount = countCharacters(text);
+        expect(getTextLengthError(text, { min, max }) === null).toBe(
+          min <= characterCount && characterCount <= max,
+        );
+      }),
+    );
+  });
+
   test('one grapheme with thousands of marks is too long', () => {
     expect(
       getTextLengthError(`a${'\u0301'.repeat(5000)}`, { min: 1, max: 40 }),

@@ -46,7 +46,12 @@ export function getTextLengthError(
   if (text.length > limits.max * MAX_CODE_UNITS_PER_CHARACTER) {
     return 'too_long';
   }
-  const characterCount = countCharacters(text);
+  const storedText = normalizeText(text);
+  // Non-empty text has between 1 and `length` graphemes, so most text needs no count.
+  if (storedText !== '' && limits.min <= 1 && storedText.length <= limits.max) {
+    return null;
+  }
+  const characterCount = countGraphemes(storedText);
   if (characterCount < limits.min) {
     return 'too_short';
   }
