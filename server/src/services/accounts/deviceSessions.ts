@@ -1,6 +1,6 @@
 import type { DeviceSession } from '@homefolk/contract';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { inlineLimit, sql } from '../../db/sql';
 import type { Viewer } from '../sessions/authenticate';
 
 const MAX_LISTED_SESSION_COUNT = 50;
@@ -19,7 +19,7 @@ export async function listDeviceSessions(
     FROM sessions
     WHERE user_id = ${viewer.id}
     ORDER BY is_current DESC, last_used_at DESC
-    LIMIT ${MAX_LISTED_SESSION_COUNT}`);
+    ${inlineLimit(MAX_LISTED_SESSION_COUNT)}`);
   return rows.map(row => ({
     ...row,
     createdAt: row.createdAt.toISOString(),

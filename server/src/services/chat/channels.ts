@@ -7,7 +7,7 @@ import type {
 import { foldForSearch } from '@homefolk/contract/rules/search';
 import { requireFound } from '../../apiError';
 import type { Context } from '../../context';
-import { emptySql, sql, type Sql } from '../../db/sql';
+import { emptySql, inlineLimit, sql, type Sql } from '../../db/sql';
 import { isBeforePosition, type Position } from '../keyset';
 import { signMediaUrl } from '../media/mediaUrls';
 import {
@@ -131,7 +131,7 @@ export async function listChannels(
       ) AS candidate
       WHERE ${isBeforePosition(sql`updated_at, id`, position)}
       ORDER BY updated_at DESC, id DESC
-      LIMIT ${PAGE_SIZE + 1}
+      ${inlineLimit(PAGE_SIZE + 1)}
     ) AS page
     JOIN channels AS channel USING (id)
     JOIN channel_members AS membership ON (membership.channel_id, membership.user_id) = (page.id, ${viewerId})

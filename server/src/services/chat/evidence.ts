@@ -1,7 +1,6 @@
 import type { MessageType } from '@homefolk/contract/rules/chat';
 import type { Context } from '../../context';
-import { sql, type Sql } from '../../db/sql';
-import { limitRows } from './messageSql';
+import { hideLimit, sql, type Sql } from '../../db/sql';
 
 const NEIGHBOUR_COUNT = 5;
 
@@ -62,9 +61,9 @@ export async function getReportedMessage(
     FROM messages AS target
     LEFT JOIN channel_members AS membership ON (membership.channel_id, membership.user_id) = (target.channel_id, ${reporterId})
     CROSS JOIN LATERAL (
-      (${readableMessages} AND seq < target.seq ORDER BY seq DESC ${limitRows(NEIGHBOUR_COUNT)})
+      (${readableMessages} AND seq < target.seq ORDER BY seq DESC ${hideLimit(NEIGHBOUR_COUNT)})
       UNION ALL
-      (${readableMessages} AND seq >= target.seq ORDER BY seq ${limitRows(NEIGHBOUR_COUNT + 1)})
+      (${readableMessages} AND seq >= target.seq ORDER BY seq ${hideLimit(NEIGHBOUR_COUNT + 1)})
     ) AS message
     JOIN users ON users.id = message.sender_id
     WHERE target.id = ${messageId} AND (membership.user_id IS NOT NULL OR ${hasLaterDeparture(reporterId)})

@@ -1,9 +1,8 @@
 import type { Message, MessageChanges, MessagePage } from '@homefolk/contract';
 import { requireFound } from '../../apiError';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { hideLimit, hideValue, sql } from '../../db/sql';
 import { getCheckpoint } from './checkpoint';
-import { limitRows } from './messageSql';
 import { loadMessages, visibleMessages } from './loadMessages';
 
 const PAGE_SIZE = 50;
@@ -70,15 +69,16 @@ export async function getMessagePage(
 ): Promise<MessagePage> {
   const checkpoint = await getCheckpoint(context, viewerId, channelId);
   const bounds = await getPageBounds(context, channelId, query);
+  const pivotSeq = hideValue(bounds.pivotSeq, 'bigint');
   // One extra message on each side shows whether more exist.
   const messages = await loadMessages(
     context,
     viewerId,
     channelId,
     sql`
-    (${visibleMessages} AND seq < ${bounds.pivotSeq} ORDER BY seq DESC ${limitRows(bounds.olderCount + 1)})
+    (${visibleMessages} AND seq < ${pivotSeq} ORDER BY seq DESC ${hideLimit(bounds.olderCount + 1)})
     UNION ALL
-    (${visibleMessages} AND seq >= ${bounds.pivotSeq} ORDER BY seq ${limitRows(bounds.newerCount + 1)})`,
+    (${visibleMessages} AND seq >= ${pivotSeq} ORDER BY seq ${hideLimit(bounds.newerCount + 1)})`,
   );
   if (query.around) {
     requireFound(
@@ -107,7 +107,8 @@ export async function getMessageChanges(
   ) {
     return { items: [], isComplete: false, checkpoint };
   }
-  const missedRange = sql`${since.counter + 1} AND ${checkpoint.counter}`;
+  const firstSeq = hideValue(since.counter + 1, 'bigint');
+  const missedRange = sql`${firstSeq} AND ${hideValue(checkpoint.counter, 'bigint')}`;
   const items = await loadMessages(
     context,
     viewerId,
@@ -115,7 +116,7 @@ export async function getMessageChanges(
     sql`
     ${visibleMessages} AND seq BETWEEN ${missedRange}
     UNION ALL
-    ${visibleMessages} AND changed_seq BETWEEN ${missedRange} AND seq <= ${since.counter}`,
+    ${visibleMessages} AND changed_seq BETWEEN ${missedRange} AND seq < ${firstSeq}`,
   );
   return { items, isComplete: true, checkpoint };
 }

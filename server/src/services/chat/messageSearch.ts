@@ -1,11 +1,10 @@
 import type { Message, Page } from '@homefolk/contract';
 import { foldForSearch } from '@homefolk/contract/rules/search';
 import type { Context } from '../../context';
-import { sql, type Sql } from '../../db/sql';
+import { hideLimit, sql, type Sql } from '../../db/sql';
 import { createPaginator } from '../pagination';
 import { requireMembership } from './channelAccess';
 import { loadMessages, visibleMessages } from './loadMessages';
-import { limitRows } from './messageSql';
 import { DIRECT_SCAN_LENGTH, prepareSearchIndex } from './searchIndex';
 
 const PAGE_SIZE = 30;
@@ -18,7 +17,7 @@ interface ListRequest {
 }
 
 function selectNewestMatches(condition: Sql): Sql {
-  return sql`(${visibleMessages} AND ${condition} ORDER BY seq DESC ${limitRows(PAGE_SIZE + 1)})`;
+  return sql`(${visibleMessages} AND ${condition} ORDER BY seq DESC ${hideLimit(PAGE_SIZE + 1)})`;
 }
 
 async function loadPage(
@@ -72,7 +71,7 @@ export async function searchMessages(
     ${selectNewestMatches(sql`${isMatch} AND seq > ${boundarySeq} AND seq < ${beforeSeq}`)}
     UNION ALL
     ${selectNewestMatches(sql`${isMatch} AND seq = ANY (${candidateSeqs})`)}
-    ${limitRows(PAGE_SIZE + 1)}`,
+    ${hideLimit(PAGE_SIZE + 1)}`,
   );
 }
 

@@ -1,6 +1,6 @@
 // SQL fragments over two aliases: `membership`, the viewer's channel_members row, and `message`.
 import { MAX_UNREAD_COUNT } from '@homefolk/contract/rules/chat';
-import { sql, type Sql } from '../../db/sql';
+import { hideLimit, sql, type Sql } from '../../db/sql';
 import { selectMedia } from '../media/mediaRefs';
 
 export function isMemberVisible(memberId: Sql): Sql {
@@ -13,14 +13,6 @@ export const isMessageVisible = sql`(
   AND ${isMemberVisible(sql`message.sender_id`)}
   AND (message.subject_id IS NULL OR ${isMemberVisible(sql`message.subject_id`)})
 )`;
-
-/**
- * The planner expects an average channel, and with a known limit it would sort all of a long one.
- * Hiding `rowCount` in a subquery makes it read the index in order and stop early.
- */
-export function limitRows(rowCount: number): Sql {
-  return sql`LIMIT (SELECT ${rowCount}::integer)`;
-}
 
 /** A column that holds the `MessageQuote` of `messageId`, or null if it is deleted or not visible. */
 export function selectQuote(messageId: Sql): Sql {
@@ -73,7 +65,7 @@ export const unreadCountColumn = sql`(
       WHERE channel_id = membership.channel_id AND seq > membership.read_seq
         AND sender_id <> membership.user_id AND type <> 'system' AND NOT deleted
       ORDER BY seq DESC
-      ${limitRows(MAX_UNREAD_COUNT)}
+      ${hideLimit(MAX_UNREAD_COUNT)}
     ) AS unread_message
     GROUP BY sender_id
   ) AS unread_sender

@@ -1,9 +1,8 @@
 import { requireFound } from '../../apiError';
 import type { Context } from '../../context';
 import { enqueueJob, type Job } from '../../db/jobQueue';
-import { sql, type Sql } from '../../db/sql';
+import { hideLimit, sql, type Sql } from '../../db/sql';
 import { joinViewerChannels } from './channelAccess';
-import { limitRows } from './messageSql';
 
 /** Scanning this many messages takes less than a millisecond, so most conversations are never indexed. */
 export const DIRECT_SCAN_LENGTH = 1000;
@@ -38,7 +37,7 @@ export const indexMessagesJob: Job<{ channelId: string }> = {
       FROM messages
       WHERE channel_id = ${channelId} AND seq > ${selectIndexedSeq(channelId)}
       ORDER BY seq
-      ${limitRows(INDEX_BATCH_SIZE)}
+      ${hideLimit(INDEX_BATCH_SIZE)}
       FOR SHARE
       ON CONFLICT DO NOTHING`);
     if (indexedCount === INDEX_BATCH_SIZE) {

@@ -6,7 +6,7 @@ import {
 } from '@homefolk/contract/rules/requests';
 import { ApiError } from '../../apiError';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { inlineLimit, sql } from '../../db/sql';
 import { getCurrentRequestDay, type RequestDay } from './requestDay';
 import { isOutgoing } from './requestQueries';
 
@@ -24,7 +24,7 @@ async function getUsage({ db, clock }: Context, userId: string) {
       SELECT count(*) FROM (
         SELECT FROM connection_requests AS request
         WHERE ${isOutgoing(userId, now)}
-        LIMIT ${FREE_PENDING_REQUEST_LIMIT}
+        ${inlineLimit(FREE_PENDING_REQUEST_LIMIT)}
       ) AS outgoing
     ) AS pending_count
     FROM users

@@ -2,7 +2,7 @@ import type { Connection, Page } from '@homefolk/contract';
 import { foldForSearch } from '@homefolk/contract/rules/search';
 import { ApiError } from '../../apiError';
 import type { Context } from '../../context';
-import { emptySql, sql, type Sql } from '../../db/sql';
+import { emptySql, inlineLimit, sql, type Sql } from '../../db/sql';
 import {
   getCreationPosition,
   isBeforePosition,
@@ -70,7 +70,7 @@ export async function listConnections(
   const rows = await context.db.query<ConnectionRow>(sql`
     ${selectConnections(viewerId)} ${nameFilter} AND ${isBeforePosition(sql`created_at, id`, position)}
     ORDER BY created_at DESC, id DESC
-    LIMIT ${PAGE_SIZE + 1}`);
+    ${inlineLimit(PAGE_SIZE + 1)}`);
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,

@@ -1,7 +1,7 @@
 import type { MemberProfile } from '@homefolk/contract';
 import { calculateAge } from '@homefolk/contract/rules/age';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { inlineLimit, sql } from '../../db/sql';
 import { selectDistanceBand } from '../discovery/distance';
 import { selectMediaList, toMediaRef, type MediaRow } from '../media/mediaRefs';
 import {
@@ -45,7 +45,7 @@ async function getMutualConnections(
       ) AS mutual
       JOIN member_visibility(${viewerId}, mutual.member_id) AS visibility ON visibility.is_listed
       ORDER BY mutual.member_id
-      LIMIT ${MAX_LISTED_MUTUAL_CONNECTIONS}
+      ${inlineLimit(MAX_LISTED_MUTUAL_CONNECTIONS)}
     ) AS listed`);
   return {
     mutualConnectionCount: rows[0]?.totalCount ?? 0,

@@ -1,6 +1,6 @@
 import type { ConnectionRequest, Page } from '@homefolk/contract';
 import type { Context } from '../../context';
-import { emptySql, sql, type Sql } from '../../db/sql';
+import { emptySql, inlineLimit, sql, type Sql } from '../../db/sql';
 import {
   selectGroupSummary,
   toGroupSummary,
@@ -75,7 +75,7 @@ async function listRequests(
     ${selectRequests(viewerId)}
     WHERE ${condition} AND ${isBeforePosition(sql`request.created_at, request.id`, position)}
     ORDER BY request.created_at DESC, request.id DESC
-    LIMIT ${PAGE_SIZE + 1}`);
+    ${inlineLimit(PAGE_SIZE + 1)}`);
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,
@@ -113,6 +113,6 @@ export function countIncomingRequests(
     SELECT count(*) FROM (
       SELECT FROM connection_requests AS request
       WHERE ${isIncoming(viewerId, clock.now())}
-      LIMIT ${MAX_COUNTED_REQUESTS}
+      ${inlineLimit(MAX_COUNTED_REQUESTS)}
     ) AS incoming`);
 }

@@ -1,6 +1,6 @@
 import type { FeedQuery, Page, Post } from '@homefolk/contract';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { hideValue, inlineLimit, sql } from '../../db/sql';
 import { isBeforePosition, type Position } from '../keyset';
 import { createFeedFilter, type FeedFilter } from './feedFilter';
 import { createPostPaginator, POST_PAGE_SIZE } from './postRows';
@@ -16,7 +16,7 @@ function findNewestPosts(
 ): Promise<Position[]> {
   return db.query(sql`
     SELECT DISTINCT newest.*
-    FROM unnest(${filter.communityKeys}::text[]) AS viewer_key,
+    FROM unnest(${hideValue(filter.communityKeys, 'text[]')}) AS viewer_key,
     LATERAL (
       SELECT created_at AS sorted_at, post_id AS id
       FROM feed_entries AS entry
@@ -25,10 +25,10 @@ function findNewestPosts(
         AND ${filter.matchesEntry}
         AND ${filter.showsAuthor}
       ORDER BY created_at DESC, post_id DESC
-      LIMIT ${POST_PAGE_SIZE + 1}
+      ${inlineLimit(POST_PAGE_SIZE + 1)}
     ) AS newest
     ORDER BY sorted_at DESC, id DESC
-    LIMIT ${POST_PAGE_SIZE + 1}`);
+    ${inlineLimit(POST_PAGE_SIZE + 1)}`);
 }
 
 export async function listFeed(

@@ -2,7 +2,7 @@ import type { MemberSummary, Page } from '@homefolk/contract';
 import type { GuestStatus } from '@homefolk/contract/rules/feed';
 import { ApiError, requireFound } from '../../apiError';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { inlineLimit, sql } from '../../db/sql';
 import { isAfterPosition, type Position } from '../keyset';
 import {
   selectMemberSummary,
@@ -68,7 +68,7 @@ export async function listGuests(
       AND ${isAfterPosition(sql`guest.created_at, guest.user_id`, cursor)}
       AND ${isGuestVisible(viewerId)}
     ORDER BY guest.created_at, guest.user_id
-    LIMIT ${GUEST_PAGE_SIZE + 1}`);
+    ${inlineLimit(GUEST_PAGE_SIZE + 1)}`);
   return paginator.createPage(context, {
     rows,
     pageSize: GUEST_PAGE_SIZE,

@@ -2,7 +2,7 @@ import type { Page, Post } from '@homefolk/contract';
 import type { FeedScope, MeetupScope } from '@homefolk/contract/rules/feed';
 import { addMilliseconds, HOUR_MS } from '@homefolk/contract/rules/time';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { hideValue, inlineLimit, sql } from '../../db/sql';
 import { isAfterPosition, type Position } from '../keyset';
 import { createFeedFilter } from './feedFilter';
 import { createPostPaginator, POST_PAGE_SIZE } from './postRows';
@@ -22,7 +22,7 @@ async function findCommunityMeetups(
   const filter = await createFeedFilter(context, viewerId, { scope });
   return context.db.query(sql`
     SELECT DISTINCT soonest.*
-    FROM unnest(${filter.communityKeys}::text[]) AS viewer_key,
+    FROM unnest(${hideValue(filter.communityKeys, 'text[]')}) AS viewer_key,
     LATERAL (
       SELECT starts_at AS sorted_at, post_id AS id
       FROM feed_entries AS entry
@@ -32,10 +32,10 @@ async function findCommunityMeetups(
         AND ${filter.matchesEntry}
         AND ${filter.showsAuthor}
       ORDER BY starts_at, post_id
-      LIMIT ${POST_PAGE_SIZE + 1}
+      ${inlineLimit(POST_PAGE_SIZE + 1)}
     ) AS soonest
     ORDER BY sorted_at, id
-    LIMIT ${POST_PAGE_SIZE + 1}`);
+    ${inlineLimit(POST_PAGE_SIZE + 1)}`);
 }
 
 function findOwnMeetups(
@@ -45,18 +45,21 @@ function findOwnMeetups(
 ): Promise<Position[]> {
   return db.query(sql`
     SELECT posts.id, starts_at AS sorted_at
-    FROM meetups
-    JOIN posts ON posts.id = meetups.post_id
-    WHERE meetups.post_id = ANY (ARRAY(
+    FROM (
+      SELECT post_id, starts_at FROM meetups
+      WHERE post_id = ANY (ARRAY(
         SELECT id FROM posts WHERE author_id = ${viewerId}
         UNION ALL
         SELECT post_id FROM meetup_guests WHERE user_id = ${viewerId} AND status <> 'declined'
       ))
-      AND starts_at > ${addMilliseconds(clock.now(), -STARTED_MEETUP_LISTING_MS)}
+      OFFSET 0 -- Prevents a scan of every upcoming meetup in the order of starts_at.
+    ) AS own_meetup
+    JOIN posts ON posts.id = own_meetup.post_id
+    WHERE starts_at > ${addMilliseconds(clock.now(), -STARTED_MEETUP_LISTING_MS)}
       AND ${isAfterPosition(sql`starts_at, posts.id`, cursor)}
       AND ${isPostVisible(viewerId)}
     ORDER BY starts_at, posts.id
-    LIMIT ${POST_PAGE_SIZE + 1}`);
+    ${inlineLimit(POST_PAGE_SIZE + 1)}`);
 }
 
 export async function listMeetups(

@@ -1,6 +1,6 @@
 import type { Page, Post } from '@homefolk/contract';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { inlineLimit, sql } from '../../db/sql';
 import { isBeforePosition, type Position } from '../keyset';
 import { createPostPaginator, POST_PAGE_SIZE } from './postRows';
 import { isPostVisible, requireVisiblePost } from './visibility';
@@ -42,6 +42,6 @@ export async function listSavedPosts(
       AND ${isBeforePosition(sql`created_at, post_id`, cursor)}
       AND (SELECT ${isPostVisible(viewerId)} FROM posts WHERE posts.id = saved_posts.post_id)
     ORDER BY created_at DESC, post_id DESC
-    LIMIT ${POST_PAGE_SIZE + 1}`);
+    ${inlineLimit(POST_PAGE_SIZE + 1)}`);
   return paginator.loadPage(context, viewerId, positions);
 }

@@ -4,7 +4,7 @@ import { addMilliseconds } from '@homefolk/contract/rules/time';
 import { requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import type { Job } from '../../db/jobQueue';
-import { sql, type Sql } from '../../db/sql';
+import { inlineLimit, sql, type Sql } from '../../db/sql';
 import { writeSystemLines } from '../chat/systemLines';
 import {
   selectMemberSummary,
@@ -85,7 +85,7 @@ export async function listInvitations(
       ${selectMemberSummary(userId, sql`invitation.inviter_id`)} AS inviter
     ${fromOpenInvitations(userId)}
     ORDER BY invitation.created_at DESC
-    LIMIT ${MAX_LISTED_INVITATIONS}`);
+    ${inlineLimit(MAX_LISTED_INVITATIONS)}`);
   const items = rows.map(row => ({
     id: row.id,
     createdAt: row.createdAt.toISOString(),

@@ -1,6 +1,6 @@
 import type { OpenGroup, Page } from '@homefolk/contract';
 import type { Context } from '../../context';
-import { sql, type Sql } from '../../db/sql';
+import { inlineLimit, sql, type Sql } from '../../db/sql';
 import { isOutgoing } from '../connections/requestQueries';
 import { cancelRequests } from '../connections/requestStatus';
 import {
@@ -112,11 +112,11 @@ export async function listOpenGroups(
               SELECT FROM reports WHERE reporter_id = ${viewerId} AND target_id = listing.group_id AND status = 'open'
             )
           ORDER BY listing.created_at DESC, listing.group_id DESC
-          LIMIT ${PAGE_SIZE + 1}
+          ${inlineLimit(PAGE_SIZE + 1)}
         ) AS newest
       WHERE viewer.id = ${viewerId}
       ORDER BY newest.created_at DESC, id DESC
-      LIMIT ${PAGE_SIZE + 1}
+      ${inlineLimit(PAGE_SIZE + 1)}
     ) AS page
     JOIN groups USING (id)
     ORDER BY page.created_at DESC, page.id DESC`);

@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { hideValue, sql } from '../../db/sql';
 
 /**
  * Serializes changes to `userIds` and their relationships until the transaction ends.
@@ -10,6 +10,6 @@ export async function lockMembers(
   userIds: readonly string[],
 ): Promise<void> {
   await db.execute(
-    sql`SELECT FROM users WHERE id = ANY (${userIds}) ORDER BY id FOR NO KEY UPDATE`,
+    sql`SELECT FROM users WHERE id = ANY (${hideValue(userIds, 'uuid[]')}) ORDER BY id FOR NO KEY UPDATE`,
   );
 }

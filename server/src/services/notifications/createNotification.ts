@@ -3,7 +3,7 @@ import {
   type NotificationEvent,
 } from '@homefolk/contract/rules/notifications';
 import type { Context } from '../../context';
-import { sql, type Sql } from '../../db/sql';
+import { hideValue, sql, type Sql } from '../../db/sql';
 import { enqueuePushes } from './sendPush';
 import { isTypeOff } from './settings';
 
@@ -39,14 +39,13 @@ function storeNotifications(
   { db, clock }: Context,
   { recipients, event, actorId, parentId }: NotificationBatch,
 ): Promise<StoredNotification[]> {
+  const userIds = recipients.map(recipient => recipient.userId);
+  const targetIds = recipients.map(recipient => recipient.targetId);
   return db.query(sql`
     INSERT INTO notifications (user_id, event, actor_id, target_id, parent_id, read, created_at)
     SELECT users.id, ${event}, ${actorId}, recipient.target_id, ${parentId},
       ${isTypeOff(NOTIFICATION_EVENTS[event].type)}, ${clock.now()}
-    FROM unnest(
-      ${recipients.map(recipient => recipient.userId)}::uuid[],
-      ${recipients.map(recipient => recipient.targetId)}::uuid[]
-    ) AS recipient (user_id, target_id)
+    FROM unnest(${hideValue(userIds, 'uuid[]')}, ${hideValue(targetIds, 'uuid[]')}) AS recipient (user_id, target_id)
     JOIN users ON users.id = recipient.user_id
     WHERE (
       ${actorId}::uuid IS NULL

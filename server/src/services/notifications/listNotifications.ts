@@ -1,7 +1,6 @@
 import type { NotificationItem, Page } from '@homefolk/contract';
 import type { Context } from '../../context';
-import { sql, type Sql } from '../../db/sql';
-import { limitRows } from '../chat/messageSql';
+import { hideLimit, inlineLimit, sql, type Sql } from '../../db/sql';
 import {
   getCreationPosition,
   isBeforePosition,
@@ -23,7 +22,7 @@ function selectPage(items: Sql, position: Position | undefined): Sql {
     SELECT * FROM ${items} AS candidate
     WHERE ${isBeforePosition(sql`created_at, id`, position)}
     ORDER BY created_at DESC, id DESC
-    ${limitRows(PAGE_SIZE + 1)}
+    ${hideLimit(PAGE_SIZE + 1)}
   )`;
 }
 
@@ -40,7 +39,7 @@ export async function listNotifications(
       UNION ALL ${selectPage(selectMessageItems(viewerId), position)}
     ) AS item
     ORDER BY item.created_at DESC, item.id DESC
-    LIMIT ${PAGE_SIZE + 1}`);
+    ${inlineLimit(PAGE_SIZE + 1)}`);
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,

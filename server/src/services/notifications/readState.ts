@@ -1,8 +1,7 @@
 import { MAX_UNREAD_NOTIFICATION_COUNT } from '@homefolk/contract/rules/notifications';
 import { requireFound } from '../../apiError';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
-import { limitRows } from '../chat/messageSql';
+import { hideLimit, sql } from '../../db/sql';
 import {
   isSameLikeGroup,
   selectMessageItems,
@@ -18,7 +17,7 @@ export function countUnreadNotifications(
     FROM (
       SELECT FROM ${selectStoredItems(viewerId)} AS item WHERE NOT read
       UNION ALL SELECT FROM ${selectMessageItems(viewerId)} AS item WHERE NOT read
-      ${limitRows(MAX_UNREAD_NOTIFICATION_COUNT)}
+      ${hideLimit(MAX_UNREAD_NOTIFICATION_COUNT)}
     ) AS unread_item`);
 }
 

@@ -1,6 +1,6 @@
 import type { ExcludedMember, Page } from '@homefolk/contract';
 import type { Context } from '../../context';
-import { sql, type Sql } from '../../db/sql';
+import { inlineLimit, sql, type Sql } from '../../db/sql';
 import {
   getCreationPosition,
   isBeforePosition,
@@ -37,7 +37,7 @@ export async function listExcludedMembers(
     FROM (${exclusions}) AS exclusion (id, created_at)
     WHERE ${isBeforePosition(sql`created_at, id`, position)}
     ORDER BY created_at DESC, id DESC
-    LIMIT ${PAGE_SIZE + 1}`);
+    ${inlineLimit(PAGE_SIZE + 1)}`);
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,

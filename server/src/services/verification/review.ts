@@ -7,7 +7,7 @@ import type {
 import type { PoseCode } from '@homefolk/contract/rules/verification';
 import { ApiError, requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
-import { sql } from '../../db/sql';
+import { inlineLimit, sql } from '../../db/sql';
 import { getCreationPosition, isAfterPosition, type Position } from '../keyset';
 import {
   selectMedia,
@@ -61,7 +61,7 @@ export async function listVerificationRequests(
     WHERE request.status = 'pending' AND user_id <> ${moderatorId}
       AND ${isAfterPosition(sql`request.created_at, request.id`, position)}
     ORDER BY request.created_at, request.id
-    LIMIT ${PAGE_SIZE + 1}`);
+    ${inlineLimit(PAGE_SIZE + 1)}`);
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,

@@ -1,6 +1,6 @@
 import type { ModerationDecision, Page } from '@homefolk/contract';
 import type { Context } from '../../../context';
-import { sql } from '../../../db/sql';
+import { inlineLimit, sql } from '../../../db/sql';
 import {
   getCreationPosition,
   isAfterPosition,
@@ -30,7 +30,7 @@ export async function listOpenAppeals(
       WHERE appeal.status = 'open' AND NOT ${isOwnCase(moderatorId)}
         AND ${isAfterPosition(sql`appeal.created_at, appeal.decision_id`, position)}
       ORDER BY appeal.created_at, appeal.decision_id
-      LIMIT ${PAGE_SIZE + 1}`,
+      ${inlineLimit(PAGE_SIZE + 1)}`,
   );
   return appealPaginator.createPage(context, {
     rows,
@@ -69,7 +69,7 @@ export async function listSanctions(
       WHERE ${isSanctionInForce(context.clock.now())} AND NOT ${isOwnCase(moderatorId)}
         AND ${isBeforePosition(sql`decision.created_at, decision.id`, position)}
       ORDER BY decision.created_at DESC, decision.id DESC
-      LIMIT ${PAGE_SIZE + 1}`,
+      ${inlineLimit(PAGE_SIZE + 1)}`,
   );
   return sanctionPaginator.createPage(context, {
     rows,

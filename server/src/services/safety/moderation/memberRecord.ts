@@ -1,7 +1,7 @@
 import type { MemberRecord } from '@homefolk/contract';
 import { calculateAge } from '@homefolk/contract/rules/age';
 import type { Context } from '../../../context';
-import { sql } from '../../../db/sql';
+import { inlineLimit, sql } from '../../../db/sql';
 import { queryDecisions } from './decisionRows';
 import type { ReportRow } from './reportRows';
 
@@ -35,7 +35,7 @@ export async function getMemberRecord(
     sql`
       WHERE decision.subject_id = ${subjectId} AND decision.action <> 'dismiss'
       ORDER BY decision.created_at DESC
-      LIMIT ${MAX_LISTED_PENALTY_COUNT}`,
+      ${inlineLimit(MAX_LISTED_PENALTY_COUNT)}`,
   );
   return {
     ...fields,

@@ -5,7 +5,7 @@ import {
 } from '@homefolk/contract/rules/moderation';
 import { addMilliseconds, MINUTE_MS } from '@homefolk/contract/rules/time';
 import type { Context } from '../../../context';
-import { sql } from '../../../db/sql';
+import { inlineLimit, sql } from '../../../db/sql';
 import { createPaginator } from '../../pagination';
 import { isOwnCase } from './reportRows';
 
@@ -75,7 +75,7 @@ export async function listModerationLog(
     WHERE id < ${beforeId}
       AND (SELECT ${isOwnCase(moderatorId)} FROM reports AS report WHERE report.id = entry.report_id) IS NOT TRUE
     ORDER BY id DESC
-    LIMIT ${PAGE_SIZE + 1}`);
+    ${inlineLimit(PAGE_SIZE + 1)}`);
   return paginator.createPage(context, {
     rows,
     pageSize: PAGE_SIZE,

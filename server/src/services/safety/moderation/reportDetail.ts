@@ -1,6 +1,6 @@
 import type { QueueFilter, ReportDetail } from '@homefolk/contract';
 import type { Context } from '../../../context';
-import { sql } from '../../../db/sql';
+import { inlineLimit, sql } from '../../../db/sql';
 import { loadEvidence } from '../evidence/loadEvidence';
 import { queryDecisions } from './decisionRows';
 import { getMemberRecord } from './memberRecord';
@@ -22,7 +22,7 @@ function listCaseReports({ db }: Context, { targetId, decisionId }: ReportRow) {
     FROM reports AS report
     WHERE target_id = ${targetId} AND decision_id IS NOT DISTINCT FROM ${decisionId}
     ORDER BY created_at DESC, id DESC
-    LIMIT ${MAX_LISTED_REPORT_COUNT}`);
+    ${inlineLimit(MAX_LISTED_REPORT_COUNT)}`);
 }
 
 export async function getReportDetail(

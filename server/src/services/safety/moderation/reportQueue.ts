@@ -1,6 +1,6 @@
 import type { Page, QueueFilter, QueueItem } from '@homefolk/contract';
 import type { Context } from '../../../context';
-import { emptySql, sql, type Sql } from '../../../db/sql';
+import { emptySql, inlineLimit, sql, type Sql } from '../../../db/sql';
 import {
   getCreationPosition,
   isAfterPosition,
@@ -52,7 +52,7 @@ export async function listReportQueue(
   const position = paginator.decodeCursor(context, cursor);
   const rows = await context.db.query<QueueRow>(sql`
     SELECT ${reportColumns}, totals.*, (SELECT first_name FROM users WHERE id = report.subject_id) AS member_name
-    FROM (${selectQueue(moderatorId, filter, position)} LIMIT ${PAGE_SIZE + 1}) AS report,
+    FROM (${selectQueue(moderatorId, filter, position)} ${inlineLimit(PAGE_SIZE + 1)}) AS report,
       LATERAL (
         SELECT count(*) AS report_count, array_agg(DISTINCT reason) AS reasons
         FROM reports
