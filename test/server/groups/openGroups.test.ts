@@ -88,14 +88,6 @@ describe('listing', () => {
     expect(await findListing(newcomer)).toMatchObject({ name: 'Five-a-side' });
   });
 
-  test('a block by any admin hides it', async () => {
-    await setAdminRole(owner, group, member, true);
-
-    await blockMember(member, newcomer);
-
-    expect(await findListing(newcomer)).toBeUndefined();
-  });
-
   test("an outsider's block does not reveal a member through the count", async () => {
     await blockMember(newcomer, member);
 
@@ -294,10 +286,88 @@ describe('answering', () => {
 
     expect(await listItems(newcomer, 'GET /requests/outgoing')).toEqual([]);
   });
+});
 
-  test("an admin's block cancels the request", async () => {
-    await blockMember(owner, newcomer);
+const BLOCKS = [
+  ['the outsider blocks an admin', () => blockMember(newcomer, member)],
+  ['an admin blocks the outsider', () => blockMember(member, newcomer)],
+] as const;
 
-    expect(await listItems(newcomer, 'GET /requests/outgoing')).toEqual([]);
+describe.each([
+  ...BLOCKS,
+  ['the outsider reports an admin', () => sendReport(newcomer, 'user', member)],
+])('after %s', (_name, excludeMember) => {
+  beforeEach(() => setAdminRole(owner, group, member, true));
+
+  test('the listing is unchanged', async () => {
+    const expectedListing = await findListing(newcomer);
+
+    await excludeMember();
+
+    expect(await findListing(newcomer)).toEqual(expectedListing);
+  });
+
+  test('a new request looks pending to its sender', async () => {
+    await excludeMember();
+
+    const { id } = await sendJoinRequest(newcomer, group);
+
+    expect(await listItems(newcomer, 'GET /requests/outgoing')).toMatchObject([
+      { id, status: 'pending' },
+    ]);
+  });
+
+  test('a new request reaches no admin', async () => {
+    await excludeMember();
+
+    await sendJoinRequest(newcomer, group);
+
+    expect(await listItems(owner, 'GET /requests/incoming')).toEqual([]);
+    expect(await listNotifications(server, owner)).not.toContainEqual(
+      expect.objectContaining({ actorId: newcomer.id }),
+    );
+  });
+
+  test('a withdrawn request starts no cooldown', async () => {
+    await excludeMember();
+    const request = await sendJoinRequest(newcomer, group);
+
+    await answerRequest(newcomer, 'withdraw', request);
+
+    await expect(sendJoinRequest(newcomer, group)).resolves.toHaveProperty(
+      'id',
+    );
+  });
+});
+
+describe.each(BLOCKS)('a pending request, when %s,', (_name, createBlock) => {
+  let request;
+
+  beforeEach(async () => {
+    await setAdminRole(owner, group, member, true);
+    request = await sendJoinRequest(newcomer, group);
+    await createBlock();
+  });
+
+  test('is unchanged for its sender', async () => {
+    expect(await listItems(newcomer, 'GET /requests/outgoing')).toEqual([
+      request,
+    ]);
+  });
+
+  test('cannot be accepted by another admin', async () => {
+    await expect(answerRequest(owner, 'accept', request)).rejects.toMatchObject(
+      {
+        code: 'not_found',
+      },
+    );
+  });
+
+  test('starts no cooldown', async () => {
+    await answerRequest(newcomer, 'withdraw', request);
+
+    await expect(sendJoinRequest(newcomer, group)).resolves.toHaveProperty(
+      'id',
+    );
   });
 });

@@ -4,16 +4,10 @@ import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { acceptJoinRequest } from '../groups/joinRequests';
 import { lockMembers } from '../members/memberLock';
-import { removeNotifications } from '../notifications/createNotification';
 import { getConnection } from './connections';
 import { connectPair } from './connectPair';
 import { isAddressedTo, isIncoming, isOutgoing } from './requestQueries';
-import {
-  cancelRequests,
-  changedRequestColumns,
-  getRequestNotification,
-  type ChangedRequest,
-} from './requestStatus';
+import { cancelRequests, withholdRequests } from './requestStatus';
 
 /** Locks the viewer and the sender of a request that is addressed to the viewer. Returns the sender's id. */
 async function lockRequestParties(
@@ -56,7 +50,6 @@ export function acceptRequest(
   });
 }
 
-/** The sender receives no event, and keeps seeing the request as pending. */
 export function declineRequest(
   context: Context,
   viewerId: string,
@@ -65,17 +58,14 @@ export function declineRequest(
   return runInTransaction(context, async transaction => {
     await lockRequestParties(transaction, viewerId, requestId);
     const now = transaction.clock.now();
-    const row = await transaction.db.queryOptional<ChangedRequest>(sql`
-      UPDATE connection_requests AS request
-      SET status = 'declined', responded_at = ${now}, declined_at = ${now}
-      WHERE id = ${requestId} AND ${isIncoming(viewerId, now)}
-      RETURNING ${changedRequestColumns}`);
-    const request = requireFound(row, 'Request');
-    await removeNotifications(transaction, [getRequestNotification(request)]);
-    transaction.realtime.notifyDataChanged(request.recipientIds, [
-      'requests',
-      'profiles',
-    ]);
+    const declinedCount = await withholdRequests(
+      transaction,
+      sql`request.id = ${requestId} AND ${isIncoming(viewerId, now)}`,
+      { declinedAt: now },
+    );
+    if (declinedCount === 0) {
+      throw new ApiError('not_found', 'Request not found');
+    }
   });
 }
 

@@ -19,12 +19,14 @@ interface NewRequest {
   /** Exactly one of `toId` and `groupId` is set. */
   toId?: string;
   groupId?: string;
+  /** Stores the request as `withholdRequests` leaves one. */
+  isWithheld?: boolean;
 }
 
 /** Stores a request under the sender's caps and notifies its recipients. The caller holds the members' locks. */
 export async function createRequest(
   transaction: Context,
-  { fromId, toId, groupId, note }: NewRequest,
+  { fromId, toId, groupId, note, isWithheld = false }: NewRequest,
 ): Promise<ConnectionRequest> {
   const now = transaction.clock.now();
   await consumeRequestAllowance(transaction, fromId);
@@ -35,13 +37,14 @@ export async function createRequest(
     sql`request.from_id IN (${fromId}, ${toId}) AND ${isExpired(now)}`,
   );
   const request = await transaction.db.queryOne<ChangedRequest>(sql`
-    INSERT INTO connection_requests AS request (from_id, to_id, group_id, note, created_at)
-    VALUES (${fromId}, ${toId}, ${groupId}, ${note}, ${now})
+    INSERT INTO connection_requests AS request (from_id, to_id, group_id, note, status, created_at)
+    VALUES (${fromId}, ${toId}, ${groupId}, ${note}, ${isWithheld ? 'declined' : 'pending'}, ${now})
     RETURNING ${changedRequestColumns}`);
+  const recipientIds = isWithheld ? [] : request.recipientIds;
   await createNotification(transaction, {
     ...getRequestNotification(request),
-    recipientIds: request.recipientIds,
+    recipientIds,
   });
-  notifyRequestChanged(transaction, request);
+  notifyRequestChanged(transaction, { ...request, recipientIds });
   return getRequest(transaction, fromId, request.id);
 }

@@ -2,8 +2,12 @@ import type { Context } from '../../context';
 import { sql } from '../../db/sql';
 import { lockMembers } from '../members/memberLock';
 import { deleteConnection } from './connections';
-import { isAddressedTo } from './requestQueries';
-import { cancelRequests, setRequestStatus } from './requestStatus';
+import { isAddressedTo, isBetween } from './requestQueries';
+import {
+  cancelRequests,
+  setRequestStatus,
+  withholdRequests,
+} from './requestStatus';
 
 /**
  * Removes the connection, the open requests and the group invitations between two members. Call it
@@ -16,11 +20,13 @@ export async function disconnectPair(
 ): Promise<void> {
   await lockMembers(transaction, [userId, otherId]);
   await deleteConnection(transaction, userId, otherId);
-  await cancelRequests(
+  await cancelRequests(transaction, 'withdrawn', isBetween(userId, otherId));
+  // Requests to join a group remain. One that ended, or started a cooldown, would show who is an admin.
+  await withholdRequests(
     transaction,
-    'withdrawn',
     sql`(request.from_id = ${userId} AND ${isAddressedTo(otherId)})
       OR (request.from_id = ${otherId} AND ${isAddressedTo(userId)})`,
+    { declinedAt: null },
   );
 }
 

@@ -78,3 +78,27 @@ export async function cancelRequests(
   await removeNotifications(transaction, requests.map(getRequestNotification));
   return requests.length;
 }
+
+/**
+ * Takes the pending requests that match `condition` from their recipients, and returns their number.
+ * The senders receive no event, and keep seeing them as pending. `declinedAt` starts their cooldown.
+ */
+export async function withholdRequests(
+  transaction: Context,
+  condition: Sql,
+  { declinedAt }: { declinedAt: Date | null },
+): Promise<number> {
+  const requests = await transaction.db.query<ChangedRequest>(sql`
+    UPDATE connection_requests AS request
+    SET status = 'declined', responded_at = ${transaction.clock.now()}, declined_at = ${declinedAt}
+    WHERE request.status = 'pending' AND (${condition})
+    RETURNING ${changedRequestColumns}`);
+  await removeNotifications(transaction, requests.map(getRequestNotification));
+  for (const { recipientIds } of requests) {
+    transaction.realtime.notifyDataChanged(recipientIds, [
+      'requests',
+      'profiles',
+    ]);
+  }
+  return requests.length;
+}

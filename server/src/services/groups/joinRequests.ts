@@ -1,7 +1,7 @@
 import type { ConnectionRequest } from '@homefolk/contract';
 import { ApiError, requireFound } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
-import { sql } from '../../db/sql';
+import { sql, type Sql } from '../../db/sql';
 import { writeSystemLines } from '../chat/systemLines';
 import { getConnection } from '../connections/connections';
 import { connectPair } from '../connections/connectPair';
@@ -13,6 +13,16 @@ import { createNotification } from '../notifications/createNotification';
 import { admitMembers, requireCapacity } from './admission';
 import { lockGroup, lockGroupAsAdmin } from './groupLock';
 import { isListedFor } from './listings';
+
+/** A condition: `senderId` has a block with an active admin of the group, or has reported one. */
+function hasExcludedAdmin(senderId: string, groupId: string): Sql {
+  return sql`EXISTS (
+    SELECT FROM channel_members AS admin
+    JOIN users ON users.id = admin.user_id AND users.status = 'active'
+    WHERE admin.channel_id = ${groupId} AND admin.is_admin
+      AND NOT (SELECT shows_content FROM member_visibility(${senderId}, admin.user_id))
+  )`;
+}
 
 export function sendJoinRequest(
   context: Context,
@@ -28,14 +38,19 @@ export function sendJoinRequest(
     const history = await transaction.db.queryOptional<{
       isPending: boolean;
       isInCooldown: boolean;
+      isWithheld: boolean;
     }>(sql`
       SELECT
         EXISTS (
           SELECT FROM connection_requests AS request WHERE ${isSameGroup} AND ${isOutgoing(fromId, now)}
         ) AS is_pending,
-        ${selectIsInCooldown(fromId, isSameGroup, now)} AS is_in_cooldown
+        ${selectIsInCooldown(fromId, isSameGroup, now)} AS is_in_cooldown,
+        ${hasExcludedAdmin(fromId, groupId)} AS is_withheld
       WHERE ${isListedFor(fromId, groupId)}`);
-    const { isPending, isInCooldown } = requireFound(history, 'Group');
+    const { isPending, isInCooldown, isWithheld } = requireFound(
+      history,
+      'Group',
+    );
 
     if (group.memberIds.includes(fromId)) {
       throw new ApiError(
@@ -56,7 +71,7 @@ export function sendJoinRequest(
       );
     }
     requireCapacity(group.memberIds.length + 1);
-    return createRequest(transaction, { fromId, groupId, note });
+    return createRequest(transaction, { fromId, groupId, note, isWithheld });
   });
 }
 

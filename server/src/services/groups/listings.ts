@@ -52,17 +52,13 @@ export async function removeListing(
   );
 }
 
-/** The viewer may see the owner and every active admin, so a block by any of them hides the group. */
-function hasVisibleAdmins(viewerId: string, groupId: string | Sql): Sql {
-  return sql`NOT EXISTS (
-    SELECT FROM groups AS listed_group
-    JOIN channel_members AS admin ON admin.channel_id = listed_group.id AND admin.is_admin
-    JOIN users AS admin_user ON admin_user.id = admin.user_id
+/** A listing ignores blocks and reports. Otherwise its disappearance would show who its admins are. */
+function hasActiveOwner(groupId: string | Sql): Sql {
+  return sql`(
+    SELECT owner.status = 'active'
+    FROM groups AS listed_group
+    JOIN users AS owner ON owner.id = listed_group.owner_id
     WHERE listed_group.id = ${groupId}
-      AND (admin_user.status = 'active' OR admin.user_id = listed_group.owner_id)
-      AND NOT (SELECT shows_content FROM member_visibility(${viewerId}, admin.user_id))
-    -- OFFSET keeps this a lookup for each group, not an anti-join over all groups.
-    OFFSET 0
   )`;
 }
 
@@ -73,7 +69,7 @@ export function isListedFor(viewerId: string, groupId: string | Sql): Sql {
     JOIN users AS listing_viewer ON listing_viewer.current_country = listing.country
     WHERE listing.group_id = ${groupId} AND listing_viewer.id = ${viewerId}
       AND listing.community_key = ANY (community_keys(listing_viewer.home_country, listing_viewer.culture_tags))
-  ) AND ${hasVisibleAdmins(viewerId, groupId)})`;
+  ) AND ${hasActiveOwner(groupId)})`;
 }
 
 /** Reads one page for each of the viewer's community keys, and merges them. */
@@ -107,7 +103,7 @@ export async function listOpenGroups(
           FROM group_listings AS listing
           WHERE listing.country = viewer.current_country AND listing.community_key = viewer_key
             AND ${isBeforePosition(sql`listing.created_at, listing.group_id`, position)}
-            AND ${hasVisibleAdmins(viewerId, sql`listing.group_id`)}
+            AND ${hasActiveOwner(sql`listing.group_id`)}
             AND NOT EXISTS (
               SELECT FROM reports WHERE reporter_id = ${viewerId} AND target_id = listing.group_id AND status = 'open'
             )
