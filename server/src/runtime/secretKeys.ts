@@ -17,6 +17,7 @@ export function deriveSecretKeys(appSecret: string) {
   return {
     sessionToken: deriveKey('session-token'),
     signInCode: deriveKey('sign-in-code'),
+    fallbackAddress: deriveKey('fallback-address'),
     identifierHash: deriveKey('identifier-hash'),
     cursor: deriveKey('cursor'),
     channelView: deriveKey('channel-view'),

@@ -39,6 +39,18 @@ async function exhaustHourlyFailures(email) {
   }
 }
 
+async function exhaustHourlyCodes(email) {
+  await Promise.allSettled(
+    Array.from({ length: 35 }, (_, index) =>
+      issueCode(
+        server.context,
+        { email },
+        { purpose: 'sign_in', networkAddress: `192.0.2.${index}` },
+      ),
+    ),
+  );
+}
+
 describe('signing in', () => {
   test('a new address gets an account that awaits onboarding', async () => {
     const { api } = await signInByEmail(server);
@@ -270,15 +282,7 @@ describe('limits on an address', () => {
   test('many network addresses send thirty mails in an hour', async () => {
     const email = generateEmail();
 
-    await Promise.allSettled(
-      Array.from({ length: 35 }, (_, index) =>
-        issueCode(
-          server.context,
-          { email },
-          { purpose: 'sign_in', networkAddress: `192.0.2.${index}` },
-        ),
-      ),
-    );
+    await exhaustHourlyCodes(email);
 
     expect(server.inbox.mails.filter(mail => mail.to === email)).toHaveLength(
       30,
@@ -310,6 +314,70 @@ describe('limits on an address', () => {
     await expect(postCodeRequest({ email })).resolves.toHaveProperty(
       'challengeId',
     );
+  });
+});
+
+describe('an address whose codes are used up', () => {
+  let owner;
+  let fallbackAddress;
+
+  async function signInByFallbackAddress() {
+    const { challengeId } = await postCodeRequest({ email: fallbackAddress });
+    return postProof({
+      challengeId,
+      code: readCode(server.inbox.mails, owner.email),
+    });
+  }
+
+  function listFallbackAddresses() {
+    return server.inbox.mails
+      .filter(mail => mail.to === owner.email)
+      .flatMap(mail => mail.text.match(/\S+@\S+/g) ?? []);
+  }
+
+  beforeEach(async () => {
+    owner = await createMemberWithEmail(server);
+    await exhaustHourlyCodes(owner.email);
+    [fallbackAddress] = listFallbackAddresses();
+  });
+
+  test('is sent a fallback address in one mail', () => {
+    expect(listFallbackAddresses()).toHaveLength(1);
+  });
+
+  test('admits its owner through the fallback address', async () => {
+    expect((await signInByFallbackAddress()).me.id).toBe(owner.id);
+  });
+
+  test('admits its owner with two codes at the failure limit', async () => {
+    server.clock.advanceBy(HOUR_MS);
+    await exhaustHourlyFailures(owner.email);
+    await exhaustHourlyCodes(owner.email);
+    await Promise.allSettled([signInByFallbackAddress()]);
+
+    expect((await signInByFallbackAddress()).me.id).toBe(owner.id);
+  });
+
+  test('keeps its fallback address for a day', async () => {
+    server.clock.advanceBy(DAY_MS);
+
+    expect((await signInByFallbackAddress()).me.id).toBe(owner.id);
+  });
+
+  test('loses its fallback address after two days', async () => {
+    server.clock.advanceBy(2 * DAY_MS);
+
+    await postCodeRequest({ email: fallbackAddress });
+
+    expect(server.inbox.mails.at(-1).to).toBe(fallbackAddress);
+  });
+
+  test("does not share the fallback address's tag with another address", async () => {
+    const email = `other${fallbackAddress}`;
+
+    await postCodeRequest({ email });
+
+    expect(server.inbox.mails.at(-1).to).toBe(email);
   });
 });
 

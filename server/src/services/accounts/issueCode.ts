@@ -12,9 +12,14 @@ import { ApiError } from '../../apiError';
 import { runInTransaction, type Context } from '../../context';
 import { sql } from '../../db/sql';
 import { computeHmac } from '../../runtime/secretKeys';
-import { consumeRollingLimits, refundRollingLimits } from '../rollingLimits';
+import {
+  consumeRollingLimits,
+  findLimitError,
+  refundRollingLimits,
+} from '../rollingLimits';
 import { deliverCode, type CodePurpose } from './codeDelivery';
-import { toCodeAddress } from './identifiers';
+import { resolveFallbackAddress } from './fallbackAddress';
+import { toCodeAddress, type CodeAddress } from './identifiers';
 import { requireSignInGateway } from './methods';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -54,49 +59,70 @@ async function consumeSmsLimits(
   ]);
 }
 
+/** `isLastCode` is true if the address's own limit allows no further code. */
+async function consumeCodeLimits(
+  transaction: Context,
+  { identifier }: CodeAddress,
+  networkAddress: string,
+): Promise<{ eventIds: number[]; isLastCode: boolean }> {
+  const requesterEventIds = await consumeRollingLimits(
+    transaction,
+    `${identifier} ${networkAddress}`,
+    REQUESTER_CODE_LIMITS,
+  );
+  const addressEventIds = await consumeRollingLimits(
+    transaction,
+    identifier,
+    ADDRESS_CODE_LIMITS,
+  );
+  const nextError = await findLimitError(
+    transaction,
+    identifier,
+    ADDRESS_CODE_LIMITS,
+  );
+  return {
+    eventIds: [...requesterEventIds, ...addressEventIds],
+    isLastCode: nextError !== undefined,
+  };
+}
+
 /** Sends a one-time code. It reads no account, so neither the reply nor its timing reveals one. */
 export async function issueCode(
   context: Context,
   request: CodeRequest,
   { purpose, userId, networkAddress }: CodeScope & { networkAddress: string },
 ): Promise<{ challengeId: string }> {
-  const address = toCodeAddress(request);
+  const typedAddress = toCodeAddress(request);
+  const address = resolveFallbackAddress(context, typedAddress);
   requireSignInGateway(context, address.method);
   const challengeId = randomUUID();
   const code = generateCode();
 
-  const limitEventIds = await runInTransaction(context, async transaction => {
-    const { db, clock, secretKeys } = transaction;
-    if (address.method === 'phone') {
-      await consumeSmsLimits(transaction, networkAddress);
-    }
-    await db.execute(sql`
+  const { eventIds, isLastCode } = await runInTransaction(
+    context,
+    async transaction => {
+      const { db, clock, secretKeys } = transaction;
+      if (address.method === 'phone') {
+        await consumeSmsLimits(transaction, networkAddress);
+      }
+      await db.execute(sql`
       INSERT INTO code_challenges (id, purpose, user_id, method, identifier, code_hash, expires_at)
       VALUES (
         ${challengeId}, ${purpose}, ${userId}, ${address.method}, ${address.identifier},
         ${computeHmac(secretKeys.signInCode, `${challengeId}:${code}`)},
         ${addMilliseconds(clock.now(), CODE_LIFETIME_MS)}
       )`);
-    const requesterEventIds = await consumeRollingLimits(
-      transaction,
-      `${address.identifier} ${networkAddress}`,
-      REQUESTER_CODE_LIMITS,
-    );
-    const addressEventIds = await consumeRollingLimits(
-      transaction,
-      address.identifier,
-      ADDRESS_CODE_LIMITS,
-    );
-    return [...requesterEventIds, ...addressEventIds];
-  });
+      return consumeCodeLimits(transaction, typedAddress, networkAddress);
+    },
+  );
 
   try {
     const locale = request.locale ?? DEFAULT_LOCALE;
-    await deliverCode(context, address, { code, purpose, locale });
+    await deliverCode(context, address, { code, purpose, locale, isLastCode });
   } catch (error) {
     context.logger.warn({ error }, `${address.method} code delivery failed`);
     // Retries during an outage must not lock the address out after it.
-    await refundRollingLimits(context, limitEventIds);
+    await refundRollingLimits(context, eventIds);
     throw new ApiError('delivery_failed', 'The code could not be sent');
   }
   return { challengeId };
