@@ -23,6 +23,7 @@ export function deriveSecretKeys(appSecret: string) {
     channelView: deriveKey('channel-view'),
     mediaUpload: deriveKey('media-upload'),
     mediaDownload: deriveKey('media-download'),
+    mediaViewer: deriveKey('media-viewer'),
   };
 }
 

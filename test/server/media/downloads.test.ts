@@ -56,7 +56,7 @@ test('a URL stays identical from one day to the next within its window', async (
   const { key, url } = await uploadPhoto();
   server.clock.advanceBy(DAY_MS);
 
-  expect(signMediaUrl(server.context, key, 'full')).toBe(url);
+  expect(signMediaUrl(server.context, key, 'full', 'member')).toBe(url);
 });
 
 test('a URL expires within 14 days', async () => {

@@ -25,11 +25,12 @@ const downloadSchema = z.object({
   audience: z.enum(MEDIA_AUDIENCES),
   key: mediaKeySchema,
   variant: z.enum(MEDIA_VARIANTS),
+  viewerToken: z.string().optional(),
 });
 
 export function createDownloadRouter(context: Context): Router {
   return Router().get(
-    '/media/files/:audience/:key/:variant',
+    '/media/files/:audience/:key/:variant{/:viewerToken}',
     requireSignedUrl(context, context.secretKeys.mediaDownload),
     async (request, response) => {
       const download = parseInput(downloadSchema, request.params);

@@ -30,7 +30,7 @@ export async function getMe(context: Context, userId: string): Promise<Me> {
   return {
     ...row,
     age: row.birthDate ? calculateAge(row.birthDate, now) : null,
-    photos: row.photos.map(photo => toMediaRef(context, photo)),
+    photos: row.photos.map(photo => toMediaRef(context, photo, 'member')),
     premiumUntil: row.premiumUntil?.toISOString() ?? null,
     boostUntil: row.boostUntil?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),

@@ -88,13 +88,15 @@ function toChannel(
 ): Channel {
   return {
     ...row,
-    peer: row.peer && toMemberSummary(context, row.peer),
+    peer: row.peer && toMemberSummary(context, row.peer, viewerId),
     group:
       row.kind === 'group'
         ? {
             id: row.id,
             name: name ?? '',
-            photoUrl: photoKey && signMediaUrl(context, photoKey, 'thumbnail'),
+            photoUrl:
+              photoKey &&
+              signMediaUrl(context, photoKey, 'thumbnail', 'member'),
           }
         : null,
     lastMessage:
@@ -167,7 +169,7 @@ export async function getChannel(
     ...toChannel(context, channel, viewerId),
     members: members
       .filter(member => member !== null)
-      .map(member => toMemberSummary(context, member)),
+      .map(member => toMemberSummary(context, member, viewerId)),
     pinnedMessage: pinnedMessage && toQuote(pinnedMessage),
     isAdmin,
     canPin,

@@ -75,7 +75,8 @@ export function toMessage(
     ...row,
     sentAt: new Date(row.sentAt).toISOString(),
     editedAt: row.editedAt && new Date(row.editedAt).toISOString(),
-    mediaRef: media && toMediaRef(context, { durationSec: null, ...media }),
+    mediaRef:
+      media && toMediaRef(context, { durationSec: null, ...media }, 'member'),
     replyTo: row.replyTo && toQuote(row.replyTo),
     reactions: row.reactions && toReactions(row.reactions),
     poll: row.poll && toPoll(row.poll, votes, viewerId),

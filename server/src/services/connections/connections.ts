@@ -39,11 +39,15 @@ function selectConnections(viewerId: string): Sql {
     ${fromVisibleConnections(viewerId)}`;
 }
 
-function toConnection(context: Context, row: ConnectionRow): Connection {
+function toConnection(
+  context: Context,
+  row: ConnectionRow,
+  viewerId: string,
+): Connection {
   return {
     ...row,
     createdAt: row.createdAt.toISOString(),
-    member: toMemberSummary(context, row.member),
+    member: toMemberSummary(context, row.member, viewerId),
   };
 }
 
@@ -55,7 +59,7 @@ export async function getConnection(
   const row = await context.db.queryOptional<ConnectionRow>(
     sql`${selectConnections(viewerId)} AND connection.member_id = ${memberId}`,
   );
-  return row && toConnection(context, row);
+  return row && toConnection(context, row, viewerId);
 }
 
 export async function listConnections(
@@ -75,7 +79,7 @@ export async function listConnections(
     rows,
     pageSize: PAGE_SIZE,
     getPosition: row => getCreationPosition(row),
-    toItem: row => toConnection(context, row),
+    toItem: row => toConnection(context, row, viewerId),
   });
 }
 

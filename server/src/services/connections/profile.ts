@@ -49,7 +49,9 @@ async function getMutualConnections(
     ) AS listed`);
   return {
     mutualConnectionCount: rows[0]?.totalCount ?? 0,
-    mutualConnections: rows.map(row => toMemberSummary(context, row.member)),
+    mutualConnections: rows.map(row =>
+      toMemberSummary(context, row.member, viewerId),
+    ),
   };
 }
 
@@ -72,7 +74,7 @@ export async function getMemberProfile(
     ...fields,
     ...(await getMutualConnections(context, viewerId, memberId)),
     age: calculateAge(birthDate, context.clock.now()),
-    photos: photos.map(photo => toMediaRef(context, photo)),
+    photos: photos.map(photo => toMediaRef(context, photo, { viewerId })),
     relationship: toRelationship(pairState),
   };
 }

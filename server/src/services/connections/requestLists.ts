@@ -43,11 +43,15 @@ function selectRequests(viewerId: string): Sql {
     FROM connection_requests AS request`;
 }
 
-function toRequest(context: Context, row: RequestRow): ConnectionRequest {
+function toRequest(
+  context: Context,
+  row: RequestRow,
+  viewerId: string,
+): ConnectionRequest {
   return {
     ...row,
     createdAt: row.createdAt.toISOString(),
-    member: row.member && toMemberSummary(context, row.member),
+    member: row.member && toMemberSummary(context, row.member, viewerId),
     group: row.group && toGroupSummary(context, row.group),
   };
 }
@@ -61,7 +65,7 @@ export async function getRequest(
   const row = await context.db.queryOne<RequestRow>(
     sql`${selectRequests(viewerId)} WHERE request.id = ${requestId}`,
   );
-  return toRequest(context, row);
+  return toRequest(context, row, viewerId);
 }
 
 async function listRequests(
@@ -80,7 +84,7 @@ async function listRequests(
     rows,
     pageSize: PAGE_SIZE,
     getPosition: row => getCreationPosition(row),
-    toItem: row => toRequest(context, row),
+    toItem: row => toRequest(context, row, viewerId),
   });
 }
 

@@ -92,12 +92,18 @@ function getScanStartsAfter(position: DiscoverPosition): ScanStarts {
     : { ...getScanStartsAt(band.end), regular: position };
 }
 
-function toDiscoverCard(context: Context, row: NearestMemberRow): DiscoverCard {
+function toDiscoverCard(
+  context: Context,
+  row: NearestMemberRow,
+  viewerId: string,
+): DiscoverCard {
   return {
     id: row.id,
     firstName: row.firstName,
     age: calculateAge(row.birthDate, context.clock.now()),
-    photoUrl: row.photoKey && signMediaUrl(context, row.photoKey, 'thumbnail'),
+    photoUrl:
+      row.photoKey &&
+      signMediaUrl(context, row.photoKey, 'thumbnail', { viewerId }),
     distanceBand: row.distanceBand,
     currentCountry: row.currentCountry,
     languages: row.languages,
@@ -126,7 +132,7 @@ export async function listDiscoverCards(
       id,
       firstPageTime,
     }),
-    toItem: row => toDiscoverCard(context, row),
+    toItem: row => toDiscoverCard(context, row, viewer.id),
   });
 }
 

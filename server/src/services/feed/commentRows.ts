@@ -46,7 +46,7 @@ export async function queryComments(
     WHERE ${isCommentVisible(viewerId, sql`comments`)} AND ${selection}`);
   return rows.map(row => ({
     ...row,
-    author: toMemberSummary(context, row.author),
+    author: toMemberSummary(context, row.author, viewerId),
     createdAt: row.createdAt.toISOString(),
     editedAt: row.editedAt?.toISOString() ?? null,
   }));

@@ -27,9 +27,10 @@ interface GuestRow extends Position {
 function toGuest(
   context: Context,
   { id, firstName, summary }: GuestRow,
+  viewerId: string,
 ): MemberSummary {
   return summary
-    ? toMemberSummary(context, summary)
+    ? toMemberSummary(context, summary, viewerId)
     : {
         id,
         firstName,
@@ -73,6 +74,6 @@ export async function listGuests(
     rows,
     pageSize: GUEST_PAGE_SIZE,
     getPosition: ({ id, sortedAt }) => ({ id, sortedAt }),
-    toItem: row => toGuest(context, row),
+    toItem: row => toGuest(context, row, viewerId),
   });
 }

@@ -94,8 +94,8 @@ async function loadPosts(
   );
   return rows.map(row => ({
     ...row,
-    author: toMemberSummary(context, row.author),
-    media: row.media.map(media => toMediaRef(context, media)),
+    author: toMemberSummary(context, row.author, viewerId),
+    media: row.media.map(media => toMediaRef(context, media, { viewerId })),
     helpfulComment:
       helpfulComments.find(comment => comment.postId === row.id) ?? null,
     meetup: row.meetup && {

@@ -35,7 +35,7 @@ async function listVisibleMembers(
     WHERE channel_id = ${groupId}
     ORDER BY user_id = owner_id DESC, is_admin DESC, joined_seq, joined_at, user_id`);
   return rows.flatMap(({ member, role }) =>
-    member ? [{ ...toMemberSummary(context, member), role }] : [],
+    member ? [{ ...toMemberSummary(context, member, viewerId), role }] : [],
   );
 }
 

@@ -24,5 +24,8 @@ export function toGroupSummary(
   context: Context,
   row: GroupSummaryRow,
 ): GroupSummary {
-  return { ...row, photo: row.photo && toMediaRef(context, row.photo) };
+  return {
+    ...row,
+    photo: row.photo && toMediaRef(context, row.photo, 'member'),
+  };
 }

@@ -90,7 +90,7 @@ export async function listInvitations(
     id: row.id,
     createdAt: row.createdAt.toISOString(),
     group: toGroupSummary(context, row.group),
-    inviter: toMemberSummary(context, row.inviter),
+    inviter: toMemberSummary(context, row.inviter, userId),
   }));
   return { items, nextCursor: null };
 }

@@ -1,7 +1,7 @@
 import type { MediaRef } from '@homefolk/contract';
 import type { Context } from '../../context';
 import { sql, type Sql } from '../../db/sql';
-import { signMediaUrl, type MediaAudience } from './mediaUrls';
+import { signMediaUrl, type MediaRecipient } from './mediaUrls';
 
 export type MediaRow = Pick<
   MediaRef,
@@ -30,17 +30,17 @@ export function selectMediaList(keys: Sql): Sql {
 export function toMediaRef(
   context: Context,
   row: MediaRow,
-  audience: MediaAudience = 'member',
+  recipient: MediaRecipient,
 ): MediaRef {
   const isImage = row.kind === 'image';
   return {
     ...row,
-    url: signMediaUrl(context, row.key, 'full', audience),
+    url: signMediaUrl(context, row.key, 'full', recipient),
     previewUrl: isImage
-      ? signMediaUrl(context, row.key, 'preview', audience)
+      ? signMediaUrl(context, row.key, 'preview', recipient)
       : null,
     thumbnailUrl: isImage
-      ? signMediaUrl(context, row.key, 'thumbnail', audience)
+      ? signMediaUrl(context, row.key, 'thumbnail', recipient)
       : null,
   };
 }

@@ -6,9 +6,16 @@ import { ApiError } from '../../apiError';
 import type { Context } from '../../context';
 import { computeHmac, verifyHmac } from '../../runtime/secretKeys';
 import type { MediaVariant } from './mediaVariants';
+import { encryptViewerId } from './viewerTokens';
 
 export const MEDIA_AUDIENCES = ['member', 'moderator'] as const;
 export type MediaAudience = (typeof MEDIA_AUDIENCES)[number];
+
+/**
+ * A URL for a `viewerId` works only while that viewer can reach the media's owner. The audience
+ * `member` is for the caller's own media, and for a group's photo, which must not reveal its uploader.
+ */
+export type MediaRecipient = MediaAudience | { viewerId: string };
 
 /** A download URL is identical within one window, so that phones can cache it, and valid for one more. */
 export const URL_WINDOWS_MS: Record<MediaAudience, number> = {
@@ -48,15 +55,29 @@ export function verifySignedRequest(
   }
 }
 
+function getDownloadPath(
+  context: Context,
+  mediaKey: string,
+  variant: MediaVariant,
+  recipient: MediaRecipient,
+): string {
+  if (typeof recipient === 'string') {
+    return `/media/files/${recipient}/${mediaKey}/${variant}`;
+  }
+  const viewerToken = encryptViewerId(context, mediaKey, recipient.viewerId);
+  return `/media/files/member/${mediaKey}/${variant}/${viewerToken}`;
+}
+
 export function signMediaUrl(
   context: Context,
   mediaKey: string,
   variant: MediaVariant,
-  audience: MediaAudience = 'member',
+  recipient: MediaRecipient,
 ): string {
-  const windowMs = URL_WINDOWS_MS[audience];
+  const windowMs =
+    URL_WINDOWS_MS[recipient === 'moderator' ? 'moderator' : 'member'];
   const windowIndex = Math.floor(context.clock.now().getTime() / windowMs);
-  const path = `/media/files/${audience}/${mediaKey}/${variant}`;
+  const path = getDownloadPath(context, mediaKey, variant, recipient);
   return signUrl(
     context,
     context.secretKeys.mediaDownload,

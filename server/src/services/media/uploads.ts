@@ -86,7 +86,11 @@ async function saveMedia(
       path,
     );
   }
-  return toMediaRef(context, { key, kind, width, height, durationSec });
+  return toMediaRef(
+    context,
+    { key, kind, width, height, durationSec },
+    'member',
+  );
 }
 
 /** Checks an upload's real type and duration, strips its metadata and stores it. */

@@ -33,9 +33,11 @@ export function selectMemberSummary(
 export function toMemberSummary(
   context: Context,
   { photoKey, ...member }: MemberSummaryRow,
+  viewerId: string,
 ): MemberSummary {
   return {
     ...member,
-    avatarUrl: photoKey && signMediaUrl(context, photoKey, 'thumbnail'),
+    avatarUrl:
+      photoKey && signMediaUrl(context, photoKey, 'thumbnail', { viewerId }),
   };
 }

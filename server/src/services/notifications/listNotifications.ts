@@ -44,7 +44,7 @@ export async function listNotifications(
     rows,
     pageSize: PAGE_SIZE,
     getPosition: row => getCreationPosition(row),
-    toItem: row => toNotification(context, row),
+    toItem: row => toNotification(context, row, viewerId),
   });
 }
 
@@ -58,5 +58,5 @@ export async function findNotification(
     SELECT ${selectNotificationColumns(viewerId)}
     FROM (${selectStoredItems(viewerId)} UNION ALL ${selectMessageItems(viewerId)}) AS item
     WHERE item.id = ${notificationId}`);
-  return row && toNotification(context, row);
+  return row && toNotification(context, row, viewerId);
 }

@@ -95,11 +95,12 @@ export function selectNotificationColumns(viewerId: string): Sql {
 export function toNotification(
   context: Context,
   { actor, excerpt, createdAt, ...row }: NotificationRow,
+  viewerId: string,
 ): NotificationItem {
   return {
     ...row,
     ...NOTIFICATION_EVENTS[row.event],
-    actor: actor && toMemberSummary(context, actor),
+    actor: actor && toMemberSummary(context, actor, viewerId),
     excerpt: excerpt
       ? truncateText(excerpt.replace(/\s+/g, ' '), MAX_EXCERPT_CHARACTERS)
       : null,

@@ -51,7 +51,10 @@ function toExportItem(
   return section === 'media'
     ? {
         section,
-        record: { ...record, url: signMediaUrl(context, pageKey, 'full') },
+        record: {
+          ...record,
+          url: signMediaUrl(context, pageKey, 'full', 'member'),
+        },
       }
     : { section, record };
 }
