@@ -1,7 +1,12 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 
 // In a sql`` template, a value becomes a bound parameter and a nested sql`` fragment is spliced in.
-export { default as sql, empty as emptySql, type Sql } from 'sql-template-tag';
+export {
+  default as sql,
+  empty as emptySql,
+  join as joinSql,
+  type Sql,
+} from 'sql-template-tag';
 
 // PostgreSQL reuses a statement's generic plan only if its estimated cost is no higher than that of a
 // plan for the actual values. Otherwise it plans every call. These functions make the two estimates equal.
@@ -14,7 +19,7 @@ export function inlineLimit(rowCount: number): Sql {
 /** A parameter whose value, or length as an array, the planner cannot read. */
 export function hideValue(
   value: number | readonly string[],
-  type: 'bigint' | 'text[]' | 'uuid[]',
+  type: 'bigint' | 'bigint[]' | 'text[]' | 'uuid[]',
 ): Sql {
   return sql`(SELECT ${value}::${raw(type)})::${raw(type)}`;
 }

@@ -3,7 +3,6 @@ import { calculateAge } from '@homefolk/contract/rules/age';
 import {
   BAND_MAX_DISTANCES,
   type MaxDistance,
-  type Point,
 } from '@homefolk/contract/rules/distance';
 import {
   DEFAULT_FILTERS,
@@ -38,8 +37,7 @@ interface DiscoverPosition extends Pick<
   firstPageTime: number;
 }
 
-interface ViewerRow {
-  origin: Point;
+interface ViewerRow extends Pick<DiscoverSearch, 'origin' | 'communityIds'> {
   paused: boolean;
   savedFilters: FilterChanges;
 }
@@ -51,10 +49,14 @@ async function loadSearch(
   viewer: DiscoverViewer,
   now: Date,
 ): Promise<DiscoverSearch> {
-  const { paused, savedFilters, origin } = await context.db
+  const { paused, savedFilters, origin, communityIds } = await context.db
     .queryOne<ViewerRow>(sql`
     SELECT paused, ${savedFiltersColumn} AS saved_filters,
-      json_build_object('lat', last_lat, 'lng', last_lng) AS origin
+      sphere_point(last_lat, last_lng) AS origin,
+      ARRAY(
+        SELECT community_id::text
+        FROM community_ids(home_country, CASE WHEN NOT home_country_only THEN culture_tags END) AS community_id
+      ) AS community_ids
     FROM users
     WHERE id = ${viewer.id}`);
   if (paused) {
@@ -73,6 +75,7 @@ async function loadSearch(
   );
   return {
     origin,
+    communityIds,
     viewerId: viewer.id,
     filters: mergeFilters(filters, { advanced: { cultureTags } }),
     now,

@@ -1,8 +1,8 @@
 import type { FilterPrefs } from '@homefolk/contract';
-import type { DistanceBand, Point } from '@homefolk/contract/rules/distance';
+import type { DistanceBand } from '@homefolk/contract/rules/distance';
 import { raw } from 'sql-template-tag';
 import type { Context } from '../../context';
-import { sql, type Sql } from '../../db/sql';
+import { hideValue, sql, type Sql } from '../../db/sql';
 import { MIN_UUID } from '../keyset';
 import { selectExcludedMemberIds } from '../members/exclusions';
 import { selectBand, selectBandNumber, toChord } from './distance';
@@ -15,7 +15,10 @@ const ROW_LIMIT = raw(String(DISCOVER_PAGE_SIZE + 1));
 
 export interface DiscoverSearch {
   viewerId: string;
-  origin: Point;
+  /** The viewer's position, as the text of a `cube`. */
+  origin: string;
+  /** As text, because a JavaScript number would round them. */
+  communityIds: string[];
   filters: FilterPrefs;
   now: Date;
 }
@@ -51,7 +54,7 @@ function selectRowsInRange(
   table: Sql,
   start: ScanStart,
 ): Sql {
-  const originPoint = sql`(SELECT sphere_point(${origin.lat}, ${origin.lng}))`;
+  const originPoint = sql`${origin}::cube`;
   const maxChord = toChord(filters.maxDistanceKm);
   return sql`
     SELECT *
@@ -94,10 +97,14 @@ function selectRegularMembers(search: DiscoverSearch, start: ScanStart): Sql {
 }
 
 /** Selects the nearest page of `members` in each community. Equally distant rows come in no order, hence the ties. */
-function selectNearestPages(members: Sql): Sql {
+function selectNearestPages(
+  { communityIds }: DiscoverSearch,
+  members: Sql,
+): Sql {
   return sql`
     SELECT nearest.*
-    FROM communities, LATERAL (${members} ORDER BY chord FETCH FIRST ${ROW_LIMIT} ROWS WITH TIES) AS nearest`;
+    FROM unnest(${hideValue(communityIds, 'bigint[]')}) AS communities (id),
+      LATERAL (${members} ORDER BY chord FETCH FIRST ${ROW_LIMIT} ROWS WITH TIES) AS nearest`;
 }
 
 /** Returns up to `DISCOVER_PAGE_SIZE + 1` matches in Discover's order: band, boosted first, distance, id. */
@@ -106,26 +113,20 @@ export function findNearestMembers(
   search: DiscoverSearch,
   starts: ScanStarts,
 ): Promise<NearestMemberRow[]> {
-  const { viewerId, filters } = search;
+  const { viewerId } = search;
   return db.query<NearestMemberRow>(sql`
-    WITH communities AS (
-      SELECT community_id AS id
-      FROM users,
-        community_ids(home_country, CASE WHEN NOT ${filters.homeCountryOnly} THEN culture_tags END) AS community_id
-      WHERE users.id = ${viewerId}
-    ),
     -- member_visibility decides who is listed. The scans skip these members as well, because a page
     -- that came up short would show a blocked viewer where the blocker is.
-    excluded_members AS (
+    WITH excluded_members AS (
       ${selectExcludedMemberIds(viewerId)}
       UNION ALL SELECT ${viewerId}::uuid
     ),
     page AS (
       SELECT *, ${selectBandNumber(sql`chord`)} AS band_number
       FROM (
-        ${selectNearestPages(selectBoostedMembers(search, starts.boosted))}
+        ${selectNearestPages(search, selectBoostedMembers(search, starts.boosted))}
         UNION
-        ${selectNearestPages(selectRegularMembers(search, starts.regular))}
+        ${selectNearestPages(search, selectRegularMembers(search, starts.regular))}
       ) AS candidates
       ORDER BY band_number, is_boosted DESC, chord, user_id
       LIMIT ${ROW_LIMIT}
