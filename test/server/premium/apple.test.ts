@@ -5,8 +5,12 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { encodeLocalReceipt } from '../../../dev/standIns/localReceipt';
 import { createAppStore } from '../../../server/src/gateways/receipts/appStore';
+import {
+  APP_ID,
+  BUNDLE_ID,
+  createAppleSigner,
+} from '../../support/appleSigner';
 import { setUpServer } from '../setUpServer';
-import { APP_ID, BUNDLE_ID, createAppleSigner } from './appleSigner';
 
 function createStoreTrusting(
   { rootCertificate },

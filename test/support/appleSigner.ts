@@ -1,9 +1,14 @@
 import { KeyObject, randomUUID, webcrypto } from 'node:crypto';
+import type {
+  JWSTransactionDecodedPayload,
+  Status,
+} from '@apple/app-store-server-library';
 import { DAY_MS } from '@homefolk/contract/rules/time';
 import {
   BasicConstraintsExtension,
   Extension,
   X509CertificateGenerator,
+  type X509Certificate,
 } from '@peculiar/x509';
 import jwt from 'jsonwebtoken';
 
@@ -15,12 +20,31 @@ const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 const ASN1_NULL = new Uint8Array([5, 0]);
 const KEY_ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 
+interface CertifiedKeys {
+  certificate: X509Certificate;
+  keys: webcrypto.CryptoKeyPair;
+}
+
+interface CertificateOptions {
+  subject: string;
+  issuer?: CertifiedKeys;
+  isAuthority: boolean;
+  oids: string[];
+}
+
+interface NotificationFields {
+  transaction: JWSTransactionDecodedPayload;
+  status: Status;
+  signedDate: number;
+  gracePeriodExpiresDate?: number;
+}
+
 async function createCertificate({
   subject,
-  issuer = undefined,
+  issuer,
   isAuthority,
   oids,
-}) {
+}: CertificateOptions): Promise<CertifiedKeys> {
   const keys = await webcrypto.subtle.generateKey(KEY_ALGORITHM, true, [
     'sign',
     'verify',
@@ -65,14 +89,14 @@ export async function createAppleSigner({ leafOids = [LEAF_OID] } = {}) {
   );
   const app = { bundleId: BUNDLE_ID, environment: 'Production' };
 
-  function signPayload(payload) {
+  function signPayload(payload: object) {
     return jwt.sign(payload, KeyObject.from(leaf.keys.privateKey), {
       algorithm: 'ES256',
       header: { alg: 'ES256', x5c },
     });
   }
 
-  function signTransaction(transaction) {
+  function signTransaction(transaction: JWSTransactionDecodedPayload) {
     return signPayload({
       ...app,
       productId: 'premium_monthly',
@@ -84,8 +108,8 @@ export async function createAppleSigner({ leafOids = [LEAF_OID] } = {}) {
     transaction,
     status,
     signedDate,
-    gracePeriodExpiresDate = undefined,
-  }) {
+    gracePeriodExpiresDate,
+  }: NotificationFields) {
     return signPayload({
       notificationUUID: randomUUID(),
       version: '2.0',
