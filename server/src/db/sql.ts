@@ -18,8 +18,8 @@ export function inlineLimit(rowCount: number): Sql {
 
 /** A parameter whose value, or length as an array, the planner cannot read. */
 export function hideValue(
-  value: number | readonly string[],
-  type: 'bigint' | 'bigint[]' | 'text[]' | 'uuid[]',
+  value: number | Date | readonly string[],
+  type: 'bigint' | 'bigint[]' | 'text[]' | 'timestamptz' | 'uuid[]',
 ): Sql {
   return sql`(SELECT ${value}::${raw(type)})::${raw(type)}`;
 }

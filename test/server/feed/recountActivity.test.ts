@@ -79,6 +79,7 @@ test('a ban that is lifted during its recount leaves the counters whole', async 
 
 test('the purge subtracts nothing a second time', async () => {
   await deleteMember(member);
+  await server.waitForJobs();
 
   await runPurge(server);
 

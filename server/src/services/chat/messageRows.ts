@@ -66,20 +66,33 @@ function toPoll(poll: StoredPoll, votes: VoteRow[], viewerId: string): Poll {
   return { ...poll, options, voterCount: votes.length };
 }
 
+/** Names each field, because a rest pattern and a spread are several times slower on these sparse rows. */
 export function toMessage(
   context: Context,
-  { media, votes = [], systemEvent, subject, ...row }: MessageRow,
+  row: MessageRow,
   viewerId: string,
 ): Message {
+  const { media, votes = [], systemEvent, subject = null } = row;
   return {
-    ...row,
+    id: row.id,
+    channelId: row.channelId,
+    clientId: row.clientId,
+    seq: row.seq,
+    version: row.version,
+    senderId: row.senderId,
+    senderName: row.senderName,
+    type: row.type,
+    body: row.body,
+    deleted: row.deleted,
+    isForwarded: row.isForwarded,
     sentAt: new Date(row.sentAt).toISOString(),
     editedAt: row.editedAt && new Date(row.editedAt).toISOString(),
     mediaRef:
       media && toMediaRef(context, { durationSec: null, ...media }, 'member'),
+    replyToId: row.replyToId,
     replyTo: row.replyTo && toQuote(row.replyTo),
     reactions: row.reactions && toReactions(row.reactions),
     poll: row.poll && toPoll(row.poll, votes, viewerId),
-    system: systemEvent && { event: systemEvent, subject: subject ?? null },
+    system: systemEvent && { event: systemEvent, subject },
   };
 }

@@ -27,7 +27,7 @@ async function findCommunityMeetups(
       SELECT starts_at AS sorted_at, post_id AS id
       FROM feed_entries AS entry
       WHERE community_key = viewer_key
-        AND starts_at > ${context.clock.now()}
+        AND starts_at > ${hideValue(context.clock.now(), 'timestamptz')}
         AND ${isAfterPosition(sql`starts_at, post_id`, cursor)}
         AND ${filter.matchesEntry}
         AND ${filter.showsAuthor}
