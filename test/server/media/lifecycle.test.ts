@@ -74,6 +74,17 @@ describe('sweepMedia', () => {
     expect(await countStoredFiles()).toBe(fileCountBefore);
   });
 
+  test('deletes the files that an earlier sweep found in use', async () => {
+    await sweepAfterDays(8);
+    const fileCountBefore = await countStoredFiles();
+    await uploadPhoto();
+    await sweepAfterDays(1);
+
+    await sweepAfterDays(7);
+
+    expect(await countStoredFiles()).toBe(fileCountBefore);
+  });
+
   test('keeps attached media', async () => {
     const key = await uploadPhoto();
     await attachMedia(context, owner.id, [key]);
