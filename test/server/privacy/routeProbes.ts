@@ -105,6 +105,12 @@ export function createCommunityProbes(ids) {
     'DELETE /posts/:id/going': createInput(ids.meetup),
     'PUT /saved-posts/:id': createInput(ids.post),
     'DELETE /saved-posts/:id': createInput(ids.post),
+  };
+}
+
+/** These answer a blocked member like a stranger, because a refusal would show who a group's admins are. */
+function createOpenGroupProbes(ids) {
+  return {
     'POST /groups/:id/join-requests': createInput(ids.openGroup, { note }),
   };
 }
@@ -181,6 +187,7 @@ export function createProbe(routeKey, ids) {
   const probes = {
     ...createPrivateProbes(ids),
     ...createCommunityProbes(ids),
+    ...createOpenGroupProbes(ids),
     ...createModeratorProbes(ids),
     ...createCallerProbes(ids),
   };
