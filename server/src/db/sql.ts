@@ -18,7 +18,7 @@ export function inlineLimit(rowCount: number): Sql {
 
 /** A parameter whose value, or length as an array, the planner cannot read. */
 export function hideValue(
-  value: number | Date | readonly string[],
+  value: number | string | Date | readonly string[],
   type: 'bigint' | 'bigint[]' | 'text[]' | 'timestamptz' | 'uuid[]',
 ): Sql {
   return sql`(SELECT ${value}::${raw(type)})::${raw(type)}`;

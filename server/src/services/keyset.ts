@@ -1,4 +1,4 @@
-import { sql, type Sql } from '../db/sql';
+import { hideValue, sql, type Sql } from '../db/sql';
 
 export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 
@@ -17,10 +17,12 @@ export function getCreationPosition(row: {
 
 /** A condition for a descending list. `columns` names the time and the id. */
 export function isBeforePosition(columns: Sql, position?: Position): Sql {
-  return sql`(${columns}) < (${position?.sortedAt ?? 'infinity'}, ${position?.id ?? MIN_UUID})`;
+  const sortedAt = hideValue(position?.sortedAt ?? 'infinity', 'timestamptz');
+  return sql`(${columns}) < (${sortedAt}, ${position?.id ?? MIN_UUID})`;
 }
 
 /** A condition for an ascending list. `columns` names the time and the id. */
 export function isAfterPosition(columns: Sql, position?: Position): Sql {
-  return sql`(${columns}) > (${position?.sortedAt ?? '-infinity'}, ${position?.id ?? MIN_UUID})`;
+  const sortedAt = hideValue(position?.sortedAt ?? '-infinity', 'timestamptz');
+  return sql`(${columns}) > (${sortedAt}, ${position?.id ?? MIN_UUID})`;
 }
