@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { sendMessage } from '../../support/chat';
 import { connectMembers, createGroup } from '../../support/connections';
 import { createPost, getPost } from '../../support/feed';
 import { createJpeg } from '../../support/mediaFiles';
@@ -9,7 +10,12 @@ import {
   penalizeMember,
   SUSPENSION,
 } from '../../support/safety';
-import { createMembers, getProfile, listItems } from '../connections/helpers';
+import {
+  createMembers,
+  getProfile,
+  listItems,
+  listMessages,
+} from '../connections/helpers';
 import { getGroup } from '../groups/helpers';
 import { setUpServer } from '../setUpServer';
 
@@ -40,6 +46,18 @@ async function createPostPhotoUrl() {
   return (await getPost(viewer, id)).media[0].url;
 }
 
+/** Sends a photo to a new group, and returns the message that the viewer's socket receives. */
+async function sendGroupPhoto() {
+  const group = await createGroup(owner, [viewer, await server.createMember()]);
+  const { socket } = await viewer.connectSocket();
+  const delivery = new Promise(resolve => socket.once('message:new', resolve));
+  await sendMessage(await owner.connectSocket(), group.id, {
+    type: 'image',
+    mediaRef: await uploadPhoto(),
+  });
+  return delivery;
+}
+
 beforeEach(async () => {
   [owner, viewer] = await createMembers(server, 2);
   const { key } = await uploadPhoto();
@@ -51,6 +69,7 @@ describe.each([
   ['a profile photo', getProfilePhotoUrl],
   ['an avatar', getAvatarUrl],
   ["a post's photo", createPostPhotoUrl],
+  ["a message's photo", async () => (await sendGroupPhoto()).mediaRef.url],
 ])('an earlier URL of %s', (_name, getUrl) => {
   test.each([
     ['blocks the viewer', () => blockMember(owner, viewer)],
@@ -72,6 +91,14 @@ describe.each([
 
     expect(await fetchStatus(url)).toBe(200);
   });
+});
+
+test("a message's photo has the same URL in its event and in the history", async () => {
+  const { channelId, mediaRef } = await sendGroupPhoto();
+
+  const messages = await listMessages(viewer, channelId);
+
+  expect(messages.at(-1).mediaRef).toEqual(mediaRef);
 });
 
 test("a group's photo ignores a block with its uploader", async () => {

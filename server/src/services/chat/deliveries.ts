@@ -53,8 +53,13 @@ export async function loadDeliveries(
     ) AS membership ON ${isMessageVisible}
     WHERE message.id = ANY ((SELECT ${messageIds}::uuid[])::uuid[])
     ORDER BY message.seq`);
-  return rows.map(({ userIds, viewerId, message }) => ({
-    userIds,
-    message: toMessage(context, message, viewerId),
-  }));
+  // A media URL is made for one viewer, so each of them gets their own copy of such a message.
+  return rows.flatMap(({ userIds, viewerId, message }) =>
+    message.media
+      ? userIds.map(userId => ({
+          userIds: [userId],
+          message: toMessage(context, message, userId),
+        }))
+      : [{ userIds, message: toMessage(context, message, viewerId) }],
+  );
 }

@@ -88,7 +88,8 @@ export function toMessage(
     sentAt: new Date(row.sentAt).toISOString(),
     editedAt: row.editedAt && new Date(row.editedAt).toISOString(),
     mediaRef:
-      media && toMediaRef(context, { durationSec: null, ...media }, 'member'),
+      media &&
+      toMediaRef(context, { durationSec: null, ...media }, { viewerId }),
     replyToId: row.replyToId,
     replyTo: row.replyTo && toQuote(row.replyTo),
     reactions: row.reactions && toReactions(row.reactions),
