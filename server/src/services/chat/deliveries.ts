@@ -1,6 +1,6 @@
 import type { Message } from '@homefolk/contract';
 import type { Context } from '../../context';
-import { sql } from '../../db/sql';
+import { hideValue, sql } from '../../db/sql';
 import { toMessage, type MessageRow } from './messageRows';
 import { isMessageVisible, messageColumn } from './messageSql';
 
@@ -38,7 +38,6 @@ export async function loadDeliveries(
   if (messageIds.length === 0) {
     return [];
   }
-  // The subquery hides the array's length from the planner, which then reuses one plan.
   const rows = await context.db.query<{
     userIds: string[];
     viewerId: string;
@@ -51,7 +50,7 @@ export async function loadDeliveries(
       SELECT * FROM channel_members WHERE channel_id = message.channel_id AND user_id = audience.user_ids[1]
       OFFSET 0 -- Fixes the join order, so that the audiences are not recomputed for every member.
     ) AS membership ON ${isMessageVisible}
-    WHERE message.id = ANY ((SELECT ${messageIds}::uuid[])::uuid[])
+    WHERE message.id = ANY (${hideValue(messageIds, 'uuid[]')})
     ORDER BY message.seq`);
   // A media URL is made for one viewer, so each of them gets their own copy of such a message.
   return rows.flatMap(({ userIds, viewerId, message }) =>
