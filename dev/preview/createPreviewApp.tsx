@@ -1,8 +1,8 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createApp } from '../../mobile/App';
 import type { Device } from '../../mobile/src/device';
-import { useDirection, useLocale } from '../../mobile/src/i18n';
+import { LocaleProvider, useDirection, useLocale } from '../../mobile/src/i18n';
 import { createHttpTransport } from '../../mobile/src/services/httpTransport';
 import { createIoSocket } from '../../mobile/src/services/ioSocket';
 import {
@@ -33,6 +33,21 @@ async function applyNextSession(device: Device) {
   });
 }
 
+function DocumentRoot({ children }: { children: ReactNode }) {
+  const lang = useLocale();
+  const dir = useDirection();
+  useLayoutEffect(() => {
+    Object.assign(document.documentElement, { lang, dir });
+  }, [lang, dir]);
+
+  // react-native-web resolves start and end styles by the nearest `dir` prop.
+  return (
+    <View style={styles.root} {...{ dir }}>
+      {children}
+    </View>
+  );
+}
+
 /** The browser's entry point: the phone app with the browser's stand-ins handed in. */
 export async function createPreviewApp() {
   const device = await createBrowserDevice();
@@ -54,17 +69,12 @@ export async function createPreviewApp() {
   });
 
   return function PreviewApp() {
-    const lang = useLocale();
-    const dir = useDirection();
-    useLayoutEffect(() => {
-      Object.assign(document.documentElement, { lang, dir });
-    }, [lang, dir]);
-
-    // react-native-web resolves start and end styles by the nearest `dir` prop.
     return (
-      <View style={styles.root} {...{ dir }}>
-        <App />
-      </View>
+      <LocaleProvider>
+        <DocumentRoot>
+          <App />
+        </DocumentRoot>
+      </LocaleProvider>
     );
   };
 }

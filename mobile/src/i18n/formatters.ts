@@ -1,9 +1,8 @@
 import type { AppLocale } from '@homefolk/contract/rules/locales';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@homefolk/contract/rules/time';
-import { useMemo } from 'react';
 import { i18n } from './i18n';
 import { getDateTimeFormat, getNumberFormat } from './intlFormats';
-import { useLocale } from './useLocale';
+import { useLocale } from './LocaleProvider';
 
 /** A Date, an ISO 8601 timestamp or epoch milliseconds. */
 type Instant = Date | string | number;
@@ -119,7 +118,10 @@ export function createFormatters(locale: AppLocale) {
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
+const formattersByLocale: Partial<Record<AppLocale, Formatters>> = {};
+
 export function useFormatters(): Formatters {
   const locale = useLocale();
-  return useMemo(() => createFormatters(locale), [locale]);
+  formattersByLocale[locale] ??= createFormatters(locale);
+  return formattersByLocale[locale];
 }

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { TabActions } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components/ui';
@@ -13,15 +14,33 @@ function useNoBadge() {
 interface TabButtonProps {
   tab: Tab;
   isSelected: boolean;
-  onPress: () => void;
+  routeKey: string | undefined;
+  navigation: BottomTabBarProps['navigation'];
 }
 
-function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
+function TabButtonContent({
+  tab,
+  isSelected,
+  routeKey,
+  navigation,
+}: TabButtonProps) {
   const { t } = useTranslation('shell');
   const { useBadgeCount = useNoBadge } = tab;
   const badgeCount = useBadgeCount();
   const label = t(tab.labelKey);
   const color = isSelected ? 'brand' : 'inkSoft';
+
+  function selectTab() {
+    // The selected tab's stack returns to its first screen on this event.
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    if (!isSelected) {
+      navigation.dispatch(TabActions.jumpTo(tab.name));
+    }
+  }
 
   return (
     <Touchable
@@ -30,7 +49,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
       aria-label={
         badgeCount > 0 ? t('tabWithBadge', { label, value: badgeCount }) : label
       }
-      onPress={onPress}
+      onPress={selectTab}
       style={styles.tab}
     >
       <View>
@@ -52,20 +71,10 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
   );
 }
 
+const TabButton = memo(TabButtonContent);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
-
-  function selectTab(tab: Tab, index: number) {
-    // The selected tab's stack returns to its first screen on this event.
-    navigation.emit({
-      type: 'tabPress',
-      target: state.routes[index]?.key,
-      canPreventDefault: true,
-    });
-    if (index !== state.index) {
-      navigation.dispatch(TabActions.jumpTo(tab.name));
-    }
-  }
 
   return (
     <View
@@ -85,7 +94,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           key={tab.name}
           tab={tab}
           isSelected={index === state.index}
-          onPress={() => selectTab(tab, index)}
+          routeKey={state.routes[index]?.key}
+          navigation={navigation}
         />
       ))}
     </View>

@@ -6,6 +6,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { LocaleProvider } from '../../i18n';
 import type { AppDependencies } from '../../runtime/appDependencies';
 import { RuntimeProvider } from '../../runtime/RuntimeProvider';
 import { usePreferences } from '../../state/usePreferences';
@@ -48,9 +49,11 @@ export function AppProviders({ dependencies, children }: AppProvidersProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <RuntimeProvider dependencies={dependencies}>
-            <PreferredTheme fonts={dependencies.fonts}>
-              {children}
-            </PreferredTheme>
+            <LocaleProvider>
+              <PreferredTheme fonts={dependencies.fonts}>
+                {children}
+              </PreferredTheme>
+            </LocaleProvider>
           </RuntimeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -34,7 +34,7 @@ export function MemberGrid() {
   const { hasLargeText } = useLayoutDensity();
   const cards = useDiscoverCards();
   const { data: filters } = useFilters();
-  const hasReachedEnd = Boolean(cards.data?.items.length) && !cards.hasNextPage;
+  const hasAllPages = Boolean(cards.data?.items.length) && !cards.hasNextPage;
 
   return (
     <PagedList
@@ -49,7 +49,7 @@ export function MemberGrid() {
       }
       skeleton={<MemberGridSkeleton />}
       empty={<NoMatches />}
-      footer={hasReachedEnd && <EndOfResults />}
+      footer={hasAllPages && <EndOfResults />}
     />
   );
 }

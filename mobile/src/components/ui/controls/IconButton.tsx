@@ -73,7 +73,7 @@ export function IconButton({
         color={color ?? foreground}
         isFilled={isFilled}
       />
-      <CountBadge count={badgeCount} style={styles.badge} />
+      {badgeCount > 0 && <CountBadge count={badgeCount} style={styles.badge} />}
     </Touchable>
   );
 }

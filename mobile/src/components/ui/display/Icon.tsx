@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDirection } from '../../../i18n';
 import { useTheme, type ColorName } from '../../../theme';
@@ -16,29 +17,31 @@ interface IconProps {
 }
 
 /** A decorative icon. Directional icons are mirrored in a right-to-left layout. */
-export function Icon({
-  icon: Glyph,
-  size = 20,
-  color = 'ink',
-  strokeWidth = 2,
-  isFilled,
-}: IconProps) {
-  const { colors } = useTheme();
-  const isMirrored =
-    useDirection() === 'rtl' &&
-    DIRECTIONAL_ICON_NAME.test(Glyph.displayName ?? '');
+export const Icon = memo(
+  ({
+    icon: Glyph,
+    size = 20,
+    color = 'ink',
+    strokeWidth = 2,
+    isFilled,
+  }: IconProps) => {
+    const { colors } = useTheme();
+    const isMirrored =
+      useDirection() === 'rtl' &&
+      DIRECTIONAL_ICON_NAME.test(Glyph.displayName ?? '');
 
-  return (
-    <View aria-hidden style={isMirrored && styles.mirrored}>
-      <Glyph
-        size={size}
-        color={colors[color]}
-        fill={isFilled ? colors[color] : 'none'}
-        strokeWidth={strokeWidth}
-      />
-    </View>
-  );
-}
+    return (
+      <View aria-hidden style={isMirrored && styles.mirrored}>
+        <Glyph
+          size={size}
+          color={colors[color]}
+          fill={isFilled ? colors[color] : 'none'}
+          strokeWidth={strokeWidth}
+        />
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },

@@ -78,7 +78,11 @@ export function Screen({
         </View>
         {footer ? (
           <View
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={
+              isScrollable
+                ? event => setFooterHeight(event.nativeEvent.layout.height)
+                : undefined
+            }
             style={[styles.footer, isScrollable && dividerStyle, footerStyle]}
           >
             {footer}

@@ -15,9 +15,16 @@ const MIN_DURATION_MS = 3500;
 const DURATION_PER_CHARACTER_MS = 90;
 const ACTION_DURATION_MS = 3000;
 
-const ToastContext = createContext<((toast: ToastContent) => void) | null>(
-  null,
-);
+interface ToastActions {
+  showToast(
+    message: string,
+    options?: Partial<Omit<ToastContent, 'message'>>,
+  ): void;
+  /** Shows the translated text for any thrown value. */
+  showError(error: unknown): void;
+}
+
+const ToastContext = createContext<ToastActions | null>(null);
 
 function getDurationMs({ message, action }: ToastContent): number {
   const readingMs = Math.max(
@@ -31,6 +38,16 @@ function getDurationMs({ message, action }: ToastContent): number {
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { haptics } = useDevice();
   const [toast, setToast] = useState<ToastContent | null>(null);
+  const getErrorMessage = useErrorMessage();
+  const actions = useMemo<ToastActions>(
+    () => ({
+      showToast: (message, { kind = 'success', action } = {}) =>
+        setToast({ message, kind, action }),
+      showError: error =>
+        setToast({ message: getErrorMessage(error), kind: 'error' }),
+    }),
+    [getErrorMessage],
+  );
 
   useEffect(() => {
     if (!toast) {
@@ -45,35 +62,17 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   }, [toast, haptics]);
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={actions}>
       {children}
       {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
 
-export function useToast() {
-  const setToast = useContext(ToastContext);
-  const getErrorMessage = useErrorMessage();
-  if (!setToast) {
+export function useToast(): ToastActions {
+  const actions = useContext(ToastContext);
+  if (!actions) {
     throw new Error('useToast must be called inside a ToastProvider');
   }
-
-  return useMemo(
-    () => ({
-      showToast: (
-        message: string,
-        options?: Partial<Omit<ToastContent, 'message'>>,
-      ) =>
-        setToast({
-          message,
-          kind: options?.kind ?? 'success',
-          action: options?.action,
-        }),
-      /** Shows the translated text for any thrown value. */
-      showError: (error: unknown) =>
-        setToast({ message: getErrorMessage(error), kind: 'error' }),
-    }),
-    [setToast, getErrorMessage],
-  );
+  return actions;
 }

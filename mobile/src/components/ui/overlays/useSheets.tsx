@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '../../../i18n';
 import { ActionSheet, type ActionSheetProps } from './ActionSheet';
 import { ConfirmSheet, type ConfirmOptions } from './ConfirmSheet';
 import { useSheetHost } from './SheetProvider';
 
 export function useSheets() {
-  const { t } = useTranslation();
   const host = useSheetHost();
 
   return useMemo(() => {
@@ -32,12 +31,12 @@ export function useSheets() {
       /** Asks before typed text or unsaved changes are lost. */
       confirmDiscard: () =>
         confirm({
-          title: t('discardChanges.title'),
-          message: t('discardChanges.message'),
-          confirmLabel: t('discard'),
-          cancelLabel: t('discardChanges.keepEditing'),
+          title: i18n.t('discardChanges.title'),
+          message: i18n.t('discardChanges.message'),
+          confirmLabel: i18n.t('discard'),
+          cancelLabel: i18n.t('discardChanges.keepEditing'),
           isDestructive: true,
         }),
     };
-  }, [host, t]);
+  }, [host]);
 }

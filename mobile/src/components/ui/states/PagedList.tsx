@@ -43,6 +43,7 @@ interface PagedListProps<Item> {
   skeleton?: ReactNode;
   /** Scrolls with the list, and stays mounted in every state. */
   header?: ReactNode;
+  /** Mounted once the member has scrolled near the end. */
   footer?: ReactNode;
   columnCount?: number;
   gap?: number;
@@ -64,6 +65,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const { colors } = useTheme();
   const [isPulled, setIsPulled] = useState(false);
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const pages = getVisibleData(query)?.pages;
   const rows = useMemo(
     () =>
@@ -99,6 +101,7 @@ export function PagedList<Item>({
   }
 
   function handleEndReached() {
+    setHasReachedEnd(true);
     if (
       query.hasNextPage &&
       !query.isFetchingNextPage &&
@@ -149,7 +152,7 @@ export function PagedList<Item>({
             error={query.isFetchNextPageError ? query.error : null}
             onRetry={query.fetchNextPage}
           />
-          {footer}
+          {hasReachedEnd && footer}
         </View>
       }
       contentContainerStyle={styles.content}
