@@ -2,6 +2,7 @@ import { FEED_SCOPES, FEED_SEARCH_LIMITS } from '@homefolk/contract/rules/feed';
 import { useQueryClient } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { invalidateResources, useMe } from '../../queries';
@@ -24,7 +25,7 @@ interface FeedControlsProps {
   onChange: (changes: Partial<FeedFilters>) => void;
 }
 
-export function FeedControls({ filters, onChange }: FeedControlsProps) {
+export const FeedControls = memo(({ filters, onChange }: FeedControlsProps) => {
   const { t } = useTranslation(['feed', 'common']);
   const queryClient = useQueryClient();
   const { showError } = useToast();
@@ -88,7 +89,7 @@ export function FeedControls({ filters, onChange }: FeedControlsProps) {
       </ChipGroup>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scopes: { flex: 1 },

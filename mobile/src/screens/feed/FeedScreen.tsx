@@ -2,7 +2,7 @@ import type { Post } from '@homefolk/contract';
 import { useIsFocused } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../components/app/TabHeader';
 import { FeedControls } from '../../components/feed/FeedControls';
@@ -28,9 +28,11 @@ export function FeedScreen() {
   const appliedFilters = { ...filters, q: searchText };
   const feed = useFeed(appliedFilters, useIsFocused());
 
-  function changeFilters(changes: Partial<FeedFilters>) {
-    setFilters(current => ({ ...current, ...changes }));
-  }
+  const changeFilters = useCallback(
+    (changes: Partial<FeedFilters>) =>
+      setFilters(current => ({ ...current, ...changes })),
+    [],
+  );
 
   const headerActions = (
     <>

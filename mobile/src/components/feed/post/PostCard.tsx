@@ -15,7 +15,7 @@ import { PostToolbar } from './PostToolbar';
 function PostAttachments({ post: { id, media, meetup } }: { post: Post }) {
   return (
     <>
-      <MediaGrid items={media} />
+      {media.length > 0 && <MediaGrid items={media} />}
       {meetup && <MeetupDetails postId={id} meetup={meetup} />}
       {/* The key resets a pending request's state when the list recycles the card. */}
       {meetup && <MeetupAttendance key={id} postId={id} meetup={meetup} />}
