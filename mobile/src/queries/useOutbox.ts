@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { OutboxEntry, OutboxInput } from '../state/outbox/outboxEntry';
 import { selectOutboxEntries } from '../state/outbox/outboxSlice';
@@ -20,16 +19,25 @@ export function useOutbox<Payload>(sender: OutboxSender<Payload>) {
   );
 }
 
-/** Returns the unsent entries of `sender`, oldest first, from one queue if `queueKey` is given. */
+/**
+ * Returns the unsent entries of `sender`, oldest first, from one queue if `queueKey` is given. A
+ * change to an entry is ignored if `areEntriesEqual` holds for its two versions.
+ */
 export function useOutboxEntries<Payload>(
   sender: OutboxSender<Payload>,
   queueKey?: string,
+  areEntriesEqual: (
+    previous: OutboxEntry,
+    next?: OutboxEntry,
+  ) => boolean = Object.is,
 ): OutboxEntry<Payload>[] {
   const isMatch = (entry: OutboxEntry): entry is OutboxEntry<Payload> =>
     entry.kind === sender.kind &&
     (queueKey === undefined || entry.queueKey === queueKey);
   return useAppSelector(
     state => selectOutboxEntries(state).filter(isMatch),
-    shallowEqual,
+    (previous, next) =>
+      previous.length === next.length &&
+      previous.every((entry, index) => areEntriesEqual(entry, next[index])),
   );
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as sentBubbleModule from '../../../mobile/src/components/chat/message/SentBubble';
+import * as unsentBubbleModule from '../../../mobile/src/components/chat/message/UnsentBubble';
 import { renderApp } from '../support/renderApp';
 import { createSignedInPhone } from '../support/testPhone';
 import {
@@ -105,4 +106,17 @@ test('an incoming message renders its own row and no other', async () => {
   );
 
   expect(listRenderedBodies()).toEqual(['Message 4']);
+});
+
+test('a message renders once while it is stored and sent', async () => {
+  const phone = await openConversation();
+  const unsentBubbleSpy = jest.spyOn(unsentBubbleModule, 'UnsentBubble');
+  const handleSend = jest.fn();
+  phone.socketServer.handleEvent('message:send', handleSend);
+
+  fireEvent.changeText(screen.getByPlaceholderText('Message'), 'Hello');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await waitFor(() => expect(handleSend).toHaveBeenCalled());
+
+  expect(unsentBubbleSpy).toHaveBeenCalledTimes(1);
 });

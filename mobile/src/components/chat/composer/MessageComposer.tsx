@@ -4,7 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Reply from 'lucide-react-native/icons/reply';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useSocketEvent } from '../../../queries';
@@ -25,7 +25,7 @@ interface MessageComposerProps {
   onSend: () => void;
 }
 
-export function MessageComposer({ channelId, onSend }: MessageComposerProps) {
+function MessageComposerContent({ channelId, onSend }: MessageComposerProps) {
   const { t } = useTranslation(['chat', 'common', 'media']);
   const { showSheet } = useSheets();
   const pickMedia = useMediaPicker();
@@ -132,3 +132,5 @@ export function MessageComposer({ channelId, onSend }: MessageComposerProps) {
     </>
   );
 }
+
+export const MessageComposer = memo(MessageComposerContent);

@@ -1,7 +1,7 @@
 import type { ChannelDetail, Message, MessageQuote } from '@homefolk/contract';
 import { MAX_QUOTE_CHARACTERS } from '@homefolk/contract/rules/chat';
 import { truncateText } from '@homefolk/contract/rules/text';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../../device';
 import { useAppNavigation } from '../../../navigation';
@@ -59,6 +59,8 @@ export function Conversation({
   const timelineView = useTimelineView(channel.id);
   const { jumpTo } = timelineView;
 
+  const showNewest = useCallback(() => listRef.current?.showNewest(), []);
+
   useEffect(() => {
     if (jumpRequest.messageId) {
       jumpTo({ kind: 'message', messageId: jumpRequest.messageId });
@@ -103,10 +105,7 @@ export function Conversation({
               onClose={() => setEditedMessage(null)}
             />
           ) : (
-            <MessageComposer
-              channelId={channel.id}
-              onSend={() => listRef.current?.showNewest()}
-            />
+            <MessageComposer channelId={channel.id} onSend={showNewest} />
           )
         }
       >

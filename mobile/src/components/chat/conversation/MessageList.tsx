@@ -20,6 +20,7 @@ import { IconButton, ListCell } from '../../ui';
 import { MessageRow } from '../message/MessageRow';
 import { PagingIndicator } from './PagingIndicator';
 import { isSentMessage, type TimelineRow } from './timelineRows';
+import { useDrawDistance } from './useDrawDistance';
 import { useFollowNewest } from './useFollowNewest';
 import type { JumpTarget, TimelineView } from './useTimelineView';
 
@@ -76,6 +77,7 @@ export function MessageList({
     hasNewer,
     hasTarget: targetIndex !== undefined,
   });
+  const { drawDistance, handleLoad } = useDrawDistance();
   const { kind, peerReadSeq } = channel;
 
   function showNewest() {
@@ -126,6 +128,7 @@ export function MessageList({
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
+        drawDistance={drawDistance}
         initialScrollIndex={targetIndex}
         initialScrollIndexParams={
           targetIndex === undefined ? undefined : TARGET_POSITION
@@ -136,6 +139,10 @@ export function MessageList({
         onEndReached={hasNewer ? newer.loadPage : undefined}
         onViewableItemsChanged={handleViewableRows}
         {...listHandlers}
+        onLoad={() => {
+          listHandlers.onLoad();
+          handleLoad();
+        }}
         keyboardShouldPersistTaps="handled"
         // iOS has no Back button to hide the keyboard.
         keyboardDismissMode={Platform.select({ ios: 'on-drag' })}

@@ -4,9 +4,9 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useIsOnline, useMe, useOutboxEntries } from '../../../queries';
-import { messageSender } from '../../../queries/chat/outboxSenders';
+import { useIsOnline, useMe } from '../../../queries';
 import { useReadReceipts } from '../../../queries/chat/useReadReceipts';
+import { useUnsentMessages } from '../../../queries/chat/useUnsentMessages';
 import { radii, shadows, spacing, useTheme } from '../../../theme';
 import { EmptyState, QueryPlaceholder } from '../../ui';
 import { ConversationSkeleton } from './ConversationSkeleton';
@@ -38,7 +38,7 @@ export function MessageTimeline({
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const isSettled = isChannelSettled && !query.isFetching;
-  const unsentMessages = useOutboxEntries(messageSender, channel.id);
+  const unsentMessages = useUnsentMessages(channel.id);
   const unreadRange = useUnreadRange(channel, isChannelSettled);
   const recordDisplayedSeq = useReadReceipts(
     channel,

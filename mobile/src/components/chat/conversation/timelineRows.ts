@@ -1,4 +1,5 @@
 import type { Message } from '@homefolk/contract';
+import { shallowEqual } from 'react-redux';
 import { countCalendarDays } from '../../../i18n';
 import { countsAsUnread } from '../../../queries/chat/channelCache';
 import type { UnsentMessage } from '../../../queries/chat/outboxSenders';
@@ -47,6 +48,18 @@ function describeItem(item: Message | UnsentMessage, viewerId: string) {
   };
 }
 
+const rowsByItem = new WeakMap<TimelineRow['item'], TimelineRow>();
+
+/** Returns the previous object for an unchanged row, so that the list does not re-render its cell. */
+function reuseRow(row: TimelineRow): TimelineRow {
+  const previousRow = rowsByItem.get(row.item);
+  if (previousRow && shallowEqual(previousRow, row)) {
+    return previousRow;
+  }
+  rowsByItem.set(row.item, row);
+  return row;
+}
+
 /** Returns the loaded messages, followed by the unsent ones if the timeline reaches the newest. */
 export function createTimelineRows({
   timeline,
@@ -75,11 +88,11 @@ export function createTimelineRows({
       ? countCalendarDays(previous.sentAt, row.sentAt) > 0
       : !hasOlder;
     const isFirstUnread = row.item === firstUnread;
-    return {
+    return reuseRow({
       ...row,
       isFirstOfDay,
       isFirstUnread,
       isFirstOfRun: isFirstOfDay || isFirstUnread || previous?.runId !== runId,
-    };
+    });
   });
 }

@@ -22,6 +22,7 @@ export function useFollowNewest(
 ) {
   const [isFollowing, setIsFollowing] = useState(!hasNewer && !hasTarget);
   const previousOffsetRef = useRef(0);
+  const rowsHeightRef = useRef<number>(undefined);
 
   function updateFollowing(
     offset: number,
@@ -65,6 +66,15 @@ export function useFollowNewest(
     }
   }
 
+  // `onContentSizeChange` comes after the paint, which would leave a new row out of view until then.
+  function handleCommit() {
+    const rowsHeight = listRef.current?.getChildContainerDimensions().height;
+    if (rowsHeight !== rowsHeightRef.current) {
+      rowsHeightRef.current = rowsHeight;
+      handleResize();
+    }
+  }
+
   return {
     isFollowing,
     listHandlers: {
@@ -72,6 +82,7 @@ export function useFollowNewest(
       onLoad: handleLoad,
       onLayout: handleResize,
       onContentSizeChange: handleResize,
+      onCommitLayoutEffect: handleCommit,
     },
   };
 }

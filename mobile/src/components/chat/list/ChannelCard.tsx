@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { useMe, useOutboxEntries } from '../../../queries';
-import {
-  messageSender,
-  type UnsentMessage,
-} from '../../../queries/chat/outboxSenders';
+import { useMe } from '../../../queries';
+import type { UnsentMessage } from '../../../queries/chat/outboxSenders';
+import { useUnsentMessages } from '../../../queries/chat/useUnsentMessages';
 import { spacing } from '../../../theme';
 import {
   Card,
@@ -51,7 +49,7 @@ export const ChannelCard = memo(({ channel }: { channel: Channel }) => {
   const { formatTimeOrDay } = useFormatters();
   const name = useChatLabels().getChannelName(channel);
   const muteAction = useMuteAction(channel);
-  const unsentMessage = useOutboxEntries(messageSender, channel.id).at(-1);
+  const unsentMessage = useUnsentMessages(channel.id).at(-1);
   const status = getDeliveryStatus(channel, unsentMessage, useMe().id);
   const { unreadCount, isMuted } = channel;
 

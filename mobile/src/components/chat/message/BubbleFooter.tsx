@@ -29,23 +29,30 @@ export function BubbleFooter({
   const { t } = useTranslation('chat');
   const { formatTime } = useFormatters();
   const { softText } = useBubblePalette();
+  const details = (
+    <Row gap="xs" style={styles.details}>
+      {isEdited && (
+        <Text variant="caption" color={softText}>
+          {t('message.edited')}
+        </Text>
+      )}
+      <Text variant="caption" color={softText}>
+        {formatTime(sentAt)}
+      </Text>
+      {status && <DeliveryMark status={status} color={softText} />}
+    </Row>
+  );
 
   return (
     <>
-      <Row gap="xs" canWrap style={styles.footer}>
-        {children}
-        <Row gap="xs" style={styles.details}>
-          {isEdited && (
-            <Text variant="caption" color={softText}>
-              {t('message.edited')}
-            </Text>
-          )}
-          <Text variant="caption" color={softText}>
-            {formatTime(sentAt)}
-          </Text>
-          {status && <DeliveryMark status={status} color={softText} />}
+      {children ? (
+        <Row gap="xs" canWrap style={styles.footer}>
+          {children}
+          {details}
         </Row>
-      </Row>
+      ) : (
+        details
+      )}
       {onOpenMenu && (
         <Touchable
           aria-label={t('message.options', { name: senderName })}

@@ -1,14 +1,11 @@
 import type { Message } from '@homefolk/contract';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../../i18n';
 import type { UnsentMessage } from '../../../queries/chat/outboxSenders';
-import { radii, spacing, useTheme } from '../../../theme';
-import { Text } from '../../ui';
+import { spacing } from '../../../theme';
 import { isSentMessage } from '../conversation/timelineRows';
-import { useChatLabels } from '../useChatLabels';
 import { SentBubble } from './SentBubble';
+import { DayLabel, SystemLine, UnreadDivider } from './TimelineLabels';
 import { UnsentBubble } from './UnsentBubble';
 
 /** Apart from `item`, every prop is a primitive, so a row re-renders only when it changes. */
@@ -35,21 +32,12 @@ export const MessageRow = memo(
     isRead,
     isHighlighted,
   }: MessageRowProps) => {
-    const { t } = useTranslation('chat');
-    const { colors } = useTheme();
-    const { formatDay } = useFormatters();
-    const { getSystemText } = useChatLabels();
-
     function renderContent() {
       if (!isSentMessage(item)) {
         return <UnsentBubble entry={item} />;
       }
       if (item.system) {
-        return (
-          <Text variant="secondary" align="center" style={styles.systemLine}>
-            {getSystemText(item.senderName, item.system)}
-          </Text>
-        );
+        return <SystemLine senderName={item.senderName} system={item.system} />;
       }
       return (
         <SentBubble
@@ -63,30 +51,13 @@ export const MessageRow = memo(
     }
 
     return (
-      <View>
-        {day !== undefined && (
-          <View style={[styles.dayPill, { backgroundColor: colors.line }]}>
-            <Text variant="secondary" role="heading" align="center">
-              {formatDay(day)}
-            </Text>
-          </View>
-        )}
-        {isFirstUnread && (
-          <View style={[styles.divider, { backgroundColor: colors.brandWash }]}>
-            <Text
-              variant="secondaryStrong"
-              role="heading"
-              color="brand"
-              align="center"
-            >
-              {t('conversation.unreadDivider')}
-            </Text>
-          </View>
-        )}
+      <>
+        {day !== undefined && <DayLabel day={day} />}
+        {isFirstUnread && <UnreadDivider />}
         <View style={[styles.content, isFirstOfRun && styles.firstOfRun]}>
           {renderContent()}
         </View>
-      </View>
+      </>
     );
   },
 );
@@ -94,13 +65,4 @@ export const MessageRow = memo(
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs },
   firstOfRun: { paddingTop: spacing.sm },
-  systemLine: { paddingHorizontal: spacing.lg },
-  dayPill: {
-    alignSelf: 'center',
-    marginTop: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
-  },
-  divider: { marginTop: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import Reply from 'lucide-react-native/icons/reply';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -7,6 +7,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useDevice } from '../../../device';
@@ -18,6 +19,18 @@ const ACTIVATION_DISTANCE = 16;
 const REPLY_DISTANCE = 56;
 const MAX_DISTANCE = 72;
 
+function ReplyHint({ distance }: { distance: SharedValue<number> }) {
+  const hintStyle = useAnimatedStyle(
+    () => ({ opacity: distance.get() / MAX_DISTANCE }),
+    [distance],
+  );
+  return (
+    <Animated.View style={[styles.hint, hintStyle]}>
+      <IconTile icon={Reply} size={36} />
+    </Animated.View>
+  );
+}
+
 interface SwipeToReplyProps {
   onReply: () => void;
   children: ReactNode;
@@ -28,6 +41,8 @@ export function SwipeToReply({ onReply, children }: SwipeToReplyProps) {
   const { haptics } = useDevice();
   const sign = useDirection() === 'rtl' ? 1 : -1;
   const distance = useSharedValue(0);
+  // Most rows are never swiped, so they do not mount the hint.
+  const [hasHint, setHasHint] = useState(false);
 
   function completeSwipe() {
     haptics.playEffect('selection');
@@ -37,6 +52,10 @@ export function SwipeToReply({ onReply, children }: SwipeToReplyProps) {
   const gesture = usePanGesture({
     activeOffsetX: sign * ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setHasHint, true);
+    },
     onUpdate: event => {
       'worklet';
       distance.set(clamp(sign * event.translationX, 0, MAX_DISTANCE));
@@ -53,16 +72,10 @@ export function SwipeToReply({ onReply, children }: SwipeToReplyProps) {
     () => ({ transform: [{ translateX: sign * distance.get() }] }),
     [distance, sign],
   );
-  const hintStyle = useAnimatedStyle(
-    () => ({ opacity: distance.get() / MAX_DISTANCE }),
-    [distance],
-  );
 
   return (
     <View>
-      <Animated.View style={[styles.hint, hintStyle]}>
-        <IconTile icon={Reply} size={36} />
-      </Animated.View>
+      {hasHint && <ReplyHint distance={distance} />}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={contentStyle}>{children}</Animated.View>
       </GestureDetector>
