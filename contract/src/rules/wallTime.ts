@@ -10,20 +10,28 @@ export interface WallTime {
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 /** The locale is fixed, so that the output has ASCII digits in a known order. */
+function createNumericFormat(timeZone?: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hour12: false,
+  });
+}
+
+/** A phone's zone database can predate `timeZone`. Its own zone then applies, as it does for displayed dates. */
 function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hour12: false,
-    });
-  formatsByTimeZone.set(timeZone, format);
-  return format;
+  try {
+    const format =
+      formatsByTimeZone.get(timeZone) ?? createNumericFormat(timeZone);
+    formatsByTimeZone.set(timeZone, format);
+    return format;
+  } catch {
+    return createNumericFormat();
+  }
 }
 
 /** Returns the instant at which a clock in UTC shows `wallTime`. */

@@ -1,3 +1,4 @@
+import { sql } from '../../../server/src/db/sql';
 import {
   createMeetup,
   getPost,
@@ -136,4 +137,27 @@ test('a member in another time zone sees the local start, with its zone', async 
   await openTab(page, 'Feed');
 
   await expect(getArticle(page, 'Sunday picnic')).toContainText('14:00 GMT');
+});
+
+test('a meetup whose time zone the phone lacks opens for editing', async ({
+  server,
+  openApp,
+}) => {
+  const host = await server.createMember();
+  await createMeetup(host);
+  await server.context.db.query(
+    sql`UPDATE meetups SET time_zone = 'Europe/Renamed'`,
+  );
+  const page = await openApp({ member: host });
+  await openTab(page, 'Feed');
+
+  await openArticleMenu(page, 'Sunday picnic');
+  await chooseSheetAction(page, 'Edit');
+  await page.getByRole('button', { name: /^Date/ }).click();
+
+  await expect(
+    page
+      .getByRole('dialog', { name: 'Date' })
+      .getByRole('radio', { checked: true }),
+  ).toBeVisible();
 });

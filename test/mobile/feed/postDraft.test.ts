@@ -19,6 +19,14 @@ test('editing a meetup from another time zone does not move it', () => {
   expect(toPayload(draft, NOW).meetup).toEqual(MEETUP);
 });
 
+test('editing a meetup whose time zone the phone lacks keeps its start and its zone', () => {
+  const meetup = { ...MEETUP, timeZone: 'Europe/Renamed' };
+
+  const payload = toPayload(toDraft({ text: '', meetup }, 'Asia/Dhaka'), NOW);
+
+  expect(payload.meetup).toEqual(meetup);
+});
+
 test.each([
   ['১২', 12],
   [' 12 ', 12],
