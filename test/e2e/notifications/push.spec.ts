@@ -153,6 +153,40 @@ test("tapping a withdrawn request's push says that it is no longer available", a
   ).toBeVisible();
 });
 
+test.describe('tapping a push while a sheet holds typed text', () => {
+  let page;
+
+  const getQuestionField = () =>
+    page.getByRole('textbox', { name: 'Question' });
+
+  test.beforeEach(async ({ server, openApp }) => {
+    await connectMembers(amara, tunde);
+    const ngozi = await server.createMember({ firstName: 'Ngozi' });
+    page = await openApp({ member: amara });
+    await openChat(page, 'Tunde');
+    await getButton(page, 'New poll').click();
+    await getQuestionField().fill('Which day?');
+    await deliverPush(page, {
+      title: 'Ngozi joined near you',
+      body: '',
+      data: { targetType: 'user', targetId: ngozi.id },
+    });
+    await getSystemBanner(page).click();
+  });
+
+  test('keeps the text after Keep editing', async () => {
+    await getButton(page, 'Keep editing').click();
+
+    await expect(getQuestionField()).toHaveValue('Which day?');
+  });
+
+  test('opens the target after Discard', async () => {
+    await getButton(page, 'Discard').click();
+
+    await expect(page.getByRole('heading', { name: /Ngozi/ })).toBeVisible();
+  });
+});
+
 test('notifications are offered after a request, and accepting registers the phone', async ({
   server,
   openApp,

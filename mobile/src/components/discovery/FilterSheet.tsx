@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../queries';
 import { useUpdateFilters } from '../../queries/discovery/useFilters';
-import { Button, Row, Sheet, useSheets, useToast } from '../ui';
+import { Button, Row, Sheet, useSheetDiscardGuard, useToast } from '../ui';
 import {
   AdvancedFilterFields,
   LockedAdvancedFilters,
@@ -34,7 +34,6 @@ export function FilterSheet({
 }: FilterSheetProps) {
   const { t } = useTranslation(['discovery', 'errors']);
   const { isPremium } = useMe();
-  const { confirmDiscard } = useSheets();
   const { showToast, showError } = useToast();
   const update = useUpdateFilters(showError);
   const savedForm = toFilterForm(savedFilters);
@@ -42,6 +41,7 @@ export function FilterSheet({
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const invalidFields = listInvalidFields(form);
   const hasChanges = JSON.stringify(form) !== JSON.stringify(savedForm);
+  const requestClose = useSheetDiscardGuard(hasChanges);
 
   function saveFilters(onSaved: () => void) {
     setHasSubmitted(true);
@@ -61,12 +61,6 @@ export function FilterSheet({
     onUpgrade();
   }
 
-  async function handleRequestClose() {
-    if (!hasChanges || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   const fieldProps: FilterFieldsProps = {
     form,
     invalidFields: hasSubmitted ? invalidFields : [],
@@ -76,7 +70,7 @@ export function FilterSheet({
   return (
     <Sheet
       title={t('filters.title')}
-      onRequestClose={handleRequestClose}
+      onRequestClose={requestClose}
       footer={
         <Row>
           <Button

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRouteMutation } from '../../queries';
 import { GROUP_RESOURCES } from '../../queries/groups/groups';
-import { Button, Sheet, useSheets, useToast } from '../ui';
+import { Button, Sheet, useSheetDiscardGuard, useToast } from '../ui';
 import {
   GroupFields,
   isGroupFormValid,
@@ -19,7 +19,6 @@ interface EditGroupSheetProps {
 /** Saves only the edited fields, so that another admin's changes are kept. */
 export function EditGroupSheet({ group, onClose }: EditGroupSheetProps) {
   const { t } = useTranslation(['groups', 'common']);
-  const { confirmDiscard } = useSheets();
   const { showError } = useToast();
   const [changes, setChanges] = useState<Partial<GroupFormValues>>({});
   const photoField = useGroupPhoto(group.photo);
@@ -35,12 +34,7 @@ export function EditGroupSheet({ group, onClose }: EditGroupSheetProps) {
       ? changes
       : { ...changes, photoKey: photoField.photo?.key ?? null };
   const hasChanges = Object.keys(body).length > 0;
-
-  async function requestClose() {
-    if (!hasChanges || (await confirmDiscard())) {
-      onClose();
-    }
-  }
+  const requestClose = useSheetDiscardGuard(hasChanges);
 
   return (
     <Sheet

@@ -10,6 +10,7 @@ import {
 } from '../../device';
 import { useAppNavigation } from '../../navigation';
 import { useMe } from '../../queries';
+import { useSheets } from '../ui';
 import { useOpenNotification } from './useOpenNotification';
 
 /** Displays the pushes that reach the running app, and opens the ones that the member taps. */
@@ -19,6 +20,7 @@ export function useIncomingPushes(): void {
   const navigation = useAppNavigation();
   const navigationContainer = useContext(NavigationContainerRefContext);
   const openNotification = useOpenNotification();
+  const { closeAllSheets } = useSheets();
   const viewerId = useMe().id;
 
   /** After an offline sign-out, the server can still push to the phone's previous member. */
@@ -45,7 +47,7 @@ export function useIncomingPushes(): void {
     }
   });
 
-  const handleTap = useEffectEvent((data: NotificationData) => {
+  const handleTap = useEffectEvent(async (data: NotificationData) => {
     if (isForAnotherMember(data)) {
       return;
     }
@@ -54,8 +56,8 @@ export function useIncomingPushes(): void {
       type => type === data.targetType,
     );
     if (targetType && targetId) {
-      openNotification({ id, targetType, targetId, parentId });
-    } else {
+      await openNotification({ id, targetType, targetId, parentId });
+    } else if (await closeAllSheets()) {
       // A newer server can send a target type that this version lacks.
       navigation.navigate('Notifications');
     }

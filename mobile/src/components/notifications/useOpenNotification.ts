@@ -14,8 +14,10 @@ export function useOpenNotification() {
   const { showError } = useToast();
   const { mutate: markRead } = useMarkNotificationRead();
 
-  return (notification: NotificationTarget & { id?: string }) => {
-    closeAllSheets();
+  return async (notification: NotificationTarget & { id?: string }) => {
+    if (!(await closeAllSheets())) {
+      return;
+    }
     openNotificationTarget(navigation, notification);
     if (notification.id) {
       markRead(

@@ -1,7 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useErrorMessage } from '../../i18n';
-import { Button, Notice, Sheet, useSheets, type ButtonVariant } from '../ui';
+import {
+  Button,
+  Notice,
+  Sheet,
+  useSheetDiscardGuard,
+  type ButtonVariant,
+} from '../ui';
 
 export interface FormSheetProps {
   title: string;
@@ -25,15 +31,9 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps) {
-  const { confirmDiscard } = useSheets();
   const getErrorMessage = useErrorMessage();
   const submission = useMutation({ mutationFn: onSubmit, onSuccess: onClose });
-
-  async function requestClose() {
-    if (!hasTypedText || (await confirmDiscard())) {
-      onClose();
-    }
-  }
+  const requestClose = useSheetDiscardGuard(hasTypedText);
 
   return (
     <Sheet

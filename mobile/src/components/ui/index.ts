@@ -42,6 +42,7 @@ export { SheetProvider } from './overlays/SheetProvider';
 export * from './overlays/Overlay';
 export * from './overlays/Sheet';
 export * from './overlays/ToastProvider';
+export * from './overlays/useSheetDiscardGuard';
 export * from './overlays/useSheets';
 export * from './states/EmptyState';
 export * from './states/ErrorState';

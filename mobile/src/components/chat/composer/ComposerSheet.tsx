@@ -1,7 +1,7 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, useSheets } from '../../ui';
+import { Button, Sheet, useSheetDiscardGuard } from '../../ui';
 
 interface ComposerSheetProps {
   title: string;
@@ -21,8 +21,8 @@ export function ComposerSheet({
   children,
 }: ComposerSheetProps) {
   const { t } = useTranslation();
-  const { confirmDiscard } = useSheets();
   const [isSending, setIsSending] = useState(false);
+  const requestClose = useSheetDiscardGuard(hasTypedText);
 
   async function handleSend() {
     setIsSending(true);
@@ -33,16 +33,10 @@ export function ComposerSheet({
     }
   }
 
-  async function handleCloseRequest() {
-    if (!hasTypedText || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
     <Sheet
       title={title}
-      onRequestClose={handleCloseRequest}
+      onRequestClose={requestClose}
       footer={
         <Button
           label={t('send')}

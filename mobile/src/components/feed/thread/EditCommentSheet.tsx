@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../i18n';
 import { useUpdateComment } from '../../../queries/feed/useComments';
-import { Button, Sheet, TextField, useSheets } from '../../ui';
+import { Button, Sheet, TextField, useSheetDiscardGuard } from '../../ui';
 
 interface EditCommentSheetProps {
   comment: PostComment;
@@ -14,16 +14,10 @@ interface EditCommentSheetProps {
 
 export function EditCommentSheet({ comment, onClose }: EditCommentSheetProps) {
   const { t } = useTranslation(['feed', 'common']);
-  const { confirmDiscard } = useSheets();
   const getErrorMessage = useErrorMessage();
   const updateComment = useUpdateComment();
   const [text, setText] = useState(comment.text);
-
-  async function requestClose() {
-    if (text === comment.text || (await confirmDiscard())) {
-      onClose();
-    }
-  }
+  const requestClose = useSheetDiscardGuard(text !== comment.text);
 
   function saveComment() {
     updateComment.mutate(

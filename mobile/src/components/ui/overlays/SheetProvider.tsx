@@ -14,18 +14,24 @@ interface SheetLayer {
   isOpen: boolean;
   close: () => void;
   unmount: () => void;
+  setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void;
+}
+
+interface OpenSheet {
+  hasUnsavedChanges: boolean;
+  close: () => void;
 }
 
 interface SheetHost {
   /** Opens a sheet over any that are open. Resolves when it closes. */
   showSheet(renderContent: (close: () => void) => ReactNode): Promise<void>;
-  closeAllSheets(): void;
+  listOpenSheets(): OpenSheet[];
 }
 
 type LayersUpdater = (update: (layers: SheetLayer[]) => SheetLayer[]) => void;
 
 function createSheetHost(updateLayers: LayersUpdater): SheetHost {
-  const closeCallbacks = new Set<() => void>();
+  const openSheets = new Map<number, OpenSheet>();
   let nextId = 0;
 
   return {
@@ -35,7 +41,7 @@ function createSheetHost(updateLayers: LayersUpdater): SheetHost {
         const unmount = () =>
           updateLayers(layers => layers.filter(layer => layer.id !== id));
         const close = () => {
-          if (closeCallbacks.delete(close)) {
+          if (openSheets.delete(id)) {
             Keyboard.dismiss();
             updateLayers(layers =>
               layers.map(layer =>
@@ -45,16 +51,20 @@ function createSheetHost(updateLayers: LayersUpdater): SheetHost {
             resolve();
           }
         };
+        const sheet: OpenSheet = { hasUnsavedChanges: false, close };
+        const setHasUnsavedChanges = (hasUnsavedChanges: boolean) => {
+          sheet.hasUnsavedChanges = hasUnsavedChanges;
+        };
         const content = renderContent(close);
 
-        closeCallbacks.add(close);
+        openSheets.set(id, sheet);
         Keyboard.dismiss();
         updateLayers(layers => [
           ...layers,
-          { id, content, isOpen: true, close, unmount },
+          { id, content, isOpen: true, close, unmount, setHasUnsavedChanges },
         ]);
       }),
-    closeAllSheets: () => closeCallbacks.forEach(close => close()),
+    listOpenSheets: () => [...openSheets.values()],
   };
 }
 

@@ -23,20 +23,38 @@ export function useSheets() {
       return isConfirmed;
     }
 
+    /** Asks before typed text or unsaved changes are lost. */
+    function confirmDiscard(): Promise<boolean> {
+      return confirm({
+        title: i18n.t('discardChanges.title'),
+        message: i18n.t('discardChanges.message'),
+        confirmLabel: i18n.t('discard'),
+        cancelLabel: i18n.t('discardChanges.keepEditing'),
+        isDestructive: true,
+      });
+    }
+
+    /** Resolves to false if the member chooses to keep a sheet's unsaved changes. */
+    async function closeAllSheets(): Promise<boolean> {
+      host
+        .listOpenSheets()
+        .filter(sheet => !sheet.hasUnsavedChanges)
+        .forEach(sheet => sheet.close());
+      const unsavedSheets = host.listOpenSheets();
+      if (unsavedSheets.length > 0 && !(await confirmDiscard())) {
+        return false;
+      }
+      unsavedSheets.forEach(sheet => sheet.close());
+      return true;
+    }
+
     return {
-      ...host,
-      confirm,
+      showSheet: host.showSheet,
       showActions: (props: ActionSheetProps) =>
         host.showSheet(() => <ActionSheet {...props} />),
-      /** Asks before typed text or unsaved changes are lost. */
-      confirmDiscard: () =>
-        confirm({
-          title: i18n.t('discardChanges.title'),
-          message: i18n.t('discardChanges.message'),
-          confirmLabel: i18n.t('discard'),
-          cancelLabel: i18n.t('discardChanges.keepEditing'),
-          isDestructive: true,
-        }),
+      confirm,
+      confirmDiscard,
+      closeAllSheets,
     };
   }, [host]);
 }
