@@ -1,9 +1,27 @@
 import { useCallback, useEffect, useRef, type SetStateAction } from 'react';
 import { draftChanged, draftCleared } from './draftsSlice';
-import { useAppSelector, useAppStore, type RootState } from './store';
+import {
+  useAppSelector,
+  useAppStore,
+  type AppStore,
+  type RootState,
+} from './store';
 
 function selectDraft<Value>(state: RootState, key: string) {
   return state.drafts[key] as Value | undefined;
+}
+
+/** Clears each draft whose key matches `keyPattern` and whose value satisfies `isCleared`. */
+export function clearDrafts<Value>(
+  store: AppStore,
+  keyPattern: RegExp,
+  isCleared: (value: Value) => boolean,
+): void {
+  for (const [key, value] of Object.entries(store.getState().drafts)) {
+    if (keyPattern.test(key) && isCleared(value as Value)) {
+      store.dispatch(draftCleared(key));
+    }
+  }
 }
 
 /**

@@ -1,3 +1,5 @@
+import { sendMessage } from '../../support/chat';
+import { createGroup } from '../../support/connections';
 import { createPost } from '../../support/feed';
 import {
   blockMember,
@@ -106,6 +108,28 @@ test('the report sheet of a message can also block its sender', async ({
 
   await openSettingsRow(page, 'Blocked members');
   await expect(page.getByRole('group', { name: 'Tunde' })).toBeVisible();
+});
+
+test('blocking a group member removes their quote from the reply being written', async ({
+  chat,
+  openApp,
+}) => {
+  const group = await createGroup(chat.amara, [chat.tunde]);
+  await sendMessage(
+    await chat.tunde.connectSocket(),
+    group.chatChannelId,
+    'Go home',
+  );
+  const page = await openApp({ member: chat.amara });
+  await openChat(page, group.name);
+  await chooseMessageAction(page, 'Go home', 'Reply');
+  await page.getByText('Reply to Tunde').waitFor();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await chooseMessageAction(page, 'Go home', 'Block');
+  await submitSheet(page, 'Block');
+
+  await expect(page.getByText('Reply to Tunde')).toBeHidden();
 });
 
 test('a message that its sender deleted can be reported, with its text', async ({

@@ -1,5 +1,6 @@
 import type { Message, MessageQuote } from '@homefolk/contract';
-import { useDraft } from '../../state/useDraft';
+import type { AppStore } from '../../state/store';
+import { clearDrafts, useDraft } from '../../state/useDraft';
 
 export function useTextDraft(channelId: string) {
   return useDraft(`conversation:${channelId}`, '');
@@ -10,6 +11,17 @@ export function useReplyDraft(channelId: string) {
   return useDraft<MessageQuote | undefined>(
     `conversation:${channelId}:reply`,
     undefined,
+  );
+}
+
+export function clearMessageReplyDrafts(
+  store: AppStore,
+  senderId: string,
+): void {
+  clearDrafts<MessageQuote>(
+    store,
+    /^conversation:.+:reply$/,
+    quote => quote.senderId === senderId,
   );
 }
 

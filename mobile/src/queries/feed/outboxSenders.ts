@@ -12,6 +12,8 @@ export type PostPayload = Omit<NewPost, 'clientId' | 'mediaKeys'>;
 export interface ReplyTarget {
   id: string;
   threadSeq: number;
+  /** Absent from what version 1.0.0 stored. */
+  authorId?: string;
   authorName: string;
   text: string;
 }

@@ -7,8 +7,11 @@ import type {
 import { VISIBILITY_RESOURCES } from '@homefolk/contract/rules/safety';
 import type { QueryClient } from '@tanstack/react-query';
 import { getRouteQueryKey } from '..';
+import type { Runtime } from '../../runtime/createRuntime';
 import { CHANNEL_LIST_KEY } from '../chat/channelCache';
+import { clearMessageReplyDrafts } from '../chat/drafts';
 import { removeSenderMessages } from '../chat/timeline';
+import { clearCommentReplyDrafts } from '../feed/drafts';
 import { removeListedPosts } from '../feed/postCache';
 import { removeCachedItems } from '../updateCachedQueries';
 
@@ -27,8 +30,13 @@ function removeInactiveQueries(
   }
 }
 
-/** Removes a blocked or reported member's content from the cache, without waiting for a refetch. */
-export function evictMember(queryClient: QueryClient, memberId: string): void {
+/** Removes a blocked or reported member's content from the cache and the drafts, without waiting for a refetch. */
+export function evictMember(
+  { queryClient, store }: Runtime,
+  memberId: string,
+): void {
+  clearMessageReplyDrafts(store, memberId);
+  clearCommentReplyDrafts(store, memberId);
   removeSenderMessages(queryClient, memberId);
   removeListedPosts(queryClient, post => post.authorId === memberId);
   removeCachedItems<PostComment>(

@@ -1,6 +1,6 @@
 import { VISIBILITY_RESOURCES } from '@homefolk/contract/rules/safety';
-import { useQueryClient } from '@tanstack/react-query';
 import { usePagedRouteQuery, useRouteMutation } from '..';
+import { useRuntime } from '../../runtime/RuntimeContext';
 import { evictMember } from './evictMember';
 
 const EXCLUSION_ROUTES = {
@@ -16,22 +16,21 @@ export type ExclusionKind = keyof typeof EXCLUSION_ROUTES;
 const MUTATION_OPTIONS = { invalidates: VISIBILITY_RESOURCES };
 
 export function useBlockMember() {
-  const queryClient = useQueryClient();
+  const runtime = useRuntime();
   return useRouteMutation('PUT /blocks/:userId', {
     ...MUTATION_OPTIONS,
-    onSuccess: (_response, { params }) =>
-      evictMember(queryClient, params.userId),
+    onSuccess: (_response, { params }) => evictMember(runtime, params.userId),
   });
 }
 
 /** `authorId` is the member whom the report hides, if the app knows them. */
 export function useCreateReport(authorId: string | undefined) {
-  const queryClient = useQueryClient();
+  const runtime = useRuntime();
   return useRouteMutation('POST /reports', {
     ...MUTATION_OPTIONS,
     onSuccess() {
       if (authorId) {
-        evictMember(queryClient, authorId);
+        evictMember(runtime, authorId);
       }
     },
   });

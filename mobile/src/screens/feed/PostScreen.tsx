@@ -8,9 +8,8 @@ import { CommentComposer } from '../../components/feed/thread/CommentComposer';
 import { ThreadList } from '../../components/feed/thread/ThreadList';
 import { getVisibleData, Header, QueryView, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation';
-import type { ReplyTarget } from '../../queries/feed/outboxSenders';
+import { useCommentReplyDraft } from '../../queries/feed/drafts';
 import { usePost } from '../../queries/feed/usePosts';
-import { useDraft } from '../../state/useDraft';
 import { spacing } from '../../theme';
 
 export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
@@ -20,11 +19,17 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
   const inputRef = useRef<TextInput>(null);
   const [sentClientId, setSentClientId] = useState<string>();
   const [replyTarget, setReplyTarget, clearReplyTarget] =
-    useDraft<ReplyTarget | null>(`comment:${postId}:reply`, null);
+    useCommentReplyDraft(postId);
 
   const replyToComment = useCallback(
-    ({ id, threadSeq, author, text }: PostComment) => {
-      setReplyTarget({ id, threadSeq, authorName: author.firstName, text });
+    ({ id, threadSeq, authorId, author, text }: PostComment) => {
+      setReplyTarget({
+        id,
+        threadSeq,
+        authorId,
+        authorName: author.firstName,
+        text,
+      });
       inputRef.current?.focus();
     },
     [setReplyTarget],
