@@ -41,6 +41,19 @@ describe('MediaGrid', () => {
 
     expect(VideoPlayer.mock.lastCall[0].uri).toBe(video.url);
   });
+
+  it('shows a spinner until a video has loaded', async () => {
+    const phone = createTestPhone();
+    const VideoPlayer = jest.spyOn(phone.device, 'VideoPlayer');
+    const video = buildMediaRef({ kind: 'video', durationSec: 42 });
+    await renderWithProviders(<MediaGrid items={[video]} />, phone);
+    await pressButton('Play video');
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+
+    act(() => VideoPlayer.mock.lastCall[0].onLoad());
+
+    expect(screen.queryByLabelText('Loading')).toBeNull();
+  });
 });
 
 describe('useMediaPicker', () => {

@@ -60,14 +60,20 @@ export function ProfileHero({ profile }: { profile: MemberProfile }) {
 export function ProfileSkeleton() {
   return (
     <SkeletonGroup>
-      <Skeleton
-        height="auto"
-        radius={radii.card}
-        style={styles.skeletonPhoto}
-      />
-      <Skeleton width="50%" height={20} />
-      <Skeleton width="70%" />
-      <Skeleton height={120} radius={radii.card} />
+      <Card style={styles.card}>
+        <View style={styles.photo}>
+          <Skeleton height="auto" radius={0} style={styles.skeletonPhoto} />
+        </View>
+        <View style={[styles.caption, styles.skeletonCaption]}>
+          <Skeleton width="50%" height={20} />
+          <Skeleton width="70%" />
+        </View>
+      </Card>
+      <Card>
+        <Skeleton />
+        <Skeleton width="90%" />
+        <Skeleton width="55%" />
+      </Card>
     </SkeletonGroup>
   );
 }
@@ -87,4 +93,5 @@ const styles = StyleSheet.create({
   },
   shrink: { flexShrink: 1 },
   skeletonPhoto: { aspectRatio: PROFILE_PHOTO_ASPECT_RATIO },
+  skeletonCaption: { gap: spacing.md },
 });

@@ -1,11 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../device';
-import { spacing } from '../../theme';
-import { Button, Text } from '../ui';
-import { useMediaUri, type MediaSource } from './mediaSource';
+import type { MediaSource } from './mediaSource';
 import { FillingImage } from './Picture';
+import { VideoPage } from './VideoPage';
 
 interface ViewerPageProps {
   media: MediaSource;
@@ -35,35 +32,6 @@ export function ViewerPage({ media, isCurrent }: ViewerPageProps) {
   );
 }
 
-function VideoPage({ media }: { media: MediaSource }) {
-  const { t } = useTranslation(['media', 'common']);
-  const { VideoPlayer } = useDevice();
-  const uri = useMediaUri(media, 'full');
-  const [hasFailed, setHasFailed] = useState(false);
-
-  return hasFailed ? (
-    <View style={styles.failure}>
-      <Text color="onMedia" align="center">
-        {t('playbackFailed')}
-      </Text>
-      <Button label={t('common:retry')} onPress={() => setHasFailed(false)} />
-    </View>
-  ) : (
-    <VideoPlayer
-      uri={uri}
-      onError={() => setHasFailed(true)}
-      style={styles.fill}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  failure: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    padding: spacing.gutter,
-  },
 });

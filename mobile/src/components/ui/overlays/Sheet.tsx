@@ -68,7 +68,11 @@ export function Sheet({
               <View style={[styles.grip, { backgroundColor: colors.line }]} />
               {title ? (
                 <Row style={styles.titleRow}>
-                  <Text variant="sheetTitle" role="heading" style={styles.fill}>
+                  <Text
+                    variant="sheetTitle"
+                    role="heading"
+                    style={styles.title}
+                  >
                     {title}
                   </Text>
                   <IconButton
@@ -120,6 +124,7 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.md,
     paddingVertical: spacing.xs,
   },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
