@@ -8,6 +8,7 @@ import {
   waitForPaint,
 } from '../../test/e2e/support/appPage';
 import { readCode, signInByEmail } from '../../test/support/accounts';
+import { createMp4 } from '../../test/support/mediaFiles';
 import type { TestServer } from '../../test/support/testServer';
 import { waitUntil } from '../../test/support/waitUntil';
 import { readMemberRows } from '../seed/discovery/memberRows';
@@ -23,6 +24,7 @@ const UNCOVERED_SELECTOR = ':not([aria-hidden=true] *):visible';
 /** Operates the app in any language, by looking each label up in that language's catalog. */
 export class AppDriver {
   private readonly pendingRequests = new Set<Request>();
+  private hasStalledRequests = false;
 
   constructor(
     readonly page: Page,
@@ -100,16 +102,18 @@ export class AppDriver {
     if (!memberRow) {
       throw new Error('members.tsv has no rows');
     }
-    const buffer = await drawPortrait(memberRow);
-    const [fileChooser] = await Promise.all([
-      this.page.waitForEvent('filechooser'),
-      this.press('media:picker.source.library'),
-    ]);
-    await fileChooser.setFiles({
-      name: 'photo',
-      mimeType: 'image/png',
-      buffer,
-    });
+    await this.chooseFile('image/png', await drawPortrait(memberRow));
+  }
+
+  /** Answers the open media sheet with a video from the library. */
+  async chooseVideo(): Promise<void> {
+    await this.chooseFile('video/mp4', await createMp4({ durationSec: 42 }));
+  }
+
+  async waitForPlayback(): Promise<void> {
+    await this.page.waitForFunction(
+      () => document.querySelector('video')?.currentTime,
+    );
   }
 
   /** Taps the scrim above the top sheet. */
@@ -147,6 +151,16 @@ export class AppDriver {
     await this.waitUntilIdle();
   }
 
+  /** Starts the app as it starts after an update, which discards the offline cache. */
+  async startWithoutCache(): Promise<void> {
+    await this.page.addInitScript(() =>
+      Object.keys(sessionStorage)
+        .filter(key => key.includes(':query:'))
+        .forEach(key => sessionStorage.removeItem(key)),
+    );
+    await this.start();
+  }
+
   goOffline(): Promise<void> {
     return goOffline(this.page);
   }
@@ -155,18 +169,51 @@ export class AppDriver {
     return updateSimulation(this.page, changes);
   }
 
-  /** Makes the server appear to refuse every call to `apiPath`. */
-  async refuseRequests(apiPath: string): Promise<void> {
-    await this.page.route(`${this.server.url}/api${apiPath}*`, route =>
-      route.fulfill({
-        status: 403,
-        json: { error: { code: 'forbidden', message: 'Refused' } },
-      }),
+  /** Makes the server appear to answer every call to `apiPath` with `json`. */
+  async answerRequests(
+    apiPath: string,
+    status: number,
+    json: unknown,
+  ): Promise<void> {
+    await this.page.route(this.getUrlPattern(apiPath), route =>
+      route.fulfill({ status, json }),
     );
+  }
+
+  refuseRequests(apiPath: string): Promise<void> {
+    return this.answerRequests(apiPath, 403, {
+      error: { code: 'forbidden', message: 'Refused' },
+    });
+  }
+
+  /** Leaves every call to `apiPath` unanswered. From then on, a skeleton counts as idle. */
+  async stallRequests(apiPath: string): Promise<void> {
+    this.hasStalledRequests = true;
+    await this.page.route(this.getUrlPattern(apiPath), route =>
+      this.pendingRequests.delete(route.request()),
+    );
+  }
+
+  async failVideoDownloads(): Promise<void> {
+    await this.page.route(`${this.server.url}/**`, route =>
+      route.request().resourceType() === 'media'
+        ? route.abort()
+        : route.fallback(),
+    );
+  }
+
+  waitForSkeleton(): Promise<void> {
+    return this.findSkeletons().first().waitFor();
   }
 
   waitForMessage(key: MessageKey): Promise<void> {
     return this.waitForText(getMessagePattern(this.locale, key));
+  }
+
+  /** Waits for a label in the post, comment or message that contains `itemText`. */
+  waitForItemLabel(itemText: string, key: MessageKey): Promise<void> {
+    const item = this.page.getByRole('article').filter({ hasText: itemText });
+    return item.getByLabel(getMessagePattern(this.locale, key)).waitFor();
   }
 
   waitForText(text: string | RegExp): Promise<void> {
@@ -176,15 +223,33 @@ export class AppDriver {
 
   /** Waits until data, pictures and fonts have loaded and are drawn. */
   async waitUntilIdle(): Promise<void> {
-    const skeletons = this.page
-      .getByLabel(this.getMessage('common:loading'), { exact: true })
-      .and(this.page.locator(UNCOVERED_SELECTOR));
     await waitUntil('the app is idle', async () => {
       const hadRequests = this.pendingRequests.size > 0;
       await waitForPaint(this.page);
       const hasRequests = hadRequests || this.pendingRequests.size > 0;
-      return !hasRequests && (await skeletons.count()) === 0;
+      return (
+        !hasRequests &&
+        (this.hasStalledRequests || (await this.findSkeletons().count()) === 0)
+      );
     });
+  }
+
+  private getUrlPattern(apiPath: string): string {
+    return `${this.server.url}/api${apiPath}*`;
+  }
+
+  private async chooseFile(mimeType: string, buffer: Buffer): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.press('media:picker.source.library'),
+    ]);
+    await fileChooser.setFiles({ name: 'media', mimeType, buffer });
+  }
+
+  private findSkeletons(): Locator {
+    return this.page
+      .getByLabel(this.getMessage('common:loading'), { exact: true })
+      .and(this.page.locator(UNCOVERED_SELECTOR));
   }
 
   private findControl(scope: Page | Locator, text: string | RegExp): Locator {

@@ -12,6 +12,7 @@ import { createLocalReceiptGateways } from '../standIns/localReceiptGateways';
 import { createLocalSignInGateways } from '../standIns/localSignInGateways';
 import { AppDriver } from './AppDriver';
 import type { Scene, Tour } from './scene';
+import { createSceneMembers } from './sceneMembers';
 
 export interface PhoneOptions extends Pick<
   AppOptions,
@@ -38,11 +39,7 @@ export async function startSeededServer(): Promise<TestServer> {
   );
   try {
     await seedDatabase(server.context);
-    // The only member from Tonga, whose screens are all empty.
-    await server.createMember({
-      firstName: 'Sione',
-      homeCountry: 'TO',
-    });
+    await createSceneMembers(server);
   } catch (error) {
     await server.stop();
     throw error;

@@ -199,6 +199,30 @@ export const CHAT_TOURS: Tour[] = [
         name: 'removal-sheet',
         open: app => app.press('groups:removal.action'),
       },
+      {
+        name: 'unavailable-members',
+        async open(app) {
+          await app.closeSheet();
+          await app.scrollTo('end');
+        },
+      },
+      {
+        name: 'unavailable-members-sheet',
+        open: app => app.press('groups:unavailableRemoval.action'),
+      },
+    ],
+  },
+  {
+    name: 'group-invitation',
+    login: 'sina',
+    scenes: [
+      {
+        name: 'card',
+        async open(app) {
+          await app.openTab('Requests');
+          await app.waitForMessage('groups:invitation.message');
+        },
+      },
     ],
   },
 ];
