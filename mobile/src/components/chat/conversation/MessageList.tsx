@@ -10,6 +10,7 @@ import {
   useEffect,
   useImperativeHandle,
   useRef,
+  useState,
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,10 +23,8 @@ import { PagingIndicator } from './PagingIndicator';
 import { isSentMessage, type TimelineRow } from './timelineRows';
 import { useDrawDistance } from './useDrawDistance';
 import { useFollowNewest } from './useFollowNewest';
+import { useInitialScroll } from './useInitialScroll';
 import type { JumpTarget, TimelineView } from './useTimelineView';
-
-/** Leaves some of the preceding messages in view above a jump's target. */
-const TARGET_POSITION = { viewOffset: -96 };
 
 export interface MessageListHandle {
   showNewest(): void;
@@ -77,7 +76,13 @@ export function MessageList({
     hasNewer,
     hasTarget: targetIndex !== undefined,
   });
-  const { drawDistance, handleLoad } = useDrawDistance();
+  const [isLoaded, setIsLoaded] = useState(false);
+  const drawDistance = useDrawDistance(isLoaded);
+  const { initialScrollProps, resetLayout } = useInitialScroll(
+    listRef,
+    targetIndex,
+    isLoaded,
+  );
   const { kind, peerReadSeq } = channel;
 
   function showNewest() {
@@ -86,6 +91,12 @@ export function MessageList({
     }
   }
   useImperativeHandle(ref, () => ({ showNewest }));
+
+  function handleLoad() {
+    resetLayout();
+    setIsLoaded(true);
+    listHandlers.onLoad();
+  }
 
   // FlashList tracks viewability by index, so it misses a row that replaces another.
   useEffect(() => listRef.current?.recomputeViewableItems(), [rows]);
@@ -129,20 +140,14 @@ export function MessageList({
         keyExtractor={getRowKey}
         renderItem={renderRow}
         drawDistance={drawDistance}
-        initialScrollIndex={targetIndex}
-        initialScrollIndexParams={
-          targetIndex === undefined ? undefined : TARGET_POSITION
-        }
+        {...initialScrollProps}
         maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onStartReached={hasOlder ? older.loadPage : undefined}
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? newer.loadPage : undefined}
         onViewableItemsChanged={handleViewableRows}
         {...listHandlers}
-        onLoad={() => {
-          listHandlers.onLoad();
-          handleLoad();
-        }}
+        onLoad={handleLoad}
         keyboardShouldPersistTaps="handled"
         // iOS has no Back button to hide the keyboard.
         keyboardDismissMode={Platform.select({ ios: 'on-drag' })}

@@ -6,11 +6,10 @@ const DRAW_DISTANCE = 250;
 const EXTENSION_DELAY_MS = 400;
 
 /**
- * Keeps a list to its visible rows until just after `handleLoad`. A FlashList that starts from the
+ * Keeps a list to its visible rows until just after `isLoaded`. A FlashList that starts from the
  * bottom otherwise mounts the visible rows and those beyond the screen in one render.
  */
-export function useDrawDistance() {
-  const [isLoaded, setIsLoaded] = useState(false);
+export function useDrawDistance(isLoaded: boolean): number {
   const [drawDistance, setDrawDistance] = useState(0);
 
   useEffect(() => {
@@ -24,5 +23,5 @@ export function useDrawDistance() {
     return () => clearTimeout(timer);
   }, [isLoaded]);
 
-  return { drawDistance, handleLoad: () => setIsLoaded(true) };
+  return drawDistance;
 }
