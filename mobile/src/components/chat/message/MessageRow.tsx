@@ -5,7 +5,7 @@ import type { UnsentMessage } from '../../../queries/chat/outboxSenders';
 import { spacing } from '../../../theme';
 import { isSentMessage } from '../conversation/timelineRows';
 import { SentBubble } from './SentBubble';
-import { DayLabel, SystemLine, UnreadDivider } from './TimelineLabels';
+import { DateSeparator, SystemLine, UnreadDivider } from './TimelineLabels';
 import { UnsentBubble } from './UnsentBubble';
 
 /** Apart from `item`, every prop is a primitive, so a row re-renders only when it changes. */
@@ -52,7 +52,7 @@ export const MessageRow = memo(
 
     return (
       <>
-        {day !== undefined && <DayLabel day={day} />}
+        {day !== undefined && <DateSeparator day={day} />}
         {isFirstUnread && <UnreadDivider />}
         <View style={[styles.content, isFirstOfRun && styles.firstOfRun]}>
           {renderContent()}

@@ -6,7 +6,7 @@ import { radii, spacing, useTheme } from '../../../theme';
 import { Text } from '../../ui';
 import { useChatLabels } from '../useChatLabels';
 
-export function DayLabel({ day }: { day: string }) {
+export function DateSeparator({ day }: { day: string }) {
   const { colors } = useTheme();
   const { formatDay } = useFormatters();
   return (
