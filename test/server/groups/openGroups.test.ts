@@ -88,6 +88,14 @@ describe('listing', () => {
     expect(await findListing(newcomer)).toMatchObject({ name: 'Five-a-side' });
   });
 
+  test('a block by any admin hides it', async () => {
+    await setAdminRole(owner, group, member, true);
+
+    await blockMember(member, newcomer);
+
+    expect(await findListing(newcomer)).toBeUndefined();
+  });
+
   test("an outsider's block does not reveal a member through the count", async () => {
     await blockMember(newcomer, member);
 
@@ -288,13 +296,8 @@ describe('answering', () => {
   });
 });
 
-const BLOCKS = [
-  ['the outsider blocks an admin', () => blockMember(newcomer, member)],
-  ['an admin blocks the outsider', () => blockMember(member, newcomer)],
-] as const;
-
 describe.each([
-  ...BLOCKS,
+  ['the outsider blocks an admin', () => blockMember(newcomer, member)],
   ['the outsider reports an admin', () => sendReport(newcomer, 'user', member)],
 ])('after %s', (_name, excludeMember) => {
   beforeEach(() => setAdminRole(owner, group, member, true));
@@ -340,7 +343,10 @@ describe.each([
   });
 });
 
-describe.each(BLOCKS)('a pending request, when %s,', (_name, createBlock) => {
+describe.each([
+  ['the outsider blocks an admin', () => blockMember(newcomer, member)],
+  ['an admin blocks the outsider', () => blockMember(member, newcomer)],
+])('a pending request, when %s,', (_name, createBlock) => {
   let request;
 
   beforeEach(async () => {

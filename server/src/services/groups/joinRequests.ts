@@ -14,7 +14,7 @@ import { admitMembers, requireCapacity } from './admission';
 import { lockGroup, lockGroupAsAdmin } from './groupLock';
 import { isListedFor } from './listings';
 
-/** A condition: `senderId` has a block with an active admin of the group, or has reported one. */
+/** A condition: `senderId` has blocked or reported an active admin of the group. */
 function hasExcludedAdmin(senderId: string, groupId: string): Sql {
   return sql`EXISTS (
     SELECT FROM channel_members AS admin

@@ -8,6 +8,7 @@ import {
   isBeforePosition,
   type Position,
 } from '../keyset';
+import { isUnavailableTo } from '../members/exclusions';
 import { createPaginator } from '../pagination';
 import {
   selectGroupSummary,
@@ -52,13 +53,20 @@ export async function removeListing(
   );
 }
 
-/** A listing ignores blocks and reports. Otherwise its disappearance would show who its admins are. */
-function hasActiveOwner(groupId: string | Sql): Sql {
-  return sql`(
-    SELECT owner.status = 'active'
-    FROM groups AS listed_group
-    JOIN users AS owner ON owner.id = listed_group.owner_id
+/**
+ * An admin's block hides the group, as its owner's suspension does. The viewer's own blocks and reports
+ * do not, because an outsider could use them to find out who the admins are.
+ */
+function hasAvailableAdmins(viewerId: string, groupId: string | Sql): Sql {
+  return sql`NOT EXISTS (
+    SELECT FROM groups AS listed_group
+    JOIN channel_members AS admin ON admin.channel_id = listed_group.id AND admin.is_admin
+    JOIN users ON users.id = admin.user_id
     WHERE listed_group.id = ${groupId}
+      AND (users.status = 'active' OR users.id = listed_group.owner_id)
+      AND ${isUnavailableTo(viewerId)}
+    -- OFFSET keeps this a lookup for each group, not an anti-join over all groups.
+    OFFSET 0
   )`;
 }
 
@@ -69,7 +77,7 @@ export function isListedFor(viewerId: string, groupId: string | Sql): Sql {
     JOIN users AS listing_viewer ON listing_viewer.current_country = listing.country
     WHERE listing.group_id = ${groupId} AND listing_viewer.id = ${viewerId}
       AND listing.community_key = ANY (community_keys(listing_viewer.home_country, listing_viewer.culture_tags))
-  ) AND ${hasActiveOwner(groupId)})`;
+  ) AND ${hasAvailableAdmins(viewerId, groupId)})`;
 }
 
 /** Reads one page for each of the viewer's community keys, and merges them. */
@@ -103,7 +111,7 @@ export async function listOpenGroups(
           FROM group_listings AS listing
           WHERE listing.country = viewer.current_country AND listing.community_key = viewer_key
             AND ${isBeforePosition(sql`listing.created_at, listing.group_id`, position)}
-            AND ${hasActiveOwner(sql`listing.group_id`)}
+            AND ${hasAvailableAdmins(viewerId, sql`listing.group_id`)}
             AND NOT EXISTS (
               SELECT FROM reports WHERE reporter_id = ${viewerId} AND target_id = listing.group_id AND status = 'open'
             )
