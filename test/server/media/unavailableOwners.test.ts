@@ -58,6 +58,15 @@ async function sendGroupPhoto() {
   return delivery;
 }
 
+async function createDirectPhotoUrl() {
+  const [{ chatChannelId }] = await listItems(viewer, 'GET /connections');
+  await sendMessage(await owner.connectSocket(), chatChannelId, {
+    type: 'image',
+    mediaRef: await uploadPhoto(),
+  });
+  return (await listMessages(viewer, chatChannelId)).at(-1).mediaRef.url;
+}
+
 beforeEach(async () => {
   [owner, viewer] = await createMembers(server, 2);
   const { key } = await uploadPhoto();
@@ -92,6 +101,24 @@ describe.each([
     expect(await fetchStatus(url)).toBe(200);
   });
 });
+
+test.each([
+  ['a profile photo', 404, getProfilePhotoUrl],
+  ["a post's photo", 404, createPostPhotoUrl],
+  ["a direct message's photo", 200, createDirectPhotoUrl],
+])(
+  'an earlier URL of %s gets %i after its owner disconnects and pauses',
+  async (_name, expectedStatus, getUrl) => {
+    const url = await getUrl();
+
+    await owner.api.request('DELETE /connections/:userId', {
+      params: { userId: viewer.id },
+    });
+    await owner.api.request('PATCH /me', { body: { paused: true } });
+
+    expect(await fetchStatus(url)).toBe(expectedStatus);
+  },
+);
 
 test("a message's photo has the same URL in its event and in the history", async () => {
   const { channelId, mediaRef } = await sendGroupPhoto();

@@ -1,7 +1,7 @@
 import type { MediaKind } from '@homefolk/contract/rules/media';
 import { requireFound } from '../../apiError';
 import type { Context } from '../../context';
-import { emptySql, sql } from '../../db/sql';
+import { emptySql, sql, type Sql } from '../../db/sql';
 import type { MediaAudience } from './mediaUrls';
 import {
   CONTENT_TYPES,
@@ -17,6 +17,14 @@ interface DownloadRequest {
   viewerToken?: string;
 }
 
+/** A condition on `media`. A chat stays readable after its other member has hidden their profile. */
+function isShownTo(viewerId: string): Sql {
+  return sql`(
+    SELECT CASE WHEN EXISTS (SELECT FROM messages WHERE media_key = media.key) THEN is_reachable ELSE shows_profile END
+    FROM member_visibility(${viewerId}, media.owner_id)
+  )`;
+}
+
 /** Finds the stored object behind a signed URL. The state is read each time, so removal is immediate. */
 export async function findMediaObject(
   context: Context,
@@ -24,9 +32,7 @@ export async function findMediaObject(
 ) {
   const { db, gateways } = context;
   const viewerId = viewerToken && decryptViewerId(context, key, viewerToken);
-  const viewerCondition = viewerId
-    ? sql`AND (SELECT is_reachable FROM member_visibility(${viewerId}, media.owner_id))`
-    : emptySql;
+  const viewerCondition = viewerId ? sql`AND ${isShownTo(viewerId)}` : emptySql;
   const row = await db.queryOptional<{ fileId: string; kind: MediaKind }>(sql`
     SELECT file_id, kind
     FROM media

@@ -12,7 +12,7 @@ export const MEDIA_AUDIENCES = ['member', 'moderator'] as const;
 export type MediaAudience = (typeof MEDIA_AUDIENCES)[number];
 
 /**
- * A URL for a `viewerId` works only while that viewer can reach the media's owner. The audience
+ * A URL for a `viewerId` works only while that viewer may see the media's owner. The audience
  * `member` is for the caller's own media, and for a group's photo, which must not reveal its uploader.
  */
 export type MediaRecipient = MediaAudience | { viewerId: string };
