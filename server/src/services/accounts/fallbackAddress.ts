@@ -1,7 +1,6 @@
 // Anyone can use up the codes of an e-mail address. Its fallback address, such as
 // ada+3f9c0b7e41d2@example.org, has separate limits and is known only to the mailbox's reader.
 import { timingSafeEqual } from 'node:crypto';
-import { DAY_MS } from '@homefolk/contract/rules/time';
 import type { Context } from '../../context';
 import { computeHmac } from '../../runtime/secretKeys';
 import type { CodeAddress } from './identifiers';
@@ -9,18 +8,17 @@ import type { CodeAddress } from './identifiers';
 const TAG_BYTES = 6;
 const TAG_PATTERN = new RegExp(`\\+[\\da-f]{${2 * TAG_BYTES}}@`);
 
+/** It never expires, because an unrecognized one would be taken for a new member's address. */
 export function createFallbackAddress(
-  { clock, secretKeys }: Context,
+  { secretKeys }: Context,
   email: string,
-  ageInDays = 0,
 ): string {
-  const dayIndex = Math.floor(clock.now().getTime() / DAY_MS) - ageInDays;
-  const hmac = computeHmac(secretKeys.fallbackAddress, `${dayIndex}:${email}`);
+  const hmac = computeHmac(secretKeys.fallbackAddress, email);
   const tag = Buffer.from(hmac, 'base64url').toString('hex', 0, TAG_BYTES);
   return email.replace('@', `+${tag}@`);
 }
 
-/** Removes the tag from a fallback address of today or yesterday. Any other `address` is returned unchanged. */
+/** Removes the tag from a fallback address. Any other `address` is returned unchanged. */
 export function resolveFallbackAddress(
   context: Context,
   address: CodeAddress,
@@ -30,11 +28,9 @@ export function resolveFallbackAddress(
     return address;
   }
   const email = identifier.replace(TAG_PATTERN, '@');
-  const isValid = [0, 1].some(ageInDays =>
-    timingSafeEqual(
-      Buffer.from(createFallbackAddress(context, email, ageInDays)),
-      Buffer.from(identifier),
-    ),
+  const isValid = timingSafeEqual(
+    Buffer.from(createFallbackAddress(context, email)),
+    Buffer.from(identifier),
   );
   return isValid ? { ...address, identifier: email } : address;
 }

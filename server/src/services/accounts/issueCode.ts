@@ -59,31 +59,27 @@ async function consumeSmsLimits(
   ]);
 }
 
-/** `isLastCode` is true if the address's own limit allows no further code. */
+/** `isLastCode` is true if a limit allows this requester no further code. */
 async function consumeCodeLimits(
   transaction: Context,
   { identifier }: CodeAddress,
   networkAddress: string,
 ): Promise<{ eventIds: number[]; isLastCode: boolean }> {
-  const requesterEventIds = await consumeRollingLimits(
-    transaction,
-    `${identifier} ${networkAddress}`,
-    REQUESTER_CODE_LIMITS,
-  );
-  const addressEventIds = await consumeRollingLimits(
-    transaction,
-    identifier,
-    ADDRESS_CODE_LIMITS,
-  );
-  const nextError = await findLimitError(
-    transaction,
-    identifier,
-    ADDRESS_CODE_LIMITS,
-  );
-  return {
-    eventIds: [...requesterEventIds, ...addressEventIds],
-    isLastCode: nextError !== undefined,
-  };
+  const limitsBySubject = [
+    [`${identifier} ${networkAddress}`, REQUESTER_CODE_LIMITS],
+    [identifier, ADDRESS_CODE_LIMITS],
+  ] as const;
+  const eventIds: number[] = [];
+  let isLastCode = false;
+  for (const [subject, limits] of limitsBySubject) {
+    eventIds.push(
+      ...(await consumeRollingLimits(transaction, subject, limits)),
+    );
+    if (await findLimitError(transaction, subject, limits)) {
+      isLastCode = true;
+    }
+  }
+  return { eventIds, isLastCode };
 }
 
 /** Sends a one-time code. It reads no account, so neither the reply nor its timing reveals one. */
