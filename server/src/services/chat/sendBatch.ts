@@ -79,7 +79,8 @@ async function storeAndAnswer(context: Context, sends: Send[]): Promise<void> {
   );
 }
 
-async function findSendsToLockedChannels(
+/** Returns the sends to locked channels, or all of `sends` if the lock is on something else. */
+async function findBlockedSends(
   { db }: Context,
   sends: Send[],
 ): Promise<Send[]> {
@@ -88,7 +89,10 @@ async function findSendsToLockedChannels(
     sql`SELECT id FROM channels WHERE id = ANY (${channelIds}) FOR NO KEY UPDATE SKIP LOCKED`,
   );
   const unlockedIds = new Set(unlockedChannels.map(({ id }) => id));
-  return sends.filter(({ draft }) => !unlockedIds.has(draft.channelId));
+  const blockedSends = sends.filter(
+    ({ draft }) => !unlockedIds.has(draft.channelId),
+  );
+  return blockedSends.length > 0 ? blockedSends : sends;
 }
 
 export function failSends(
@@ -120,10 +124,9 @@ export async function commitBatch(
     }
     if (isLockTimeout(error)) {
       // Bisection alone would wait for the timeout again for each of these.
-      const blockedSends = await findSendsToLockedChannels(
-        context,
-        sends,
-      ).catch(() => sends);
+      const blockedSends = await findBlockedSends(context, sends).catch(
+        () => sends,
+      );
       failSends(context, blockedSends, error);
     }
     // Bisection isolates a message that fails the whole statement.
