@@ -71,6 +71,12 @@ describe('text length', () => {
     );
   });
 
+  test('whitespace and NUL alone are too short', () => {
+    expect(getTextLengthError(' \0\n\u00A0\uFEFF', { min: 1, max: 40 })).toBe(
+      'too_short',
+    );
+  });
+
   test('one grapheme with thousands of marks is too long', () => {
     expect(
       getTextLengthError(`a${'\u0301'.repeat(5000)}`, { min: 1, max: 40 }),

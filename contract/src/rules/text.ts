@@ -13,6 +13,7 @@ const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
 const DIRECTION_CONTROLS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+const NOT_BLANK = /[^\s\0]/;
 const LETTER = /\p{L}/u;
 const DECIMAL_DIGIT = /\p{Nd}/u;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
@@ -46,12 +47,11 @@ export function getTextLengthError(
   if (text.length > limits.max * MAX_CODE_UNITS_PER_CHARACTER) {
     return 'too_long';
   }
-  const storedText = normalizeText(text);
-  // Non-empty text has between 1 and `length` graphemes, so most text needs no count.
-  if (storedText !== '' && limits.min <= 1 && storedText.length <= limits.max) {
+  // Text that is not blank has between 1 and `length` graphemes, so most text needs no count.
+  if (limits.min <= 1 && text.length <= limits.max && NOT_BLANK.test(text)) {
     return null;
   }
-  const characterCount = countGraphemes(storedText);
+  const characterCount = countCharacters(text);
   if (characterCount < limits.min) {
     return 'too_short';
   }
