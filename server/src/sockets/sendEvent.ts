@@ -1,4 +1,5 @@
 import { sendMessageSchema } from '@homefolk/contract';
+import { foldForSearch } from '@homefolk/contract/rules/search';
 import { z } from 'zod';
 import { parseInput, toApiError } from '../apiError';
 import type { Context } from '../context';
@@ -18,6 +19,7 @@ function parseDraft(senderId: string, payload: unknown): MessageDraft {
     clientId: input.clientId,
     type: input.type,
     body: input.body,
+    searchText: foldForSearch(input.body),
     replyToId: input.replyToId ?? undefined,
     mediaKey: 'mediaRef' in input ? input.mediaRef.key : undefined,
     poll: 'poll' in input ? { ...input.poll, isClosed: false } : undefined,

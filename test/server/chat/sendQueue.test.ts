@@ -97,6 +97,7 @@ describe('group commit', () => {
             clientId: randomUUID(),
             type: 'text',
             body: 'hi',
+            searchText: 'hi',
           }) as const,
       ),
     ).flatMap(drafts => [drafts, drafts.toReversed()]);
@@ -195,6 +196,7 @@ describe('limits', () => {
     for (const text of createTexts(...Array(sendCount).fill(body))) {
       queue.enqueue(stream, {
         ...text,
+        searchText: body,
         channelId: randomUUID(),
         senderId: randomUUID(),
       });

@@ -76,7 +76,7 @@ BEGIN
   WITH numbered AS (
     SELECT *, CASE outcome WHEN 'stored' THEN gen_random_uuid() ELSE original_id END AS id,
       coalesce(original_seq, counter + row_number() OVER channel_drafts) AS seq,
-      lead(index) OVER channel_drafts IS NULL AS is_last
+      lead(ordinality) OVER channel_drafts IS NULL AS is_last
     FROM (
       SELECT draft.*, permission.*, original.id AS original_id, original.seq AS original_seq,
         CASE
@@ -89,16 +89,16 @@ BEGIN
           WHEN attach_message_media("senderId", "mediaKey", type, "isForwarded") THEN 'stored'
           ELSE 'invalid_media'
         END AS outcome
-      FROM json_to_recordset(drafts) AS draft (
-        index integer, "channelId" uuid, "senderId" uuid, "clientId" uuid, type text, body text,
-        "searchText" text, "mediaKey" uuid, "replyToId" uuid, poll jsonb, "isForwarded" boolean
-      )
+      FROM ROWS FROM (json_to_recordset(drafts) AS (
+        "channelId" uuid, "senderId" uuid, "clientId" uuid, type text, body text, "searchText" text,
+        "mediaKey" uuid, "replyToId" uuid, poll jsonb, "isForwarded" boolean
+      )) WITH ORDINALITY AS draft
       LEFT JOIN LATERAL send_permission("senderId", "channelId") AS permission ON true
       LEFT JOIN LATERAL (
         SELECT id, seq FROM messages WHERE sender_id = "senderId" AND client_id = "clientId" LIMIT 1
       ) AS original ON true
     ) AS checked
-    WINDOW channel_drafts AS (PARTITION BY "channelId", outcome = 'stored' ORDER BY index)
+    WINDOW channel_drafts AS (PARTITION BY "channelId", outcome = 'stored' ORDER BY ordinality)
   ),
   inserted AS (
     INSERT INTO messages (
@@ -124,7 +124,7 @@ BEGIN
     SELECT outcome, id, seq, sender_name AS "senderName",
       ARRAY(SELECT viewer_id FROM excluded_viewers("senderId")) AS "excludedIds"
     FROM numbered
-    ORDER BY index
+    ORDER BY ordinality
   ) AS result;
 END
 $$;

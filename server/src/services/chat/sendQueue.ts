@@ -16,10 +16,10 @@ interface WaitingSend extends Send {
   rateLimitCheck: Promise<void>;
 }
 
-function estimateBytes({ body, poll }: MessageDraft): number {
+function estimateBytes({ body, searchText, poll }: MessageDraft): number {
   return (
     SEND_OVERHEAD_BYTES +
-    2 * (body.length + (poll?.options.join('').length ?? 0))
+    2 * (body.length + searchText.length + (poll?.options.join('').length ?? 0))
   );
 }
 

@@ -14,6 +14,8 @@ export interface MessageDraft {
   clientId: string;
   type: MessageType;
   body: string;
+  /** `foldForSearch(body)`. The caller computes it, so that a batch does not wait for it. */
+  searchText: string;
   mediaKey?: string;
   replyToId?: string;
   poll?: StoredPoll;
@@ -114,24 +116,9 @@ export async function storeMessages(
 ): Promise<StoreResult[]> {
   const sentAt = context.clock.now().toISOString();
   const channelIds = [...new Set(drafts.map(draft => draft.channelId))];
-  const draftsJson = JSON.stringify(
-    drafts.map((draft, index) => ({
-      index,
-      channelId: draft.channelId,
-      senderId: draft.senderId,
-      clientId: draft.clientId,
-      type: draft.type,
-      body: draft.body,
-      searchText: foldForSearch(draft.body),
-      mediaKey: draft.mediaKey,
-      replyToId: draft.replyToId,
-      poll: draft.poll,
-      isForwarded: draft.isForwarded,
-    })),
-  );
   const { outcomes, memberIdsByChannelId } =
     await context.db.queryOne<BatchRow>(
-      sql`SELECT * FROM store_messages(${channelIds}, ${draftsJson}, ${sentAt})`,
+      sql`SELECT * FROM store_messages(${channelIds}, ${JSON.stringify(drafts)}, ${sentAt})`,
     );
 
   const unloadedResultsById = new Map<string, StoredMessage>();
@@ -182,9 +169,11 @@ export function deliverMessage(
 /** Stores and delivers one message outside the send queue. Throws if it is refused. */
 export async function sendMessage(
   context: Context,
-  draft: MessageDraft,
+  draft: Omit<MessageDraft, 'searchText'>,
 ): Promise<StoredMessage> {
-  const [result] = await storeMessages(context, [draft]);
+  const [result] = await storeMessages(context, [
+    { ...draft, searchText: foldForSearch(draft.body) },
+  ]);
   assert(result, 'storeMessages returned no result');
   if ('error' in result) {
     throw result.error;
