@@ -368,12 +368,13 @@ describe.each([
       },
     );
   });
+});
 
-  test('starts no cooldown', async () => {
-    await answerRequest(newcomer, 'withdraw', request);
+test("an outsider's block of an admin starts no cooldown for their pending request", async () => {
+  const request = await sendJoinRequest(newcomer, group);
+  await blockMember(newcomer, owner);
 
-    await expect(sendJoinRequest(newcomer, group)).resolves.toHaveProperty(
-      'id',
-    );
-  });
+  await answerRequest(newcomer, 'withdraw', request);
+
+  await expect(sendJoinRequest(newcomer, group)).resolves.toHaveProperty('id');
 });
