@@ -3,9 +3,14 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
+import rootPackage from '../../package.json' with { type: 'json' };
 import { listenOnPort } from '../../server/src/runtime/listen';
 
 export const RELEASE_SERVER_PATH = 'server/dist/index.js';
+
+const START_FLAGS = rootPackage.scripts.start
+  .split(' ')
+  .filter(argument => argument.startsWith('--'));
 
 export interface ServerProcess {
   url: string;
@@ -35,14 +40,14 @@ export async function findFreePort(): Promise<number> {
 }
 
 /**
- * Runs `node ...nodeArguments` with `variables` as its settings, and waits until it prints the
- * JSON line `{"msg": "listening", "port": PORT}`.
+ * Runs `node ...nodeArguments` with the flags of `npm start` and with `variables` as its settings.
+ * Waits until it prints the JSON line `{"msg": "listening", "port": PORT}`.
  */
 export async function startServerProcess(
   variables: Record<string, string>,
   nodeArguments = [RELEASE_SERVER_PATH],
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, nodeArguments, {
+  const child = spawn(process.execPath, [...START_FLAGS, ...nodeArguments], {
     env: { ...process.env, ...variables },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
